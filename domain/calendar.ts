@@ -1,0 +1,43 @@
+import { DateTime } from 'luxon';
+
+/** A local calendar date, `YYYY-MM-DD`. Dates compare correctly as text. */
+export type IsoDate = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Days since 1970. Date arithmetic runs on these, so no clock change can affect it. */
+export function dayNumber(date: IsoDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function dateOfDay(day: number): IsoDate {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(date: IsoDate, days: number): IsoDate {
+  return dateOfDay(dayNumber(date) + days);
+}
+
+export function daysBetween(from: IsoDate, to: IsoDate): number {
+  return dayNumber(to) - dayNumber(from);
+}
+
+/** The date on the wall calendar in `zone` at that moment. */
+export function localDate(epochMs: number, zone: string): IsoDate {
+  return DateTime.fromMillis(epochMs, { zone }).toFormat('yyyy-MM-dd', { numberingSystem: 'latn' });
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(date: IsoDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function startOfWeek(date: IsoDate, weekStart: number): IsoDate {
+  return addDays(date, -((weekdayOf(date) - weekStart + 7) % 7));
+}
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { amount, id, isoDate, optionalText, orNull } from '../fields';
+
+const goalValue = amount({ min: -1e9, max: 1e9 });
+
+export const goalSchema = z.object({
+  type: z.enum(['weight', 'workoutsPerWeek', 'habitStreak', 'steps', 'custom']),
+  target: goalValue.describe('Metric, whatever `unit` says.'),
+  unit: optionalText(30),
+  startValue: goalValue,
+  deadline: orNull(isoDate),
+  status: z
+    .enum(['active', 'achieved', 'archived'])
+    .default('active')
+    .describe('Clients set only `archived`.'),
+  startDate: isoDate.optional().describe('Defaults to today.'),
+  title: optionalText(80).default(''),
+  habitId: orNull(id),
+  startMeasurementId: orNull(id).describe('Correcting this weigh-in corrects the start.'),
+});
+export type GoalInput = z.output<typeof goalSchema>;
+export type Goal = Required<GoalInput>;

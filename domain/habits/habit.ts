@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { id, isoDate, optionalText, text, whole } from '../fields';
+import { refuse } from '../problem';
+import { defineRecord, refuseFuture, type WithId } from '../records/definition';
+
+const dailyTarget = whole(1, 50);
+
+export const habitSchema = z.object({
+  name: text(80),
+  targetPerDay: dailyTarget,
+  unit: optionalText(30).default(''),
+  active: z.boolean().default(true),
+});
+export type Habit = z.output<typeof habitSchema>;
+
+export const habit = defineRecord<Habit>({
+  schema: habitSchema,
+  writer: 'owner',
+  sharedWithCoach: true,
+  shard: () => 'all',
+  settle: (input) => input,
+});
+
+export const habitLogSchema = z.object({
+  habitId: id,
+  date: isoDate,
+  count: whole(0, 1000),
+  target: dailyTarget.optional().describe("That day's target. Defaults to the habit's."),
+});
+type HabitLogInput = z.output<typeof habitLogSchema>;
+export type HabitLog = Required<HabitLogInput>;
+
+export const habitLog = defineRecord<HabitLogInput, HabitLog, { habit: readonly WithId<Habit>[] }>({
+  schema: habitLogSchema,
+  writer: 'owner',
+  sharedWithCoach: true,
+  key: ['habitId', 'date'],
+  references: { habitId: 'habit' },
+  reads: ['habit'],
+  settle(input, context) {
+    refuseFuture(input.date, context);
+    const target =
+      input.target ??
+      context.current?.target ??
+      context.related.habit.find((candidate) => candidate.id === input.habitId)?.targetPerDay;
+    return { ...input, target: target ?? refuse('required', 'target') };
+  },
+});

@@ -1,0 +1,34 @@
+import type { UserBadge } from '../badges/badge';
+import type { Measurement } from '../body/measurement';
+import type { Goal } from '../goals/goal';
+import type { Habit, HabitLog } from '../habits/habit';
+import type { MealEntry } from '../nutrition/meal-entry';
+import type { Profile } from '../people/profile';
+import type { PlanPause, WorkoutChange } from '../training/adjustments';
+import type { Intake } from '../training/intake';
+import type { Plan, PlanWorkout } from '../training/plan';
+import type { WorkoutLog } from '../training/workout-log';
+import type { WithId } from './definition';
+
+export interface RecordValues {
+  profile: Profile;
+  intake: Intake;
+  measurement: Measurement;
+  mealEntry: MealEntry;
+  habit: Habit;
+  habitLog: HabitLog;
+  plan: Plan;
+  planWorkout: PlanWorkout;
+  planPause: PlanPause;
+  workoutChange: WorkoutChange;
+  workoutLog: WorkoutLog;
+  goal: Goal;
+  userBadge: UserBadge;
+}
+
+export type RecordType = keyof RecordValues;
+export type RecordValue = RecordValues[RecordType];
+export type Stored<T extends RecordType> = WithId<RecordValues[T]>;
+
+/** One person's live records, in no particular order. */
+export type History = { readonly [T in RecordType]: readonly Stored<T>[] };

@@ -1,0 +1,42 @@
+import { userBadge } from '../badges/badge';
+import { measurement } from '../body/measurement';
+import { goal } from '../goals/record';
+import { habit, habitLog } from '../habits/habit';
+import { mealEntry } from '../nutrition/meal-entry';
+import { profile } from '../people/profile';
+import { planPause, workoutChange } from '../training/adjustments';
+import { intake } from '../training/intake';
+import { plan, planWorkout } from '../training/plan';
+import { workoutLog } from '../training/workout-log';
+import type { RecordDefinition } from './definition';
+import type { History, RecordType, RecordValues } from './history';
+
+/**
+ * Every kind of record that a person owns. Sync, storage, access checks and their tests all walk this list.
+ * A type comes after those that it refers to or reads.
+ */
+export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValues[T], History> } = {
+  profile,
+  intake,
+  measurement,
+  mealEntry,
+  habit,
+  habitLog,
+  plan,
+  planWorkout,
+  planPause,
+  workoutChange,
+  workoutLog,
+  goal,
+  userBadge,
+};
+
+export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];
+
+export function isRecordType(name: string): name is RecordType {
+  return Object.hasOwn(RECORDS, name);
+}
+
+export function typesReadBy(type: RecordType): RecordType[] {
+  return (RECORDS[type].reads ?? []).filter(isRecordType);
+}

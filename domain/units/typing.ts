@@ -1,0 +1,74 @@
+import { fromMetric, INCHES_PER_FOOT, POUNDS_PER_STONE, round, split, toMetric, type Unit } from './convert';
+
+const GROUPED = /^-?[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
+const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+
+/**
+ * Reads a number as people type it, with either decimal mark and optionally its unit.
+ * Blank gives undefined and nonsense gives NaN, which a schema reports as missing and as not a number.
+ */
+export function readNumber(typed: string, unit?: string): number | undefined {
+  let digits = typed.normalize('NFKC').trim().toLowerCase();
+  if (digits === '') return undefined;
+  const suffix = unit && [`${unit}s`, unit].find((spelling) => digits.endsWith(spelling));
+  if (suffix) digits = digits.slice(0, -suffix.length).trim();
+  if (GROUPED.test(digits)) return Number(digits.replace(/[, ]/g, ''));
+  return DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
+}
+
+/** What is typed into a weight or height field. `small` is the pounds after stone, or the inches after feet. */
+export interface TypedAmount {
+  large: string;
+  small: string;
+}
+
+export const BLANK_AMOUNT: TypedAmount = { large: '', small: '' };
+
+/** Units that are typed in two boxes. */
+export const TWO_PART_UNITS: Partial<
+  Record<Unit, { large: 'st' | 'ft'; small: 'lb' | 'in'; ratio: number }>
+> = {
+  st: { large: 'st', small: 'lb', ratio: POUNDS_PER_STONE },
+  in: { large: 'ft', small: 'in', ratio: INCHES_PER_FOOT },
+};
+
+export function readMetric(typed: string, unit: Unit): number | undefined {
+  const value = readNumber(typed, unit);
+  return value === undefined ? undefined : toMetric(value, unit);
+}
+
+export function readAmount(typed: TypedAmount, unit: Unit): number | undefined {
+  const parts = TWO_PART_UNITS[unit];
+  if (!parts) return readMetric(typed.large, unit);
+  const large = readNumber(typed.large, parts.large);
+  const small = readNumber(typed.small, parts.small);
+  if (large === undefined && small === undefined) return undefined;
+  return toMetric((large ?? 0) * parts.ratio + (small ?? 0), unit);
+}
+
+/**
+ * Which box of a two-part amount cannot be meant as typed: "5.10" feet may be 5 ft 10 in,
+ * and 20 lb after a number of stone is a slip.
+ */
+export function unclearPart(typed: TypedAmount, unit: Unit): keyof TypedAmount | undefined {
+  const parts = TWO_PART_UNITS[unit];
+  if (!parts) return undefined;
+  const large = readNumber(typed.large, parts.large) ?? 0;
+  const small = readNumber(typed.small, parts.small) ?? 0;
+  if (large % 1 > 0) return 'large';
+  return small < 0 || (large > 0 && small >= parts.ratio) ? 'small' : undefined;
+}
+
+export function typeAmount(metric: number | null, unit: Unit): TypedAmount {
+  if (metric === null) return BLANK_AMOUNT;
+  const rounded = round(fromMetric(metric, unit), 1);
+  const parts = TWO_PART_UNITS[unit];
+  if (!parts) return { large: String(rounded), small: '' };
+  const { large, small } = split(rounded, parts.ratio);
+  return { large: String(large), small: String(small) };
+}
+
+/** Loads keep two decimals in kilograms, for 1.25 kg plates. */
+export function shownLoad(kg: number, unit: Unit): number {
+  return round(fromMetric(kg, unit), unit === 'kg' ? 2 : 1);
+}

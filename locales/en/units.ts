@@ -1,0 +1,25 @@
+export const units = {
+  symbol: {
+    kg: 'kg',
+    lb: 'lb',
+    st: 'st',
+    cm: 'cm',
+    in: 'in',
+    ft: 'ft',
+    m: 'm',
+    km: 'km',
+    mi: 'mi',
+    s: 's',
+    min: 'min',
+  },
+  name: { kg: 'kilograms', lb: 'pounds', st: 'stone', cm: 'centimetres', in: 'inches', ft: 'feet' },
+  amount: '{{value}} {{unit}}',
+  twoParts: '{{large}} {{small}}',
+  range: '{{min}}–{{max}}',
+  wideRange: '{{min}} to {{max}}',
+  percent: '{{value}}%',
+  unclear: {
+    large: 'Use whole {{large}}, and put the {{small}} in the second box.',
+    small: 'The {{small}} must be from 0 to under {{ratio}}.',
+  },
+};

@@ -1,0 +1,65 @@
+import { family } from './family';
+
+export const balance = family('balance', {
+  'weight-shift': {
+    title: 'Weight shift',
+    perSide: true,
+    muscles: ['glutes', 'calves'],
+    joints: [],
+    harder: 'tandem-stand',
+    aliases: ['Side-to-side sway'],
+    cues: [
+      'Stand near a wall with your feet hip-width apart.',
+      'Move your weight slowly onto one foot, then the other.',
+    ],
+  },
+  'tandem-stand': {
+    title: 'Tandem stand',
+    kind: 'timed',
+    perSide: true,
+    muscles: ['calves', 'glutes'],
+    joints: ['ankle'],
+    easier: 'weight-shift',
+    harder: 'single-leg-stand',
+    aliases: ['Heel-to-toe stand'],
+    cues: [
+      'Stand by a wall with one foot directly in front of the other.',
+      'Look ahead, and touch the wall whenever you need to.',
+    ],
+  },
+  'single-leg-stand': {
+    title: 'Single-leg stand',
+    kind: 'timed',
+    perSide: true,
+    muscles: ['glutes', 'calves'],
+    joints: ['ankle', 'hip'],
+    easier: 'tandem-stand',
+    harder: 'clock-reach',
+    aliases: ['One-leg balance'],
+    cues: [
+      'Stand by a wall and lift one foot just off the floor.',
+      'Keep your standing knee soft and your eyes ahead.',
+      'Touch the wall whenever you need to.',
+    ],
+  },
+  'heel-to-toe-walk': {
+    title: 'Heel-to-toe walk',
+    kind: 'timed',
+    muscles: ['calves', 'glutes'],
+    joints: ['ankle'],
+    easier: 'tandem-stand',
+    harder: 'clock-reach',
+    aliases: ['Tightrope walk'],
+    cues: ['Walk beside a wall, placing each heel just ahead of your toes.', 'Go slowly and look ahead.'],
+  },
+  'clock-reach': {
+    title: 'Clock reach',
+    perSide: true,
+    level: 'intermediate',
+    muscles: ['glutes', 'quads', 'calves'],
+    joints: ['ankle', 'knee', 'hip'],
+    easier: 'single-leg-stand',
+    aliases: ['Star balance'],
+    cues: ['Stand on one leg near a wall.', 'Tap your free foot forward, sideways and back.'],
+  },
+});

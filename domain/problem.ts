@@ -117,3 +117,12 @@ export function parse<T>(schema: z.ZodType<T>, input: unknown): T {
   if (!result.ok) throw new ProblemError(result.problems[0]);
   return result.value;
 }
+
+export function hasProblem(error: unknown, code: ProblemCode): boolean {
+  return error instanceof ProblemError && error.problem.code === code;
+}
+
+/** For showing any failure: a fault that we did not foresee reads as ours. */
+export function problemIn(error: unknown): Problem {
+  return error instanceof ProblemError ? error.problem : { code: 'serverError' };
+}

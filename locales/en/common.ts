@@ -1,0 +1,4 @@
+export const common = {
+  appName: 'Weight Loss Coaching',
+  reminders: 'Reminders',
+};

@@ -1,0 +1,193 @@
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { MINUTE_MS } from '@/domain/calendar';
+import * as account from '@/domain/people/account';
+import { parse, refuse } from '@/domain/problem';
+import { route } from '../http/route';
+import { enqueue } from '../jobs/queue';
+import { createAccount, hasAdmin, lockPeople } from '../people/accounts';
+import type { Services } from '../services';
+import { confirmAddress, mailLinkJob, spendLink } from './links';
+import { refresh, REFRESH_LIFE_MS, revoke, signIn } from './sign-ins';
+
+const { tokensSchema } = account;
+const RESET_WINDOW_MS = 15 * MINUTE_MS;
+
+interface Exchange {
+  services: Services;
+  request: Request;
+  response: Response;
+}
+
+// Cookies ignore ports, so two servers on one host need different names.
+const cookieName = ({ publicUrl }: Services): string => `refresh${new URL(publicUrl).port}`;
+const wantsCookie = (request: Request): boolean => request.get('X-Refresh-Token') === 'cookie';
+
+/** A browser asks for its refresh token as a cookie, out of reach of scripts. */
+function deliver(
+  { services, request, response }: Exchange,
+  tokens: Required<account.Tokens>,
+): account.Tokens {
+  if (!wantsCookie(request)) return tokens;
+  const { refreshToken, ...rest } = tokens;
+  response.cookie(cookieName(services), refreshToken, {
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: services.publicUrl.startsWith('https:'),
+    path: '/auth',
+    maxAge: REFRESH_LIFE_MS,
+  });
+  return rest;
+}
+
+export const authRoutes = [
+  route('POST /auth/signup', {
+    summary: 'Create a member account, and mail a link that confirms its address',
+    access: 'anyone',
+    body: account.signUpSchema,
+    reply: tokensSchema,
+    async handle(call) {
+      const { services, body, request, limit } = call;
+      await limit('signUp', request.ip);
+      const passwordHash = await services.passwords.hash(body.password);
+      const tokens = await services.transact(async (tx) => {
+        const userId = await createAccount(tx, { email: body.email, role: 'member', passwordHash });
+        await enqueue(tx, mailLinkJob, { email: body.email, purpose: 'confirm' });
+        return signIn(tx, userId);
+      });
+      return deliver(call, tokens);
+    },
+  }),
+
+  route('POST /auth/login', {
+    summary: 'Sign in with a password',
+    access: 'anyone',
+    body: account.logInSchema,
+    reply: tokensSchema,
+    async handle(call) {
+      const { services, body, request, limit } = call;
+      await limit('password', `${body.email} ${request.ip}`);
+      const byEmail = (db: Services['db']) =>
+        db
+          .selectFrom('account')
+          .select(['id', 'passwordHash'])
+          .where('email', '=', body.email)
+          .executeTakeFirst();
+      const { passwordHash = null } = (await byEmail(services.db)) ?? {};
+      if (!(await services.passwords.verify(body.password, passwordHash))) refuse('wrongCredentials');
+      const tokens = await services.transact(async (tx) => {
+        // The password may have been changed while it was being checked.
+        const found = await byEmail(tx.db);
+        return found?.passwordHash === passwordHash ? signIn(tx, found.id) : refuse('wrongCredentials');
+      });
+      return deliver(call, tokens);
+    },
+  }),
+
+  route('POST /auth/magic', {
+    summary:
+      'With `email`, mail a sign-in link (202, whether or not the address is known). With `token`, redeem one',
+    access: 'anyone',
+    body: account.linkRequestSchema.extend({ token: account.token }).partial(),
+    reply: tokensSchema.partial(),
+    async handle(call) {
+      const { services, body, caller, response, limit } = call;
+      const { token } = body;
+      if (token === undefined) {
+        const { email, resetPassword } = parse(account.linkRequestSchema, body);
+        await limit('mail', email);
+        await services.transact((tx) =>
+          enqueue(tx, mailLinkJob, { email, purpose: resetPassword ? 'reset' : 'signIn' }),
+        );
+        response.status(202);
+        return {};
+      }
+      const tokens = await services.transact(async (tx) => {
+        await lockPeople(tx);
+        const userId = (await spendLink(tx, token)).userId ?? refuse('linkExpired');
+        await confirmAddress(tx, userId, caller);
+        return signIn(tx, userId, { byLink: true });
+      });
+      return deliver(call, tokens);
+    },
+  }),
+
+  route('POST /auth/refresh', {
+    summary: 'Swap a refresh token for new tokens',
+    access: 'anyone',
+    body: z.object({ refreshToken: account.token.optional() }),
+    reply: tokensSchema,
+    async handle(call) {
+      const { services, body, request } = call;
+      const token: unknown = wantsCookie(request) ? request.cookies[cookieName(services)] : body.refreshToken;
+      if (typeof token !== 'string') refuse('unauthorized');
+      return deliver(call, await services.transact((tx) => refresh(tx, token)));
+    },
+  }),
+
+  route('POST /auth/logout', {
+    summary: 'End this sign-in',
+    access: 'signedIn',
+    async handle({ services, caller, response }) {
+      await services.transact((tx) => revoke(tx, 'id', caller.signInId));
+      response.clearCookie(cookieName(services), { path: '/auth' });
+    },
+  }),
+
+  route('POST /auth/first-admin', {
+    summary: 'Become the first admin, with the token that the server printed',
+    access: 'anyone',
+    body: account.firstAdminSchema,
+    reply: tokensSchema,
+    async handle(call) {
+      const { services, body, request, limit } = call;
+      await limit('signUp', request.ip);
+      const passwordHash = await services.passwords.hash(body.password);
+      const tokens = await services.transact(async (tx) => {
+        await lockPeople(tx);
+        if ((await spendLink(tx, body.token)).userId !== null || (await hasAdmin(tx.db)))
+          refuse('linkExpired');
+        const admin = { email: body.email, role: 'admin' as const, passwordHash, emailConfirmedAt: tx.now };
+        return signIn(tx, await createAccount(tx, admin));
+      });
+      return deliver(call, tokens);
+    },
+  }),
+
+  route('PUT /me/password', {
+    summary:
+      'Set the password and end every other sign-in. The old one is not needed just after opening a link',
+    access: 'signedIn',
+    body: account.passwordChangeSchema,
+    reply: tokensSchema,
+    async handle(call) {
+      const { services, body, caller, limit } = call;
+      await limit('password', caller.id);
+      const signInOf = async (db: Services['db']) =>
+        (await db
+          .selectFrom('signIn')
+          .innerJoin('account', 'account.id', 'signIn.userId')
+          .select(['account.passwordHash', 'signIn.byLink', 'signIn.createdAt'])
+          .where('signIn.id', '=', caller.signInId)
+          .executeTakeFirst()) ?? refuse('unauthorized');
+
+      const current = await signInOf(services.db);
+      const justOpenedLink = current.byLink && services.now() - current.createdAt < RESET_WINDOW_MS;
+      if (current.passwordHash && !justOpenedLink) {
+        const typed = body.currentPassword ?? refuse('required', 'currentPassword');
+        if (!(await services.passwords.verify(typed, current.passwordHash)))
+          refuse('wrongPassword', 'currentPassword');
+      }
+      const passwordHash = await services.passwords.hash(body.password);
+      const tokens = await services.transact(async (tx) => {
+        await lockPeople(tx);
+        // The sign-in may have been revoked while the password was being hashed.
+        await signInOf(tx.db);
+        await tx.db.updateTable('account').set({ passwordHash }).where('id', '=', caller.id).execute();
+        await revoke(tx, 'userId', caller.id);
+        return signIn(tx, caller.id);
+      });
+      return deliver(call, tokens);
+    },
+  }),
+];

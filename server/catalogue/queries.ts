@@ -1,0 +1,40 @@
+import { badgeSchema, type Badge } from '@/domain/badges/badge';
+import { byId } from '@/domain/collections';
+import { refuse } from '@/domain/problem';
+import { exerciseSchema, type Exercise } from '@/domain/training/exercise';
+import type { ExerciseKinds } from '@/domain/training/heaviest-load';
+import { templateSchema, type Template } from '@/domain/training/template';
+import { codecFor } from '../db/codec';
+import type { Db } from '../db/schema';
+
+export const exerciseCodec = codecFor<Exercise>(exerciseSchema);
+export const templateCodec = codecFor<Template>(templateSchema);
+export const badgeCodec = codecFor<Badge>(badgeSchema);
+
+export async function readExercises(db: Db): Promise<Exercise[]> {
+  return (await db.selectFrom('exercise').selectAll().orderBy('id').execute()).map(exerciseCodec.decode);
+}
+
+export async function readExerciseKinds(db: Db): Promise<ExerciseKinds> {
+  return byId(await db.selectFrom('exercise').select(['id', 'kind']).execute());
+}
+
+export async function readBadges(db: Db): Promise<Badge[]> {
+  return (await db.selectFrom('badge').selectAll().orderBy('code').execute()).map(badgeCodec.decode);
+}
+
+/** The starter plans, and the caller's own. */
+export async function readTemplates(db: Db, callerId: string): Promise<Template[]> {
+  const visible = db
+    .selectFrom('planTemplate')
+    .where((eb) => eb('coachId', 'is', null).or('coachId', '=', callerId));
+  return (await visible.selectAll().orderBy('id').execute()).map(templateCodec.decode);
+}
+
+/** A retired exercise still counts, so that a workout done offline is never refused for it. */
+export async function requireExercises(db: Db, ids: readonly string[]): Promise<void> {
+  const wanted = [...new Set(ids)];
+  if (wanted.length === 0) return;
+  const found = await db.selectFrom('exercise').select('id').where('id', 'in', wanted).execute();
+  if (found.length < wanted.length) refuse('notFound', 'exerciseId');
+}

@@ -1,0 +1,18 @@
+import { Migrator, type Migration } from 'kysely';
+import * as accounts from './migrations/001-accounts';
+import * as catalogues from './migrations/002-catalogues';
+import * as records from './migrations/003-records';
+import type { Db } from './schema';
+
+/** In order. A migration that has been released is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-catalogues': catalogues,
+  '003-records': records,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

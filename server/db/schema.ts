@@ -1,0 +1,83 @@
+import type { Generated, Kysely } from 'kysely';
+import type { Badge } from '@/domain/badges/badge';
+import type { Role, Specialty } from '@/domain/people/account';
+import type { RecordType, RecordValues } from '@/domain/records/history';
+import type { Verdict } from '@/domain/sync';
+import type { Exercise } from '@/domain/training/exercise';
+import type { Template } from '@/domain/training/template';
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+/** A value as it lies in a table: booleans as flags, and lists and objects as JSON text. */
+export type Columns<Value> = {
+  [Field in keyof Value]: Value[Field] extends infer Kept
+    ? Kept extends boolean
+      ? Flag
+      : Kept extends object
+        ? string
+        : Kept
+    : never;
+};
+
+/** Times in these tables are epoch milliseconds. */
+interface AccountTable {
+  id: string;
+  email: string;
+  role: Role;
+  passwordHash: string | null;
+  emailConfirmedAt: number | null;
+  coachId: string | null;
+  specialty: Specialty | null;
+  acceptingMembers: Generated<Flag>;
+  /** Counts changes to the account's records. Updating it is also the lock on them. */
+  cursor: Generated<number>;
+  createdAt: number;
+}
+
+/** One row for every record that exists or ever did. Live values are in the table named after the type. */
+interface LedgerTable {
+  id: string;
+  userId: string;
+  type: RecordType;
+  seq: number;
+  editedAt: number;
+}
+
+interface JobTable {
+  key: string;
+  kind: string;
+  payload: string;
+  runAt: number;
+  leasedUntil: Generated<number>;
+  attempts: Generated<number>;
+  /** Bumped when the job is asked for again, so that a run in progress does not swallow the request. */
+  version: Generated<number>;
+}
+
+export type LinkPurpose = 'confirm' | 'signIn' | 'reset' | 'invite' | 'firstAdmin';
+
+type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string; userId: string } };
+
+export interface Tables extends RecordTables {
+  service: { id: 1; epoch: string; catalogueHash: string; isDemo: Flag };
+  account: AccountTable;
+  signIn: { id: string; userId: string; byLink: Flag; createdAt: number };
+  token: {
+    hash: string;
+    signInId: string;
+    kind: 'access' | 'refresh';
+    generation: number;
+    expiresAt: number;
+  };
+  link: { hash: string; userId: string | null; purpose: LinkPurpose; expiresAt: number };
+  thread: { id: string; memberId: string; coachId: string };
+  ledger: LedgerTable;
+  receipt: { userId: string; writeId: string; status: Verdict['status']; problem: string | null };
+  job: JobTable;
+  exercise: Columns<Exercise>;
+  planTemplate: Columns<Template>;
+  badge: Columns<Badge>;
+}
+
+export type Db = Kysely<Tables>;

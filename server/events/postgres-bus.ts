@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Db } from '../db/schema';
+import { createLocalBus, type EventBus, type ServerEvent } from './bus';
+
+const CHANNEL = 'coaching_events';
+const RECONNECT_MS = 1000;
+
+/** Delivers events here at once, and to every other server on the database through LISTEN/NOTIFY. */
+export async function createPostgresBus(
+  db: Db,
+  connectionString: string,
+  onError: (error: unknown) => void,
+): Promise<EventBus> {
+  const local = createLocalBus();
+  const self = randomUUID();
+  let listener: pg.Client;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let closed = false;
+
+  async function listen(): Promise<void> {
+    listener = new pg.Client({ connectionString });
+    listener.on('error', onError);
+    listener.once('end', () => {
+      if (!closed) retry = setTimeout(() => void listen().catch(onError), RECONNECT_MS);
+    });
+    listener.on('notification', ({ payload = '' }) => {
+      const { from, event } = JSON.parse(payload) as { from: string; event: ServerEvent };
+      if (from !== self) local.publish(event);
+    });
+    await listener.connect();
+    await listener.query(`LISTEN ${CHANNEL}`);
+  }
+  await listen();
+
+  return {
+    subscribe: local.subscribe,
+    publish(event) {
+      local.publish(event);
+      sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ from: self, event })})`.execute(db).catch(onError);
+    },
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await Promise.all([listener.end(), local.close()]);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
+import helmet from 'helmet';
+import { parse, refuse } from '@/domain/problem';
+import { MAX_REQUEST_BYTES } from '@/domain/sync';
+import { authorize } from '../access';
+import { authenticate } from '../auth/sign-ins';
+import type { Services } from '../services';
+import { answerErrors } from './errors';
+import { createLimiter, type Limiter } from './rate-limits';
+import type { Method, Route } from './route';
+import { webApp } from './web-app';
+
+const jsonParser = express.json({ limit: MAX_REQUEST_BYTES });
+
+async function readJson(request: Request, response: Response): Promise<object> {
+  await new Promise((resolve, reject) =>
+    jsonParser(request, response, (error) => (error ? reject(error) : resolve(null))),
+  );
+  const body: unknown = request.body;
+  return typeof body === 'object' && body !== null && !Array.isArray(body)
+    ? body
+    : refuse('malformedRequest');
+}
+
+function handlerFor(
+  route: Route,
+  services: Services,
+  limit: Limiter,
+): RequestHandler<Record<string, string>> {
+  return async (request, response) => {
+    const token = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+    const caller = token ? await authenticate(services, token) : undefined;
+    await (caller ? limit('signedIn', caller.id) : limit('anonymous', request.ip));
+
+    const params = { ...request.params };
+    // No id that we make has any other character, and PostgreSQL fails on a NUL.
+    if (Object.values(params).some((value) => !/^[\w:.-]+$/.test(value))) refuse('notFound');
+    if (caller && params.id === 'me') params.id = caller.id;
+    await authorize(services.db, route.access, caller, params.id);
+
+    // Read only now, so that a caller who is refused cannot make us parse a large body.
+    const body = route.body && parse(route.body, await readJson(request, response));
+    const query = route.query && parse(route.query, request.query);
+    response.set('Cache-Control', 'no-store');
+    const reply = await route.handle({ services, caller, params, body, query, request, response, limit });
+    if (route.reply) response.json(reply);
+    else if (!response.headersSent) response.status(204).end();
+  };
+}
+
+export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
+  const app = express();
+  const limit = createLimiter(services.settings.RATE_LIMIT_SCALE);
+  const secure = services.publicUrl.startsWith('https:');
+
+  app.use(
+    helmet({
+      // On a plain-http address, as on a home network, these would break or upset the page.
+      strictTransportSecurity: secure,
+      crossOriginOpenerPolicy: secure,
+      originAgentCluster: secure,
+      contentSecurityPolicy: {
+        directives: {
+          upgradeInsecureRequests: secure ? [] : null,
+          imgSrc: ["'self'", 'data:', 'blob:'],
+          mediaSrc: ["'self'", 'blob:'],
+          fontSrc: ["'self'"],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+        },
+      },
+    }),
+    compression(),
+  );
+  app.use('/auth', cookieParser());
+  for (const route of routes) {
+    app[route.method.toLowerCase() as Lowercase<Method>](route.path, handlerFor(route, services, limit));
+  }
+  app.use(webApp(webFolder));
+  app.use(() => refuse('notFound'));
+  app.use(answerErrors(services.reportError));
+  return app;
+}

@@ -1,0 +1,40 @@
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { fromKeys } from '@/domain/collections';
+import { ProblemError } from '@/domain/problem';
+
+/** So many calls in so many seconds. */
+const LIMITS = {
+  /** Any API call, for each user. */
+  signedIn: { points: 3000, duration: 60 },
+  /** Any API call without a valid token, for each address. */
+  anonymous: { points: 600, duration: 60 },
+  signUp: { points: 60, duration: 3600 },
+  password: { points: 15, duration: 900 },
+  /** Links mailed to one address. */
+  mail: { points: 5, duration: 900 },
+};
+type LimitName = keyof typeof LIMITS;
+
+export class RateLimitError extends ProblemError {
+  constructor(readonly retryAfterSec: number) {
+    super({ code: 'rateLimited' });
+  }
+}
+
+export type Limiter = (name: LimitName, key: string | undefined) => Promise<void>;
+
+export function createLimiter(scale: number): Limiter {
+  const limiters = fromKeys(Object.keys(LIMITS) as LimitName[], (name) => {
+    const { points, duration } = LIMITS[name];
+    return new RateLimiterMemory({ points: Math.ceil(points * scale), duration });
+  });
+  return async (name, key = '') => {
+    try {
+      await limiters[name].consume(key);
+    } catch (refusal) {
+      throw refusal instanceof RateLimiterRes
+        ? new RateLimitError(Math.ceil(refusal.msBeforeNext / 1000))
+        : refusal;
+    }
+  };
+}

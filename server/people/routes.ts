@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { id } from '@/domain/fields';
+import { inviteSchema, meSchema, personSchema, staffProfileSchema } from '@/domain/people/account';
+import { onboardingSchema } from '@/domain/people/onboarding';
+import { profileSchema } from '@/domain/people/profile';
+import { refuse } from '@/domain/problem';
+import { mailLinkJob } from '../auth/links';
+import { listOf, pageQuery, toPage } from '../http/paging';
+import { route } from '../http/route';
+import { enqueue } from '../jobs/queue';
+import { readProfile } from '../records/read';
+import { withRecords } from '../records/write';
+import { ensureStaffAccount, lockPeople, readMe, selectPeople, toPerson } from './accounts';
+import { setCoach, startCoaching } from './coaching';
+import { onboard } from './onboard';
+
+export const peopleRoutes = [
+  route('GET /me', {
+    summary: "The caller's profile and account",
+    access: 'signedIn',
+    reply: meSchema,
+    handle: ({ services, caller }) => readMe(services.db, caller.id),
+  }),
+
+  route('POST /me/onboarding', {
+    summary: 'Make the profile, the first weigh-in and the weight goal, and assign a coach',
+    access: 'member',
+    body: onboardingSchema,
+    reply: meSchema,
+    async handle({ services, caller, body }) {
+      await services.transact((tx) => onboard(tx, caller.id, body));
+      return readMe(services.db, caller.id);
+    },
+  }),
+
+  route('PUT /me/staff-profile', {
+    summary: "Set an expert's or admin's name and specialty, and whether she takes new members",
+    access: 'staff',
+    body: staffProfileSchema,
+    reply: meSchema,
+    async handle({ services, caller, body: { name, timeZone, specialty, acceptingMembers } }) {
+      await services.transact(async (tx) => {
+        await lockPeople(tx);
+        await withRecords(tx, caller.id, async (records) => {
+          const value = profileSchema.parse({ ...(await readProfile(tx.db, caller.id)), name, timeZone });
+          await records.put([{ type: 'profile', id: caller.id, value }]);
+        });
+        await tx.db
+          .updateTable('account')
+          .set({ specialty, acceptingMembers: 0 })
+          .where('id', '=', caller.id)
+          .execute();
+        if (caller.role === 'coach' && acceptingMembers) await startCoaching(tx, caller.id);
+        const members = await tx.db
+          .selectFrom('account')
+          .select('id')
+          .where('coachId', '=', caller.id)
+          .execute();
+        for (const member of members)
+          tx.publish({ type: 'frame', userId: member.id, frame: { type: 'stale' } });
+      });
+      return readMe(services.db, caller.id);
+    },
+  }),
+
+  route('GET /admin/people', {
+    summary: 'Every account, without any health data',
+    access: 'admin',
+    query: pageQuery,
+    reply: listOf(personSchema),
+    async handle({ services, query: { after = '', limit } }) {
+      const people = selectPeople(services.db).where('account.id', '>', after).orderBy('account.id');
+      return toPage((await people.limit(limit + 1).execute()).map(toPerson), limit, (person) => person.id);
+    },
+  }),
+
+  route('POST /admin/invites', {
+    summary: 'Make a coach or admin account, and mail its sign-in link',
+    access: 'admin',
+    body: inviteSchema,
+    async handle({ services, body: { email, role }, limit }) {
+      await limit('mail', email);
+      await services.transact(async (tx) => {
+        await ensureStaffAccount(tx, email, role);
+        await enqueue(tx, mailLinkJob, { email, purpose: 'invite' });
+      });
+    },
+  }),
+
+  route('PUT /admin/members/:memberId/coach', {
+    summary: "Give a member another coach. The former one's access ends at once",
+    access: 'admin',
+    body: z.object({ coachId: id }),
+    handle: ({ services, params, body }) =>
+      services.transact(async (tx) => {
+        await lockPeople(tx);
+        const coach = tx.db
+          .selectFrom('account')
+          .select('id')
+          .where('id', '=', body.coachId)
+          .where('role', '=', 'coach');
+        if (!(await coach.executeTakeFirst())) refuse('notFound', 'coachId');
+        await setCoach(tx, params.memberId, body.coachId);
+      }),
+  }),
+];

@@ -1,0 +1,89 @@
+import { compareText } from '@/domain/calendar';
+import type { History, RecordType, RecordValues, Stored } from '@/domain/records/history';
+import type { Row } from '@/domain/sync';
+import type { Db } from '../db/schema';
+import { asRecordDb, recordCodec } from './tables';
+
+export function toStored<T extends RecordType>(type: T, row: { id: string }): Stored<T> {
+  return Object.assign(recordCodec(type).decode(row), { id: row.id });
+}
+
+export async function readAll<T extends RecordType>(db: Db, userId: string, type: T): Promise<Stored<T>[]> {
+  const table: RecordType = type;
+  const rows = await asRecordDb(db).selectFrom(table).selectAll().where('userId', '=', userId).execute();
+  return rows.map((row) => toStored(type, row)).sort((a, b) => compareText(a.id, b.id));
+}
+
+export async function readHistory<T extends RecordType>(
+  db: Db,
+  userId: string,
+  types: readonly T[],
+): Promise<Pick<History, T>> {
+  const history: Partial<Record<T, unknown>> = {};
+  for (const type of new Set(types)) history[type] = await readAll(db, userId, type);
+  return history as Pick<History, T>;
+}
+
+export async function readProfile(db: Db, userId: string): Promise<RecordValues['profile'] | undefined> {
+  const row = await db.selectFrom('profile').selectAll().where('id', '=', userId).executeTakeFirst();
+  return row && recordCodec('profile').decode(row);
+}
+
+/** One statement reads stamp and value together, so that a concurrent write cannot come between them. */
+function selectRows(db: Db, userId: string, type: RecordType) {
+  return asRecordDb(db)
+    .selectFrom('ledger')
+    .leftJoin(`${type as 'measurement'} as live`, 'live.id', 'ledger.id')
+    .selectAll('live')
+    .select(['ledger.id as rowId', 'ledger.seq', 'ledger.editedAt'])
+    .where('ledger.userId', '=', userId)
+    .where('ledger.type', '=', type);
+}
+
+function toRow(
+  type: RecordType,
+  found: { id: string | null; rowId: string; seq: number; editedAt: number },
+): Row {
+  const value = found.id === null ? null : recordCodec(type).decode(found);
+  return { type, id: found.rowId, value, editedAt: found.editedAt, seq: found.seq };
+}
+
+export async function readRow(
+  db: Db,
+  userId: string,
+  type: RecordType,
+  id: string,
+): Promise<Row | undefined> {
+  const found = await selectRows(db, userId, type).where('ledger.id', '=', id).executeTakeFirst();
+  return found && toRow(type, found);
+}
+
+export interface Changes {
+  changes: Row[];
+  cursor: number;
+  hasMore: boolean;
+}
+
+/** What changed after `cursor`, oldest first. A row that changes again meanwhile comes with a later call. */
+export async function readChanges(db: Db, userId: string, cursor: number, limit: number): Promise<Changes> {
+  const entries = await db
+    .selectFrom('ledger')
+    .select(['type', 'seq'])
+    .where('userId', '=', userId)
+    .where('seq', '>', cursor)
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
+  const page = entries.slice(0, limit);
+  const upTo = page.at(-1)?.seq ?? cursor;
+
+  const changes: Row[] = [];
+  for (const type of new Set(page.map((entry) => entry.type))) {
+    const rows = selectRows(db, userId, type)
+      .where('ledger.seq', '>', cursor)
+      .where('ledger.seq', '<=', upTo);
+    for (const found of await rows.execute()) changes.push(toRow(type, found));
+  }
+  const hasMore = entries.length > limit || changes.length < page.length;
+  return { changes: changes.sort((a, b) => a.seq - b.seq), cursor: upTo, hasMore };
+}

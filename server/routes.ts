@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { serviceInfoSchema } from '@/domain/people/account';
+import { authRoutes } from './auth/routes';
+import { catalogueRoutes } from './catalogue/routes';
+import { demoSignIns } from './demo/people';
+import { describeApi } from './http/openapi';
+import { route, type Route } from './http/route';
+import { peopleRoutes } from './people/routes';
+import { recordRoutes } from './records/routes';
+import { syncRoutes } from './sync/routes';
+
+let document: object | undefined;
+
+const serviceRoutes = [
+  route('GET /health', {
+    summary: 'Answers 200 once the server and its database are ready',
+    access: 'anyone',
+    reply: z.object({ status: z.literal('ok') }),
+    async handle({ services }) {
+      await services.db.selectFrom('service').select('id').execute();
+      return { status: 'ok' as const };
+    },
+  }),
+
+  route('GET /service', {
+    summary: 'What the sign-in screen needs to know about this server',
+    access: 'anyone',
+    reply: serviceInfoSchema,
+    handle: async ({ services }) => ({
+      sendsMail: services.settings.SMTP_URL !== undefined,
+      demo: services.isDemo ? demoSignIns : null,
+    }),
+  }),
+
+  route('GET /openapi.json', {
+    summary: 'This document',
+    access: 'anyone',
+    reply: z.object({}) as z.ZodType<object>,
+    handle: async () => (document ??= describeApi(ROUTES)),
+  }),
+];
+
+export const ROUTES: readonly Route[] = [
+  ...serviceRoutes,
+  ...authRoutes,
+  ...peopleRoutes,
+  ...syncRoutes,
+  ...recordRoutes,
+  ...catalogueRoutes,
+];

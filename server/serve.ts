@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { mailLinkJob } from './auth/links';
+import { serveSocket } from './events/socket';
+import { createApp } from './http/app';
+import { runJobs } from './jobs/runner';
+import { deriveJob } from './records/derive';
+import { ROUTES } from './routes';
+import type { Services } from './services';
+import { OperatorError, publicUrlOf } from './settings';
+
+const JOBS = [mailLinkJob, deriveJob];
+const GRACE_MS = 5000;
+
+export interface RunningServer {
+  port: number;
+  /** Lets requests and jobs in progress finish, then closes the services too. */
+  stop(): Promise<void>;
+}
+
+export async function serve(services: Services, webFolder: string): Promise<RunningServer> {
+  const { HOST, PORT } = services.settings;
+  const server = createServer().listen(PORT, HOST);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    await services.close();
+    throw new OperatorError(`Cannot listen on ${HOST}:${PORT}. Set another PORT or HOST. (${String(error)})`);
+  }
+  // With PORT=0 the port is known only now.
+  const { port } = server.address() as AddressInfo;
+  services.publicUrl = publicUrlOf({ ...services.settings, PORT: port });
+
+  server.on('request', createApp(services, ROUTES, webFolder));
+  const stopSocket = serveSocket(server, services);
+  const stopJobs = runJobs(services, JOBS);
+
+  return {
+    port,
+    async stop() {
+      stopSocket();
+      const impatience = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      await Promise.all([new Promise((resolve) => server.close(resolve)), stopJobs()]);
+      clearTimeout(impatience);
+      await services.close();
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { pino, type Logger } from 'pino';
+import { createPasswords, type Passwords } from './auth/passwords';
+import { seedCatalogues } from './catalogue/seed';
+import { openPostgres, openSqlite } from './db/connect';
+import { migrate } from './db/migrate';
+import type { Db } from './db/schema';
+import { createLocalBus, type EventBus, type ServerEvent } from './events/bus';
+import { createPostgresBus } from './events/postgres-bus';
+import { createMailer, type Mailer } from './mail/mailer';
+import { OperatorError, publicUrlOf, type Settings } from './settings';
+
+/** One transaction. Its events are published only after it commits. Do no hashing or network inside it. */
+export interface Tx {
+  db: Db;
+  now: number;
+  publish(event: ServerEvent): void;
+}
+
+/** Everything that a route or a job may use. */
+export interface Services {
+  settings: Settings;
+  publicUrl: string;
+  /** Changes when a backup is restored, which tells devices to resend what they hold. */
+  epoch: string;
+  isDemo: boolean;
+  /** For reads outside a transaction. Using it inside one hangs on SQLite. */
+  db: Db;
+  transact<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  now(): number;
+  events: EventBus;
+  mailer: Mailer;
+  passwords: Passwords;
+  log: Logger;
+  reportError(error: unknown): void;
+  close(): Promise<void>;
+}
+
+export interface ServiceOptions {
+  now?: () => number;
+  /** Defaults to a file in `DATA_DIR`. */
+  sqliteFile?: string;
+  isDemo?: boolean;
+}
+
+/** Opens the database, and brings it up to date. */
+export async function openServices(settings: Settings, options: ServiceOptions = {}): Promise<Services> {
+  const { now = Date.now, sqliteFile = join(settings.DATA_DIR, 'coaching.sqlite'), isDemo = false } = options;
+  const log = pino({ level: settings.LOG_LEVEL, base: undefined });
+  // Only the stack is logged: a database error's other fields can quote the row.
+  const reportError = (error: unknown): void =>
+    log.error(error instanceof Error ? error.stack : String(error));
+
+  const { DATABASE_URL } = settings;
+  const db = DATABASE_URL ? openPostgres(DATABASE_URL, reportError) : openSqlite(sqliteFile);
+  await migrate(db);
+  await db
+    .insertInto('service')
+    .values({ id: 1, epoch: randomUUID(), catalogueHash: '', isDemo: isDemo ? 1 : 0 })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const service = await db.selectFrom('service').selectAll().executeTakeFirstOrThrow();
+  if (Boolean(service.isDemo) !== isDemo) {
+    await db.destroy();
+    throw new OperatorError(
+      `${settings.DATA_DIR} holds ${isDemo ? 'real' : 'demo'} data. Choose another DATA_DIR.`,
+    );
+  }
+  await seedCatalogues(db, service.catalogueHash);
+
+  const events = DATABASE_URL ? await createPostgresBus(db, DATABASE_URL, reportError) : createLocalBus();
+  const passwords = createPasswords();
+
+  async function transact<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    const pending: ServerEvent[] = [];
+    const publish = (event: ServerEvent): void => void pending.push(event);
+    const result = await db.transaction().execute((trx) => work({ db: trx, now: now(), publish }));
+    for (const event of pending) events.publish(event);
+    return result;
+  }
+
+  return {
+    settings,
+    publicUrl: publicUrlOf(settings),
+    epoch: service.epoch,
+    isDemo,
+    db,
+    transact,
+    now,
+    events,
+    mailer: createMailer(settings),
+    passwords,
+    log,
+    reportError,
+    async close() {
+      await Promise.all([events.close(), passwords.close()]);
+      await db.destroy();
+    },
+  };
+}

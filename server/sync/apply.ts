@@ -1,0 +1,67 @@
+import type { Insertable } from 'kysely';
+import { ProblemError, type Problem } from '@/domain/problem';
+import type { RecordType } from '@/domain/records/history';
+import { isRecordType } from '@/domain/records/registry';
+import type { Verdict, Write } from '@/domain/sync';
+import { unitsOf } from '@/domain/units/convert';
+import type { Tables } from '../db/schema';
+import { toApiError } from '../http/errors';
+import { deriveAfter } from '../records/derive';
+import { readProfile, readRow } from '../records/read';
+import { withRecords } from '../records/write';
+import type { Tx } from '../services';
+import { judge, type Owner } from './judge';
+
+type Receipt = Insertable<Tables['receipt']>;
+
+/** Applies writes in order. Each leaves a receipt in the same transaction, so sending it again changes nothing. */
+export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): Promise<Verdict[]> {
+  return withRecords(tx, userId, async (records) => {
+    const owner: Owner = { userId, profile: await readProfile(tx.db, userId) };
+    const earlier = await tx.db
+      .selectFrom('receipt')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where(
+        'writeId',
+        'in',
+        writes.map(({ writeId }) => writeId),
+      )
+      .execute();
+    const receipts = new Map<string, Receipt>(earlier.map((receipt) => [receipt.writeId, receipt]));
+    const changed: RecordType[] = [];
+    const verdicts: Verdict[] = [];
+
+    for (const write of writes) {
+      const { writeId, type, id } = write;
+      let row = isRecordType(type) ? await readRow(tx.db, userId, type, id) : undefined;
+      let receipt = receipts.get(writeId);
+      if (!receipt) {
+        const outcome = await judge(tx, owner, write, row).catch((error: unknown) => {
+          if (error instanceof ProblemError) return error;
+          throw error;
+        });
+        if (outcome instanceof ProblemError) {
+          receipt = { userId, writeId, status: 'rejected', problem: JSON.stringify(outcome.problem) };
+        } else {
+          receipt = { userId, writeId, status: outcome ? 'applied' : 'superseded', problem: null };
+          if (outcome) {
+            [row] = await records.put([outcome]);
+            changed.push(outcome.type);
+            if (outcome.type === 'profile') owner.profile = outcome.value ?? undefined;
+          }
+        }
+        receipts.set(writeId, receipt);
+      }
+      const error = receipt.problem
+        ? toApiError(JSON.parse(receipt.problem) as Problem, unitsOf(owner.profile))
+        : undefined;
+      verdicts.push({ writeId, status: receipt.status, row, error });
+    }
+
+    const fresh = [...receipts.values()].slice(earlier.length);
+    if (fresh.length > 0) await tx.db.insertInto('receipt').values(fresh).execute();
+    await deriveAfter(tx, userId, changed);
+    return verdicts;
+  });
+}

@@ -1,0 +1,54 @@
+import { refuse } from '@/domain/problem';
+import { admit, referencesOf } from '@/domain/records/admit';
+import type { History, RecordType } from '@/domain/records/history';
+import { isRecordType, RECORDS, typesReadBy } from '@/domain/records/registry';
+import type { Profile } from '@/domain/people/profile';
+import type { Row, Write } from '@/domain/sync';
+import { requireExercises } from '../catalogue/queries';
+import type { Db } from '../db/schema';
+import { readHistory } from '../records/read';
+import type { Change } from '../records/write';
+import type { Tx } from '../services';
+
+function ledgerEntry(db: Db, id: string): Promise<{ userId: string; type: RecordType } | undefined> {
+  return db.selectFrom('ledger').select(['userId', 'type']).where('id', '=', id).executeTakeFirst();
+}
+
+export interface Owner {
+  userId: string;
+  profile: Profile | undefined;
+}
+
+/** Gives the change to store, or undefined when a later edit has already won. A refusal is a ProblemError. */
+export async function judge(
+  { db, now }: Tx,
+  { userId, profile }: Owner,
+  { type, id, value: input, editedAt: stamp }: Write,
+  current: Row | undefined,
+): Promise<Change | undefined> {
+  if (!isRecordType(type)) refuse('invalid', 'type');
+  if (!current && (await ledgerEntry(db, id))) refuse('notFound', 'id');
+
+  // A fast clock gains nothing. The stored stamp is a floor, in case our own clock has stepped back.
+  const editedAt = Math.min(stamp, Math.max(now, current?.editedAt ?? 0));
+  const definition = RECORDS[type];
+  if (definition.writer === 'owner' && current && editedAt < current.editedAt) return undefined;
+
+  for (const reference of referencesOf(type, id, userId, input)) {
+    const target = await ledgerEntry(db, reference.id);
+    if (target?.userId !== userId || target.type !== reference.type) refuse('notFound', reference.field);
+  }
+  const related = (await readHistory(db, userId, typesReadBy(type))) as History;
+  const value = admit(type, {
+    userId,
+    id,
+    input,
+    editedAt,
+    now,
+    profile,
+    current: current?.value ?? undefined,
+    related,
+  });
+  if (value) await requireExercises(db, definition.exerciseIds?.(value as never) ?? []);
+  return { type, id, value, editedAt } as Change;
+}

@@ -1,0 +1,75 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { fromKeys } from '@/domain/collections';
+import type { History, RecordType, Stored } from '@/domain/records/history';
+import { RECORD_TYPES } from '@/domain/records/registry';
+import type { Row } from '@/domain/sync';
+import type { AccountState, QueuedWrite } from './state';
+
+type Version = Omit<Row, 'seq'>;
+
+const storedCache = new WeakMap<Version, Stored<RecordType>>();
+
+/** The same row always gives the same object, so that lists redraw only what changed. */
+function toStored(version: Version): Stored<RecordType>[] {
+  if (!version.value) return [];
+  const stored = storedCache.get(version) ?? { ...version.value, id: version.id };
+  storedCache.set(version, stored);
+  return [stored];
+}
+
+const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
+
+function recordsSelector(
+  type: RecordType,
+): (state: Pick<AccountState, 'rows' | 'outbox'>) => Stored<RecordType>[] {
+  const pendingOfType = lruMemoize(
+    (outbox: QueuedWrite[]) => outbox.filter((write) => write.type === type && !write.problem),
+    { resultEqualityCheck: sameItems },
+  );
+  return createSelector(
+    [({ rows }: Pick<AccountState, 'rows' | 'outbox'>) => rows[type], ({ outbox }) => pendingOfType(outbox)],
+    (rows, pending) => {
+      const versions: Record<string, Version> = { ...rows };
+      for (const write of pending) versions[write.id] = write;
+      return Object.values(versions).flatMap(toStored);
+    },
+  );
+}
+
+const RECORD_SELECTORS = fromKeys(RECORD_TYPES, recordsSelector);
+
+/** Confirmed rows, with the outbox laid over them. */
+export function selectHistory<T extends RecordType>(
+  state: Pick<AccountState, 'rows' | 'outbox'>,
+  types: readonly T[],
+): Pick<History, T> {
+  return fromKeys(types, (type) => RECORD_SELECTORS[type](state)) as unknown as Pick<History, T>;
+}
+
+/** The version of a record that an edit starts from. */
+export function selectVersion(
+  { rows, outbox }: AccountState,
+  type: RecordType,
+  id: string,
+): Version | undefined {
+  return (
+    outbox.findLast((write) => write.id === id && write.type === type && !write.problem) ?? rows[type][id]
+  );
+}
+
+const selectOutbox = (state: AccountState): QueuedWrite[] => state.outbox;
+export const selectPending = createSelector(selectOutbox, (outbox) =>
+  outbox.filter(({ problem }) => !problem),
+);
+export const selectRejected = createSelector(selectOutbox, (outbox) =>
+  outbox.filter(({ problem }) => problem),
+);
+
+export type SaveState = 'saved' | 'pending' | 'failed';
+
+export function selectSaveState({ outbox }: AccountState, id: string): SaveState {
+  const write = outbox.findLast((queued) => queued.id === id);
+  if (!write) return 'saved';
+  return write.problem ? 'failed' : 'pending';
+}

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { EXPO_CLI, EXPO_ENV, runNode } from './run';
+import { exitWith, EXPO_CLI, EXPO_ENV, runNode } from './run';
 
 interface Target {
   name: string;
@@ -43,7 +43,9 @@ function fingerprint(sources: string[]): string {
   const hash = createHash('sha256');
   const inside = (folder: string): string[] =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name));
-  const paths = sources.flatMap((source) => (statSync(source).isDirectory() ? inside(source) : source));
+  const paths = sources
+    .filter(existsSync)
+    .flatMap((source) => (statSync(source).isDirectory() ? inside(source) : source));
   for (const path of paths.sort()) {
     if (statSync(path).isFile() && !path.includes('.test.')) hash.update(path).update(readFileSync(path));
   }
@@ -66,7 +68,4 @@ async function main(names: string[]): Promise<void> {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+main(process.argv.slice(2)).catch(exitWith);

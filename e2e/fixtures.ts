@@ -1,0 +1,70 @@
+import { test as base, expect } from '@playwright/test';
+import { controlNetwork } from './network';
+import { launchServer } from './server';
+
+export { expect };
+export { setOffline } from './network';
+
+// Chromium logs every failed request. A refusal by the API, or being offline, is the app's to handle.
+const EXPECTED = [/status of 4\d\d .* at http:\/\/[^/]+\/(?!app\/)/, /net::ERR_INTERNET_DISCONNECTED/];
+
+export async function signIn(page, { email, password }) {
+  await page.goto('/app/sign-in');
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  const button = page.getByRole('button', { name: 'Sign in', exact: true });
+  await button.click();
+  await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+}
+
+export const test = base.extend({
+  /** `test.use({ serverCommand: 'demo' })` runs the demo instead. */
+  serverCommand: ['start', { option: true }],
+
+  async server({ serverCommand }, use) {
+    const server = await launchServer(serverCommand);
+    await use(server);
+    await server.stop();
+    expect(server.loggedErrors(), 'errors logged by the server').toEqual([]);
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** Any error in any page fails the test, unless the test has passed a pattern for it to `allow`. */
+  async pageErrors({}, use) {
+    const errors = [];
+    const allowed = [...EXPECTED];
+    await use({
+      allow: (pattern) => allowed.push(pattern),
+      watch(context) {
+        context.on('weberror', (event) => errors.push(event.error().stack ?? String(event.error())));
+        context.on('console', (message) => {
+          if (message.type() === 'error') errors.push(`${message.text()} at ${message.location().url}`);
+        });
+      },
+    });
+    const unexpected = errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));
+    expect(unexpected, 'errors in the browser').toEqual([]);
+  },
+
+  async context({ context, pageErrors }, use) {
+    pageErrors.watch(context);
+    await controlNetwork(context);
+    await use(context);
+  },
+
+  /** Opens a page in a browser of its own, signed in as `person` if one is given. */
+  async open({ browser, baseURL, pageErrors }, use) {
+    const contexts = [];
+    await use(async (person, contextOptions) => {
+      const context = await browser.newContext({ baseURL, ...contextOptions });
+      contexts.push(context);
+      pageErrors.watch(context);
+      await controlNetwork(context);
+      const page = await context.newPage();
+      if (person) await signIn(page, person);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

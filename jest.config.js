@@ -1,0 +1,32 @@
+// These ship as ES modules or with Flow types, so Babel has to see them.
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+// `*.test.tsx` runs here, once as each phone. `*.test.ts` runs on Node, under vitest.
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/test/jest-setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

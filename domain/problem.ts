@@ -126,3 +126,8 @@ export function hasProblem(error: unknown, code: ProblemCode): boolean {
 export function problemIn(error: unknown): Problem {
   return error instanceof ProblemError ? error.problem : { code: 'serverError' };
 }
+
+/** Whether trying again, with nothing changed, might work. */
+export function isPassing({ code }: Problem): boolean {
+  return ['offline', 'timeout', 'serverError', 'storageFailed'].includes(code);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { compareText, daysBetween, type IsoDate } from '../calendar';
-import { BODY_WEIGHT_KG, GIRTH_CM, instant, isoDate, isWithin } from '../fields';
+import { amount, BODY_WEIGHT_KG, GIRTH_CM, instant, isoDate, isWithin } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, refuseFuture, type WithId } from '../records/definition';
 import { EPSILON } from '../units/convert';
@@ -14,6 +14,8 @@ export const measurementSchema = z.object({
 });
 type MeasurementInput = z.output<typeof measurementSchema>;
 export type Measurement = Required<MeasurementInput>;
+
+export const weighInSchema = z.object({ date: isoDate, valueMetric: amount(BODY_WEIGHT_KG) });
 
 export const measurement = defineRecord<MeasurementInput, Measurement>({
   schema: measurementSchema,

@@ -1,13 +1,49 @@
-import { common } from './common';
+import { account, people } from './account';
+import { admin } from './admin';
+import { auth } from './auth';
+import { builder } from './builder';
+import { coach } from './coach';
+import { common, tabs } from './common';
 import { fields } from './fields';
+import { figure } from './figure';
+import { fitting } from './fitting';
+import { intake } from './intake';
+import { library } from './library';
 import { mail } from './mail';
+import { onboarding } from './onboarding';
+import { plans } from './plans';
+import { player } from './player';
 import { problems } from './problems';
+import { badges, body, goals } from './progress';
+import { sync } from './sync';
+import { today } from './today';
+import { training } from './training';
 import { units } from './units';
 
 export const en = {
+  account,
+  admin,
+  auth,
+  badges,
+  body,
+  builder,
+  coach,
   common,
   fields,
+  figure,
+  fitting,
+  goals,
+  intake,
+  library,
   mail,
+  onboarding,
+  people,
+  plans,
+  player,
   problems,
+  sync,
+  tabs,
+  today,
+  training,
   units,
 };

@@ -1,0 +1,17 @@
+import type { AdminRoutes, AdminTabs } from '@/constants/routes';
+import { SettingsScreen } from '../account/settings-screen';
+import { createRoleNavigator } from '../navigation/role-navigator';
+import type { ScreenTable, TabTable } from '../navigation/route-table';
+import { PeopleScreen } from './people/people-screen';
+import { PersonScreen } from './people/person-screen';
+
+const tabs: TabTable<keyof AdminTabs> = {
+  People: { path: '', component: PeopleScreen, icon: 'people-outline', selectedIcon: 'people' },
+  More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
+};
+
+const screens: ScreenTable<keyof AdminRoutes> = {
+  Person: { path: 'people/:personId', component: PersonScreen },
+};
+
+export const AdminNavigator = createRoleNavigator({ tabs, screens });

@@ -1,0 +1,124 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip, Chips } from '@/components/ui/chip';
+import { ChooseOne } from '@/components/ui/choices';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Column, Row } from '@/components/ui/stack';
+import { ErrorState, QueryState } from '@/components/ui/states';
+import { Hint, Text } from '@/components/ui/text';
+import type { ScreenProps } from '@/constants/routes';
+import { useAccount } from '@/context/account';
+import type { Person } from '@/domain/people/account';
+import { useAction } from '@/hooks/use-action';
+import { formatDate } from '@/locales/dates';
+import { InviteDialog } from './invite-dialog';
+import { nameOf, PEOPLE_KEY, usePeople } from './use-people';
+
+function CoachChoice({ member, people }: { member: Person; people: Person[] }): ReactNode {
+  const { t } = useTranslation();
+  const { api, queries } = useAccount();
+  const { run, busy } = useAction();
+  const [chosen, setChosen] = useState<Person>();
+  const coaches = people.filter(({ role, hasSignedIn }) => role === 'coach' && hasSignedIn);
+  if (coaches.length === 0) return <Notice tone="accent" text={t('admin.noCoaches')} />;
+
+  async function reassign(coachId: string): Promise<void> {
+    await api
+      .request('PUT', `/admin/members/${member.id}/coach`, { coachId })
+      .finally(() => setChosen(undefined));
+    await queries.invalidateQueries({ queryKey: PEOPLE_KEY });
+  }
+
+  return (
+    <>
+      <ChooseOne
+        label={t('people.role.coach')}
+        value={member.coachId ?? undefined}
+        onChange={(id) => id !== member.coachId && setChosen(coaches.find((coach) => coach.id === id))}
+        options={coaches.map((coach) => ({
+          value: coach.id,
+          title: nameOf(coach),
+          detail: t('admin.coachWith', {
+            count: people.filter(({ coachId }) => coachId === coach.id).length,
+          }),
+        }))}
+      />
+      {chosen && (
+        <ConfirmDialog
+          title={t('admin.reassignTitle')}
+          text={t(member.coachId ? 'admin.reassignText' : 'admin.assignText', {
+            member: nameOf(member),
+            coach: nameOf(chosen),
+          })}
+          confirmTitle={t('admin.reassign')}
+          busy={busy}
+          onConfirm={() => run(() => reassign(chosen.id))}
+          onCancel={() => setChosen(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function PersonCards({ person, people }: { person: Person; people: Person[] }): ReactNode {
+  const { t } = useTranslation();
+  const [inviting, setInviting] = useState(false);
+  const { role, email, specialty, acceptingMembers, hasSignedIn, createdAt } = person;
+  return (
+    <>
+      <Card>
+        <Row gap="lg">
+          <Avatar name={nameOf(person)} size={64} />
+          <Column grow gap="none">
+            <Text bold>{email}</Text>
+            <Hint>{t('admin.since', { date: formatDate(createdAt.slice(0, 10), 'full') })}</Hint>
+          </Column>
+        </Row>
+        <Chips>
+          <Chip text={t(`people.role.${role}`)} />
+          {specialty && <Chip text={t(`people.specialty.${specialty}`)} />}
+          {role === 'coach' && hasSignedIn && (
+            <Chip
+              tone={acceptingMembers ? 'success' : 'neutral'}
+              text={t(acceptingMembers ? 'admin.accepting' : 'admin.notAccepting')}
+            />
+          )}
+        </Chips>
+      </Card>
+      {role === 'member' && <CoachChoice member={person} people={people} />}
+      {!hasSignedIn && (
+        <Button variant="secondary" title={t('admin.inviteAgain')} onPress={() => setInviting(true)} />
+      )}
+      {inviting && role !== 'member' && (
+        <InviteDialog invitee={{ email, role }} onClose={() => setInviting(false)} />
+      )}
+    </>
+  );
+}
+
+export function PersonDetail({ personId }: { personId: string }): ReactNode {
+  const query = usePeople();
+  const person = query.data?.find(({ id }) => id === personId);
+  return (
+    <Screen title={person && nameOf(person)}>
+      <QueryState query={query}>
+        {(people) =>
+          person ? (
+            <PersonCards person={person} people={people} />
+          ) : (
+            <ErrorState problem={{ code: 'notFound' }} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
+  return <PersonDetail personId={route.params.personId} />;
+}

@@ -1,0 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Person } from '@/domain/people/account';
+import { useList } from '@/hooks/use-server-data';
+
+export const PEOPLE_KEY = ['admin', 'people'];
+
+export const usePeople = (): UseQueryResult<Person[]> => useList('/admin/people', { keep: true });
+
+/** Until she has set up her account, a person is known only by her address. */
+export const nameOf = ({ name, email }: Person): string => name ?? email;

@@ -1,0 +1,56 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { DateTime } from 'luxon';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useTheme } from '@/context/theme';
+import type { IsoDate } from '@/domain/calendar';
+import { formatDate } from '@/locales/dates';
+import type { DateFieldProps } from './date-field-props';
+import { Field, useBoxStyles } from './field';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+// The picker works in the device's zone.
+const toDate = (date?: IsoDate): Date | undefined => (date ? DateTime.fromISO(date).toJSDate() : undefined);
+
+export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const boxes = useBoxStyles();
+  const [open, setOpen] = useState(false);
+  const shown = value ? formatDate(value, 'full') : t('common.choose');
+
+  return (
+    <Field {...field}>
+      <Touchable
+        label={t('common.labelled', { label: field.label, value: shown })}
+        style={[boxes.box, Boolean(field.error) && boxes.invalid]}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(!open);
+        }}
+      >
+        <Text grow>{shown}</Text>
+        <Icon name="calendar-outline" />
+      </Touchable>
+      {open && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          themeVariant={scheme}
+          accentColor={colors.accentText}
+          value={toDate(value || min || max) ?? new Date()}
+          minimumDate={toDate(min)}
+          maximumDate={toDate(max)}
+          onDismiss={() => setOpen(false)}
+          onValueChange={(_event, date) => {
+            setOpen(false);
+            onChange(DateTime.fromJSDate(date).toISODate() ?? value);
+          }}
+        />
+      )}
+    </Field>
+  );
+}

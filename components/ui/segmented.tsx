@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { radius, space } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
+import type { Option } from './choices';
+import { Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row wrap gap="none" align="stretch" role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <Text bold center variant="small" color={selected ? 'onAccent' : 'secondary'}>
+              {option.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    padding: 3,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.input + 1,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

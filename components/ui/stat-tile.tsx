@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/context/theme';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  value: string;
+  detail?: string;
+  edge?: ColorName;
+  icon?: IconName;
+  onPress?(): void;
+}
+
+export function StatTile({ label, value, detail, edge = 'accent', icon, onPress }: Props): ReactNode {
+  const { colors } = useTheme();
+  const shape = {
+    flex: 1,
+    minWidth: 92,
+    padding: space.md,
+    paddingLeft: space.md + 2,
+    borderRadius: radius.card,
+  };
+  return (
+    <Card gap="xs" onPress={onPress} style={[shape, { overflow: 'hidden' }]}>
+      <View
+        style={{ position: 'absolute', left: 0, top: 0, bottom: 0, width: 4, backgroundColor: colors[edge] }}
+      />
+      <Row gap="xs">
+        <Text grow variant="caption" color="secondary">
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={16} color={edge === 'accent' ? 'accentText' : edge} />}
+      </Row>
+      <Text variant={value.length > 8 ? 'heading' : 'figure'}>{value}</Text>
+      {detail ? (
+        <Text variant="caption" bold={Boolean(onPress)} color={onPress ? 'accentText' : 'secondary'}>
+          {detail}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+export function StatTiles({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius, space } from '@/constants/theme';
+import { themedStyles } from '@/context/theme';
+import { ToastContext, type Toast } from '@/context/toast';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
+// Clears a tab bar or a pinned button.
+const LIFT = 92;
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast>();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => setToast(undefined), toast.action || toast.failed ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act(): void {
+    setToast(undefined);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View role="status" style={[styles.dock, { bottom: insets.bottom + LIFT }]}>
+        {toast && (
+          <Row style={[styles.toast, !toast.action && styles.untouchable]}>
+            <Icon
+              name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
+              color={toast.failed ? 'danger' : 'success'}
+            />
+            <Text variant="small" style={styles.text}>
+              {toast.text}
+            </Text>
+            {toast.action && <Button compact variant="quiet" title={toast.action.title} onPress={act} />}
+          </Row>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dock: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: layout.narrowColumn,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  untouchable: { pointerEvents: 'none' },
+  text: { paddingVertical: space.md },
+}));

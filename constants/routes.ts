@@ -1,0 +1,99 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  AskForLink: { reason: 'sign-in' | 'password' };
+};
+
+export type OnboardingRoutes = {
+  ChooseUnits: undefined;
+  AboutYou: undefined;
+  YourGoal: undefined;
+  Permissions: undefined;
+};
+
+/** Every role has these. */
+export type AccountRoutes = {
+  Settings: undefined;
+  Password: undefined;
+  Unsaved: undefined;
+};
+
+/** A member opens these about herself. A coach opens them with a `memberId`, read-only. */
+export type SharedRoutes = {
+  Plan: { planId: string; memberId?: string };
+  Workout: { workoutId: string; memberId?: string };
+  WorkoutLog: { logId: string; memberId?: string };
+};
+
+export type LibraryRoutes = {
+  Exercise: { exerciseId: string };
+};
+
+export type MemberTabs = {
+  Today: undefined;
+  Plans: { view?: 'week' | 'plans' | 'history' } | undefined;
+  Progress: { view?: 'goals' | 'body' | 'badges' } | undefined;
+};
+
+export type MemberRoutes = {
+  Player: undefined;
+  WorkoutSummary: { logId: string };
+  Intake: undefined;
+  Suggestions: undefined;
+  Suggestion: { templateId: string };
+};
+
+export type CoachTabs = {
+  Members: { selected?: string } | undefined;
+  Templates: { selected?: string } | undefined;
+  Exercises: { selected?: string } | undefined;
+  More: undefined;
+};
+
+export type CoachRoutes = {
+  Member: { memberId: string };
+  /** With a member, it starts by choosing a plan. With a template, it starts by choosing members. */
+  Assign: { memberId?: string; templateId?: string };
+};
+
+export type BuilderRoutes = {
+  /** A new plan, a template, or a member's live plan. */
+  Builder: { templateId?: string; memberId?: string; planId?: string } | undefined;
+};
+
+export type AdminTabs = {
+  People: { selected?: string } | undefined;
+  More: undefined;
+};
+
+export type AdminRoutes = {
+  Person: { personId: string };
+};
+
+export type TabRoutes = MemberTabs & CoachTabs & AdminTabs;
+
+export type Routes = AuthRoutes &
+  OnboardingRoutes &
+  AccountRoutes &
+  SharedRoutes &
+  LibraryRoutes &
+  BuilderRoutes &
+  MemberRoutes &
+  CoachRoutes &
+  AdminRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+/** The props of the screen for a route. */
+export interface ScreenProps<Name extends keyof (Routes & TabRoutes)> {
+  route: { params: (Routes & TabRoutes)[Name] };
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges with the library's own declaration.
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,25 @@
+import { shallowEqual } from 'react-redux';
+import { useSubjectState } from '@/context/subject';
+import type { History, RecordType, Stored } from '@/domain/records/history';
+import { unitsOf, type Units } from '@/domain/units/convert';
+import { selectHistory } from '@/store/selectors';
+
+/** The records on show, with unsent changes laid over them. It changes only when one of these types does. */
+export function useHistory<T extends RecordType>(types: readonly T[]): Pick<History, T> {
+  return useSubjectState((state) => selectHistory(state, types), shallowEqual);
+}
+
+export function useRecords<T extends RecordType>(type: T): History[T] {
+  return useSubjectState((state) => selectHistory(state, [type])[type]);
+}
+
+/** Screens behind a role's navigator always have one. */
+export function useProfile(): Stored<'profile'> {
+  const [profile] = useRecords('profile');
+  if (!profile) throw new Error('The profile was read before it had loaded.');
+  return profile;
+}
+
+export function useUnits(): Units {
+  return unitsOf(useProfile());
+}

@@ -1,0 +1,50 @@
+import type { Role, Specialty } from '@/domain/people/account';
+
+export const account = {
+  settings: 'Settings',
+  settingsOf: 'Settings for {{name}}',
+  staffProfile: 'Your profile',
+  units: 'Units',
+  unitSystem: 'Measurements',
+  system: { metric: 'Metric', imperial: 'Imperial' },
+  bodyUnit: 'Body weight',
+  loadUnit: 'Weights you lift',
+  weightUnit: { kg: 'Kilograms', lb: 'Pounds', st: 'Stone and pounds' },
+  appearance: 'Appearance',
+  theme: { dark: 'Dark', light: 'Light', system: 'System' },
+  changePassword: 'Change password',
+  choosePassword: 'Choose a password',
+  newPassword: 'New password',
+  savePassword: 'Save password',
+  passwordSaved: 'Password saved.',
+  passwordSignsOut: 'Saving a new password signs you out on your other devices.',
+  passwordAfterLink: 'You are signed in. Choose a password for next time, or carry on with e-mailed links.',
+  signOut: 'Sign out',
+  unsentTitle: 'Some things are only on this device',
+  unsentText_one: '1 change or unfinished item has not reached the server. Signing out deletes it for good.',
+  unsentText_other:
+    '{{count}} changes or unfinished items have not reached the server. Signing out deletes them for good.',
+  signOutAnyway: 'Delete and sign out',
+  staySignedIn: 'Stay signed in',
+};
+
+export const people = {
+  role: { member: 'Member', coach: 'Coach', admin: 'Admin' } satisfies Record<Role, string>,
+  specialty: {
+    personalTrainer: 'Personal trainer',
+    dietitian: 'Dietitian',
+    nutritionist: 'Nutritionist',
+    doctor: 'Doctor',
+    psychologist: 'Psychologist',
+    counsellor: 'Counsellor',
+    menopauseSpecialist: 'Menopause specialist',
+    behaviourSpecialist: 'Mindset and behaviour specialist',
+    other: 'Other specialist',
+  } satisfies Record<Specialty, string>,
+  takesMembers: 'Taking new members',
+  notNow: 'Not for now',
+  yourCoachIs: 'Your coach: {{name}}',
+  unnamedCoach: 'just joining',
+  noCoach: 'You have no coach yet',
+  noCoachText: 'You will be matched as soon as one is free.',
+};

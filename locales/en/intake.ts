@@ -1,0 +1,48 @@
+import type { Intake } from '@/domain/training/intake';
+
+export const intake = {
+  title: 'Your training',
+  summaryHint: 'Days, equipment and sore joints',
+  intro:
+    'Your answers shape every plan that you get. Only you and your coach see them, and you can change them at any time.',
+  experienceLabel: 'How much have you trained before?',
+  experience: {
+    beginner: 'Little or never',
+    intermediate: 'On and off',
+    advanced: 'Regularly, for over a year',
+  },
+  daysLabel: 'Which days could you train?',
+  minutesLabel: 'How long have you got?',
+  timeLabel: 'When do you prefer?',
+  time: { '07:00': 'Morning', '12:30': 'Midday', '18:00': 'Evening', any: 'Any time' },
+  equipmentLabel: 'What do you have to hand?',
+  equipmentHint: 'A wall and some floor are enough to start.',
+  weightsLabel: 'Which weights do you own?',
+  weightsHint: 'Put a space between them, such as 2 3 5. Leave it blank if you use a gym.',
+  jointsLabel: 'Is anything sore?',
+  jointsHint: 'Plans will leave out exercises that load it.',
+  healthLabel: 'Do any of these apply to you?',
+  health: {
+    heart: 'A heart condition or high blood pressure',
+    chestPain: 'Chest pain, at rest or when active',
+    dizziness: 'Dizziness or fainting in the past year',
+    longTermCondition: 'Another long-term condition',
+    pregnancy: 'Pregnant, or gave birth in the past six months',
+    toldToTakeCare: 'A doctor has advised care with exercise',
+  } satisfies Record<Intake['healthFlags'][number], string>,
+  doctorTitle: 'Please see a doctor before you start',
+  doctorText: 'Your coach will see this answer, and only gentle plans will be suggested.',
+  menopauseLabel: 'Menopause (optional)',
+  menopause: {
+    none: 'Leave this out',
+    peri: 'Perimenopause',
+    menopause: 'Menopause',
+    post: 'After menopause',
+  },
+  saved: 'Your answers are saved.',
+  skip: 'Skip',
+  unansweredTitle: 'Make it fit you',
+  unansweredText: 'A minute of questions about your days, equipment and joints.',
+  answer: 'Answer',
+  leaveTitle: 'Leave without saving?',
+};

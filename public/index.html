@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#0D1117" />
+    <title>Weight Loss Coaching</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #0d1117;
+        color: #fff;
+        /* Each weight is a font of its own, which the browser must not thicken again. */
+        font-synthesis: none;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #868e9688 transparent;
+      }
+      div:has(> input[type='date']:focus-within) {
+        outline: 2px solid #c47f0e;
+        outline-offset: -1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Weight Loss Coaching needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,84 @@
+import type { Tokens } from '@/domain/people/account';
+import { problemIn, type Problem } from '@/domain/problem';
+import { createTurns } from '@/services/in-turn';
+import { write } from '@/services/key-value-store';
+import { storage } from '@/services/storage';
+import { vault } from '@/services/tokens';
+import { openAccount, type Account } from './account';
+
+export type Session =
+  | { status: 'opening' }
+  | { status: 'unreadable'; problem: Problem }
+  | { status: 'signedOut'; expired: boolean }
+  | { status: 'signedIn'; account: Account };
+
+const KEY = 'signed-in-user';
+const SIGN_OUT_WAIT_MS = 3000;
+
+const inTurn = createTurns();
+const listeners = new Set<() => void>();
+let current: Session = { status: 'opening' };
+
+function become(next: Session): void {
+  current = next;
+  for (const listener of listeners) listener();
+}
+
+async function enter(userId: string): Promise<void> {
+  const expire = (): void => void inTurn(() => leave(account, { expired: true }));
+  const account = await openAccount(userId, expire);
+  become({ status: 'signedIn', account });
+}
+
+/** An expired sign-in keeps her unsent changes, for when she signs in again. Signing out wipes them. */
+async function leave(account: Account, { expired }: { expired: boolean }): Promise<void> {
+  if (current.status !== 'signedIn' || current.account !== account) return;
+  become({ status: 'signedOut', expired });
+  // Another tab may by now be signed in as someone else.
+  await storage.update([KEY], (entries) => (entries.get(KEY) === account.userId ? [[KEY, null]] : []));
+  await account.close({ wipe: !expired });
+  await vault.save(undefined);
+}
+
+/** Who is signed in on this device. */
+export const session = {
+  get: (): Session => current,
+  subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+
+  /** Needs no network: the app opens on what the device holds. */
+  restore: (): Promise<void> =>
+    inTurn(async () => {
+      if (current.status === 'signedIn') return;
+      const userId = (await storage.read(KEY)).get(KEY);
+      if (userId) await enter(userId);
+      else become({ status: 'signedOut', expired: false });
+    }).catch((error: unknown) => {
+      const problem = problemIn(error);
+      become({
+        status: 'unreadable',
+        problem: problem.code === 'serverError' ? { code: 'storageFailed' } : problem,
+      });
+    }),
+
+  signIn: (tokens: Tokens): Promise<void> =>
+    inTurn(async () => {
+      const before = current.status === 'signedIn' ? current.account : undefined;
+      const sameUser = before?.userId === tokens.userId;
+      if (!sameUser) await before?.close({ wipe: false });
+      await vault.save(tokens);
+      await write(storage, [[KEY, tokens.userId]]);
+      if (!sameUser) await enter(tokens.userId);
+    }),
+
+  signOut: (account: Account): Promise<void> =>
+    inTurn(async () => {
+      // Offline the server cannot be told, but the device must still forget her.
+      await account.api
+        .request('POST', '/auth/logout', undefined, { timeout: SIGN_OUT_WAIT_MS })
+        .catch(() => undefined);
+      await leave(account, { expired: false });
+    }),
+};

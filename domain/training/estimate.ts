@@ -26,29 +26,38 @@ export function alternatesWith(item: PlanItem, neighbour: PlanItem | undefined):
   return item.supersetGroup !== null && item.supersetGroup === neighbour?.supersetGroup;
 }
 
+export interface ItemWithExercise {
+  item: PlanItem;
+  exercise: Exercise | undefined;
+}
+
 /** A superset rests once a round, for the longest of its rests. Nothing follows the last set. */
-export function estimateSeconds(
-  items: readonly PlanItem[],
-  exerciseAt: (item: PlanItem, index: number) => Exercise | undefined,
-): number {
+export function estimateSeconds(workout: readonly ItemWithExercise[]): number {
   let total = 0;
   let rounds = 0;
   let restSec = 0;
-  items.forEach((item, index) => {
-    const exercise = exerciseAt(item, index);
-    const continues = alternatesWith(item, items[index - 1]);
-    rounds = Math.max(continues ? rounds : 0, item.sets);
-    restSec = Math.max(continues ? restSec : 0, item.restSec);
+  let previous: PlanItem | undefined;
+  for (const { item, exercise } of workout) {
+    if (alternatesWith(item, previous)) {
+      total += CHANGEOVER_SEC * item.sets;
+      rounds = Math.max(rounds, item.sets);
+      restSec = Math.max(restSec, item.restSec);
+    } else {
+      if (previous) total += rounds * restSec + CHANGEOVER_SEC;
+      rounds = item.sets;
+      restSec = item.restSec;
+    }
     total += item.sets * setSeconds(item, exercise) * (exercise?.perSide ? 2 : 1);
-    if (index > 0) total += CHANGEOVER_SEC * (continues ? item.sets : 1);
-    if (!alternatesWith(item, items[index + 1])) total += rounds * restSec;
-  });
-  return total - restSec;
+    previous = item;
+  }
+  return total + (rounds - 1) * restSec;
 }
 
 /** Whole minutes, rounded up. */
 export function estimateMinutes(items: readonly PlanItem[], exercises: ExerciseLookup): number {
-  return Math.ceil(estimateSeconds(items, ({ exerciseId }) => exercises.get(exerciseId)) / 60);
+  return Math.ceil(
+    estimateSeconds(items.map((item) => ({ item, exercise: exercises.get(item.exerciseId) }))) / 60,
+  );
 }
 
 /** Main strength sets only. A set counts 1 for its main muscle, and a half for each other muscle. */

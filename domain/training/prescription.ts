@@ -13,14 +13,29 @@ export const clamp = (value: number, { min, max }: Limits): number => Math.min(m
 const clampWhole = (value: number | null, limits: Limits) =>
   value === null ? null : clamp(Math.round(value), limits);
 
-export function withinLimits(item: PlanItem): PlanItem {
+export type Revision = Partial<Omit<PlanItem, 'section' | 'supersetGroup'>>;
+
+/** The item with changes made, kept within the schema. Spelled out, as a spread here slows fitting badly. */
+export function revise(item: PlanItem, changes: Revision): PlanItem {
+  const {
+    reps = item.reps,
+    repsMax = item.repsMax,
+    loadKg = item.loadKg,
+    durationSec = item.durationSec,
+    distanceM = item.distanceM,
+  } = changes;
   return {
-    ...item,
-    reps: clampWhole(item.reps, REPS),
-    repsMax: clampWhole(item.repsMax, REPS),
-    loadKg: item.loadKg === null ? null : clamp(item.loadKg, LOAD_KG),
-    durationSec: clampWhole(item.durationSec, DURATION_SEC),
-    distanceM: item.distanceM === null ? null : clamp(item.distanceM, DISTANCE_M),
+    exerciseId: changes.exerciseId ?? item.exerciseId,
+    sets: changes.sets ?? item.sets,
+    reps: clampWhole(reps, REPS),
+    repsMax: clampWhole(repsMax, REPS),
+    loadKg: loadKg === null ? null : clamp(loadKg, LOAD_KG),
+    durationSec: clampWhole(durationSec, DURATION_SEC),
+    distanceM: distanceM === null ? null : clamp(distanceM, DISTANCE_M),
+    restSec: changes.restSec ?? item.restSec,
+    section: item.section,
+    supersetGroup: item.supersetGroup,
+    note: changes.note ?? item.note,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Exercise, ExerciseLookup } from './exercise';
 import { MAX_WEEKS, type PlanItem, type WorkoutOutline } from './plan';
-import { lighten, withinLimits } from './prescription';
+import { lighten, revise } from './prescription';
 
 /** What each step adds to the main exercises. Warm-ups and cool-downs stay as they are. */
 export interface Progression {
@@ -23,8 +23,7 @@ function advance(item: PlanItem, steps: number, progression: Progression, exerci
   const { reps, keepRanges, loadKg = 0, seconds, cardioSeconds = seconds, distanceM } = progression;
   const grown = (value: number | null, step = 0) => (value === null ? null : value + step * steps);
   const repStep = keepRanges && item.repsMax !== null ? 0 : reps;
-  return withinLimits({
-    ...item,
+  return revise(item, {
     reps: grown(item.reps, repStep),
     repsMax: grown(item.repsMax, repStep),
     loadKg: grown(item.loadKg, exercise?.kind === 'assisted' ? -loadKg : loadKg),

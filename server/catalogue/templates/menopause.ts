@@ -12,7 +12,7 @@ function block(sets: number, range: [number, number], stage: number) {
       reps('glute-bridge', 2, 10 + stage * 3),
       timed('single-leg-stand', 2, 15 + stage * 10),
     ]),
-    cardioSession('Brisk walk', [timed('brisk-walk', 1, (14 + stage * 6) * 60)]),
+    cardioSession('Walk', [timed('brisk-walk', 1, (14 + stage * 6) * 60)]),
     strengthSession('Strength B', [
       lift('dumbbell-romanian-deadlift', sets, range, rest),
       lift('dumbbell-shoulder-press', sets, range, rest),

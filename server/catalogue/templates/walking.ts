@@ -3,21 +3,21 @@ import { cardioSession, strengthSession } from './sessions';
 import { starter } from './starter';
 
 const block = (minutes: number, distanceM: number, count: number) => [
-  cardioSession('Brisk walk', [timed('brisk-walk', 1, minutes * 60)]),
+  cardioSession('Short walk', [timed('brisk-walk', 1, minutes * 60)]),
   strengthSession('Strength for walking', [
     reps('half-squat', 2, count),
     reps('wall-push-up', 2, count),
     reps('glute-bridge', 2, count),
     reps('calf-raise', 2, count + 2),
   ]),
-  cardioSession('Easy walk', [timed('easy-walk', 1, (minutes + 4) * 60)]),
+  cardioSession('Steady walk', [timed('easy-walk', 1, (minutes + 4) * 60)]),
   cardioSession('Longer walk', [distance('walk-for-distance', distanceM)]),
 ];
 
 export const walking = starter('walking', {
   title: 'Walking, week by week',
   description:
-    'Three walks and one short strength workout a week. Time allowing, the brisk walk grows from 10 minutes to 26, and the longer walk from 1.6 km (a mile) to 4 km (two and a half miles).',
+    'Three walks and one short strength workout a week. Time allowing, the short, brisk walk grows from 10 minutes to 26, and the longer walk from 1.6 km (a mile) to 4 km (two and a half miles).',
   level: 'beginner',
   focus: 'walking',
   gentle: true,

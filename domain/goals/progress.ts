@@ -13,7 +13,7 @@ export type GoalEvidence = Pick<History, (typeof GOAL_EVIDENCE)[number]>;
 interface Readings {
   start: number;
   current: number;
-  /** Every value that the goal has had, oldest first. */
+  /** Every value that the goal has had. Those since its start come oldest first. */
   past: { date: IsoDate; value: number }[];
 }
 
@@ -27,14 +27,41 @@ function weightReadings(goal: Goal, measurements: History['measurement']): Readi
   };
 }
 
-function weeklyWorkoutReadings({ workoutLog, profile }: GoalEvidence, today: IsoDate): Readings {
+/** A count can already stand at its target on the goal's first day, with nothing logged that day. */
+function openingReading(
+  { startDate }: Goal,
+  today: IsoDate,
+  valueOn: (day: IsoDate) => number,
+): Readings['past'] {
+  return startDate <= today ? [{ date: startDate, value: valueOn(startDate) }] : [];
+}
+
+function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence, today: IsoDate): Readings {
   const weekStart = profile[0]?.weekStart ?? 1;
   const dates = workoutLog.filter(countsAsWorkout).map(({ date }) => date);
   const weeks = groupBy(dates.sort(compareText), (date) => startOfWeek(date, weekStart));
+  const past = [...weeks.values()].flatMap((week) => week.map((date, index) => ({ date, value: index + 1 })));
+  const countOn = (day: IsoDate): number =>
+    weeks.get(startOfWeek(day, weekStart))?.filter((date) => date <= day).length ?? 0;
   return {
     start: 0,
     current: weeks.get(startOfWeek(today, weekStart))?.length ?? 0,
-    past: [...weeks.values()].flatMap((week) => week.map((date, index) => ({ date, value: index + 1 }))),
+    past: [...openingReading(goal, today, countOn), ...past],
+  };
+}
+
+function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
+  const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
+  const past = streakDays(logs).map(({ log, streak }) => ({ date: log.date, value: streak }));
+  const streakOn = (day: IsoDate): number =>
+    currentStreak(
+      logs.filter(({ date }) => date <= day),
+      day,
+    );
+  return {
+    start: 0,
+    current: currentStreak(logs, today),
+    past: [...openingReading(goal, today, streakOn), ...past],
   };
 }
 
@@ -43,12 +70,9 @@ function readingsFor(goal: Goal, evidence: GoalEvidence, today: IsoDate): Readin
     case 'weight':
       return weightReadings(goal, evidence.measurement);
     case 'workoutsPerWeek':
-      return weeklyWorkoutReadings(evidence, today);
-    case 'habitStreak': {
-      const logs = evidence.habitLog.filter(({ habitId }) => habitId === goal.habitId);
-      const past = streakDays(logs).map(({ log, streak }) => ({ date: log.date, value: streak }));
-      return { start: 0, current: currentStreak(logs, today), past };
-    }
+      return weeklyWorkoutReadings(goal, evidence, today);
+    case 'habitStreak':
+      return streakReadings(goal, evidence, today);
     // No record type feeds these two, so they stand at their start.
     case 'steps':
       return { start: 0, current: 0, past: [] };

@@ -8,6 +8,8 @@ import { checkTargetWeight, judgeDeadline } from './safety';
 
 type Related = GoalEvidence & { goal: readonly WithId<Goal>[] };
 
+const EDITABLE = ['target', 'deadline', 'title', 'habitId'] as const;
+
 function checkWeightGoal(
   goal: Goal,
   from: { date: IsoDate; weightKg: number },
@@ -34,8 +36,10 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
     const value: Goal = { ...input, type, startValue, startMeasurementId, startDate };
     const before = current && goalProgress(current, related, today);
 
+    const edited = EDITABLE.find((field) => value[field] !== current?.[field]);
+    if (before?.achievedOn && edited) refuse('goalAchieved', edited);
+
     if (value.target !== current?.target || value.deadline !== current.deadline) {
-      if (before?.achievedOn) refuse('goalAchieved', 'target');
       const from = before
         ? { date: today, weightKg: before.current }
         : { date: startDate, weightKg: startValue };

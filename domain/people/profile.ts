@@ -36,6 +36,7 @@ export const profile = defineRecord({
   writer: 'owner',
   sharedWithCoach: true,
   permanent: true,
+  key: ['userId'],
   shard: () => 'all',
   settle(input: Profile, { current, today }: { current?: Profile; today: IsoDate }): Profile {
     const birthYear = input.birthYear ?? current?.birthYear ?? null;

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { admitted, problemFrom, stored, weighIn } from '@/test/records';
+import { addDays } from '../calendar';
+import { judgeDeadline } from './safety';
+
+const TODAY = '2027-06-15';
+const LOSS = { type: 'weight', unit: 'kg', startValue: 90, target: 80 };
+const current = stored('goal', { ...LOSS, startDate: '2027-06-01' });
+const save = (changes, context) =>
+  admitted('goal', { ...LOSS, ...changes }, { at: `${TODAY}T09:00:00Z`, ...context });
+const problemWith = (changes, context) => problemFrom(() => save(changes, context));
+
+test('a target equal to the start, or under BMI 18.5, is refused', () => {
+  expect(problemWith({ target: 90 }).code).toBe('targetEqualsStart');
+  expect(problemWith({ type: 'custom', target: 90 }).code).toBe('targetEqualsStart');
+  expect(problemWith({ target: 50.3 }, { heightCm: 165 }).code).toBe('targetTooLow');
+});
+
+test.each([
+  [70, 'steady'],
+  [69, 'brisk'],
+  [47, 'brisk'],
+  [46, 'unsafe'],
+])('10 kg in %i days is %s', (days, pace) => {
+  expect(judgeDeadline(-10, TODAY, addDays(TODAY, days)).pace).toBe(pace);
+});
+
+test('an unsafe deadline is refused with the nearest safe date, which is accepted', () => {
+  const { code, params } = problemWith({ deadline: '2027-07-01' });
+  expect([code, params.date]).toEqual(['deadlineTooSoon', '2027-08-01']);
+  expect(save({ deadline: params.date }).deadline).toBe(params.date);
+});
+
+test('there is one active weight goal at a time', () => {
+  expect(problemWith({}, { related: { goal: [current] } }).code).toBe('oneWeightGoal');
+  expect(problemWith({}, { related: { goal: [{ ...current, status: 'archived' }] } })).toBeUndefined();
+});
+
+test('editing keeps the start', () => {
+  const edited = save(
+    { target: 75, startValue: 85, startDate: TODAY },
+    { id: current.id, current, related: { goal: [current] } },
+  );
+  expect(edited).toMatchObject({ target: 75, startValue: 90, startDate: '2027-06-01' });
+});
+
+test('an achieved goal can be archived, but not edited', () => {
+  const context = { current, related: { measurement: [weighIn('2027-06-10', 80)] } };
+  expect(save({ status: 'archived' }, context).status).toBe('archived');
+  for (const edit of [
+    { target: 75 },
+    { deadline: '2028-01-01' },
+    { title: 'Summer' },
+    { habitId: current.id },
+  ]) {
+    expect(problemWith(edit, context)).toMatchObject({ code: 'goalAchieved', field: Object.keys(edit)[0] });
+  }
+});

@@ -53,8 +53,14 @@ export async function openServices(settings: Settings, options: ServiceOptions =
     log.error(error instanceof Error ? error.stack : String(error));
 
   const { DATABASE_URL } = settings;
-  const db = DATABASE_URL ? openPostgres(DATABASE_URL, reportError) : openSqlite(sqliteFile);
-  await migrate(db);
+  let db: Db;
+  try {
+    db = DATABASE_URL ? openPostgres(DATABASE_URL, reportError) : openSqlite(sqliteFile);
+    await migrate(db);
+  } catch (error) {
+    const setting = DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new OperatorError(`Cannot open the database. Check ${setting}. (${String(error)})`);
+  }
   await db
     .insertInto('service')
     .values({ id: 1, epoch: randomUUID(), catalogueHash: '', isDemo: isDemo ? 1 : 0 })

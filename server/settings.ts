@@ -4,6 +4,7 @@ import { z } from 'zod';
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const PROXY_RULE = 'must be the number of proxies in front of the server, such as 1';
 const SCALE_RULE = 'must be a number above 0';
 
 const environmentSchema = z.object({
@@ -22,6 +23,7 @@ const environmentSchema = z.object({
     .optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
+  TRUST_PROXY: z.coerce.number(PROXY_RULE).int(PROXY_RULE).min(0, PROXY_RULE).default(0),
   RATE_LIMIT_SCALE: z.coerce.number(SCALE_RULE).positive(SCALE_RULE).default(1),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')

@@ -67,18 +67,19 @@ export const authRoutes = [
     async handle(call) {
       const { services, body, request, limit } = call;
       await limit('password', `${body.email} ${request.ip}`);
-      const byEmail = (db: Services['db']) =>
-        db
-          .selectFrom('account')
-          .select(['id', 'passwordHash'])
-          .where('email', '=', body.email)
-          .executeTakeFirst();
-      const { passwordHash = null } = (await byEmail(services.db)) ?? {};
+      const known = services.db.selectFrom('account').select('passwordHash').where('email', '=', body.email);
+      const { passwordHash = null } = (await known.executeTakeFirst()) ?? {};
       if (!(await services.passwords.verify(body.password, passwordHash))) refuse('wrongCredentials');
       const tokens = await services.transact(async (tx) => {
-        // The password may have been changed while it was being checked.
-        const found = await byEmail(tx.db);
-        return found?.passwordHash === passwordHash ? signIn(tx, found.id) : refuse('wrongCredentials');
+        // The password may have changed while it was being checked. The update locks out a change until we commit.
+        const unchanged = await tx.db
+          .updateTable('account')
+          .set({ passwordHash })
+          .where('email', '=', body.email)
+          .where('passwordHash', '=', passwordHash)
+          .returning('id')
+          .executeTakeFirst();
+        return signIn(tx, unchanged?.id ?? refuse('wrongCredentials'));
       });
       return deliver(call, tokens);
     },
@@ -91,7 +92,7 @@ export const authRoutes = [
     body: account.linkRequestSchema.extend({ token: account.token }).partial(),
     reply: tokensSchema.partial(),
     async handle(call) {
-      const { services, body, caller, response, limit } = call;
+      const { services, body, caller, request, response, limit } = call;
       const { token } = body;
       if (token === undefined) {
         const { email, resetPassword } = parse(account.linkRequestSchema, body);
@@ -102,6 +103,8 @@ export const authRoutes = [
         response.status(202);
         return {};
       }
+      // Taken for a stranger, the owner of a lapsed token would lose her password. She can refresh and try again.
+      if (!caller && request.get('Authorization')) refuse('unauthorized');
       const tokens = await services.transact(async (tx) => {
         await lockPeople(tx);
         const userId = (await spendLink(tx, token)).userId ?? refuse('linkExpired');

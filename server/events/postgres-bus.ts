@@ -18,6 +18,7 @@ export async function createPostgresBus(
   let listener: pg.Client;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
+  const sending = new Set<Promise<unknown>>();
 
   async function listen(): Promise<void> {
     listener = new pg.Client({ connectionString });
@@ -38,12 +39,17 @@ export async function createPostgresBus(
     subscribe: local.subscribe,
     publish(event) {
       local.publish(event);
-      sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ from: self, event })})`.execute(db).catch(onError);
+      const sent = sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ from: self, event })})`
+        .execute(db)
+        .catch(onError)
+        .finally(() => sending.delete(sent));
+      sending.add(sent);
     },
     async close() {
       closed = true;
       clearTimeout(retry);
-      await Promise.all([listener.end(), local.close()]);
+      // The pool closes next, and would drop whatever still waits for a connection.
+      await Promise.all([...sending, listener.end(), local.close()]);
     },
   };
 }

@@ -51,7 +51,8 @@ function handlerFor(
 }
 
 export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
-  const app = express();
+  // Behind a proxy that is not trusted, every visitor has its address and shares one rate limit.
+  const app = express().set('trust proxy', services.settings.TRUST_PROXY);
   const limit = createLimiter(services.settings.RATE_LIMIT_SCALE);
   const secure = services.publicUrl.startsWith('https:');
 

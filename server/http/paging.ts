@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text, whole } from '@/domain/fields';
+import { refuse } from '@/domain/problem';
 
 export const MAX_PAGE = 1000;
 
@@ -30,5 +31,8 @@ export function pageOf<Item extends { id: string }>(
   all: readonly Item[],
   { limit, after }: PageQuery,
 ): Page<Item> {
-  return toPage(all.slice(all.findIndex(({ id }) => id === after) + 1), limit, ({ id }) => id);
+  const start = all.findIndex(({ id }) => id === after) + 1;
+  // Starting again from the top would give the caller some items twice.
+  if (after && start === 0) refuse('invalid', 'after');
+  return toPage(all.slice(start), limit, ({ id }) => id);
 }

@@ -14,6 +14,12 @@ function ledgerEntry(db: Db, id: string): Promise<{ userId: string; type: Record
   return db.selectFrom('ledger').select(['userId', 'type']).where('id', '=', id).executeTakeFirst();
 }
 
+/** An account's id is kept for its profile, which may not have been made yet. */
+async function isTaken(db: Db, id: string): Promise<boolean> {
+  const account = db.selectFrom('account').select('id').where('id', '=', id);
+  return Boolean((await ledgerEntry(db, id)) ?? (await account.executeTakeFirst()));
+}
+
 export interface Owner {
   userId: string;
   profile: Profile | undefined;
@@ -27,7 +33,7 @@ export async function judge(
   current: Row | undefined,
 ): Promise<Change | undefined> {
   if (!isRecordType(type)) refuse('invalid', 'type');
-  if (!current && (await ledgerEntry(db, id))) refuse('notFound', 'id');
+  if (!current && (await isTaken(db, id))) refuse('notFound', 'id');
 
   // A fast clock gains nothing. The stored stamp is a floor, in case our own clock has stepped back.
   const editedAt = Math.min(stamp, Math.max(now, current?.editedAt ?? 0));

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { RECORD_TYPES } from '@/domain/records/registry';
+import { putSamples } from '@/test/samples';
+import { startServer } from '@/test/server';
+import { ROUTES } from './routes';
+
+// Who may do what is written out here, apart from the policy, so that the two check each other.
+
+// The owner goes last, in case her call ends her account. `loner` is a member with no coach.
+const EVERYONE = ['anonymous', 'admin', 'otherCoach', 'loner', 'otherMember', 'ownCoach', 'owner'];
+const SIGNED_IN = EVERYONE.filter((who) => who !== 'anonymous');
+const MEMBERS = ['owner', 'otherMember', 'loner'];
+const COACHES = ['ownCoach', 'otherCoach'];
+
+/**
+ * Those not allowed get `refusal`, or 401 when anonymous. An empty body is enough, since a 400 shows that the
+ * caller was let in. `:id` and `:memberId` are the owner's, and `:planId` and the like name her sample records.
+ * `prepare(world)` may give other `{ params, body }`.
+ */
+const only = (allowed, refusal = 403, prepare = undefined) => ({ allowed, refusal, prepare });
+const anyone = only(EVERYONE);
+const signedIn = only(SIGNED_IN);
+const admin = only(['admin']);
+const ownerOrCoach = only(['owner', 'ownCoach'], 404);
+
+const ROUTE_ACCESS = {
+  'GET /health': anyone,
+  'GET /service': anyone,
+  'GET /openapi.json': anyone,
+  'POST /auth/signup': anyone,
+  'POST /auth/login': anyone,
+  'POST /auth/magic': anyone,
+  'POST /auth/refresh': only(EVERYONE, 403, () => ({ body: { refreshToken: '' } })),
+  'POST /auth/first-admin': anyone,
+  'POST /auth/logout': signedIn,
+  'PUT /me/password': signedIn,
+  'GET /me': signedIn,
+  'POST /me/onboarding': only(MEMBERS),
+  'PUT /me/staff-profile': only([...COACHES, 'admin']),
+  'GET /admin/people': admin,
+  'POST /admin/invites': admin,
+  'PUT /admin/members/:memberId/coach': admin,
+  'POST /sync': signedIn,
+  'GET /members/:id/workouts': ownerOrCoach,
+  'GET /members/:id/measurements': ownerOrCoach,
+  'GET /members/:id/meals': ownerOrCoach,
+  'GET /members/:id/goals': ownerOrCoach,
+  'GET /members/:id/badges': ownerOrCoach,
+  'GET /members/:id/records': ownerOrCoach,
+  'GET /exercises': signedIn,
+  'GET /plan-templates': signedIn,
+  'GET /badges': signedIn,
+};
+
+const hers = { readers: ['owner', 'ownCoach'], editors: ['owner'], deleters: ['owner'] };
+const givenToHer = { ...hers, editors: [], deleters: [] };
+
+const RECORD_ACCESS = {
+  profile: { ...hers, deleters: [] },
+  intake: hers,
+  measurement: hers,
+  mealEntry: hers,
+  habit: hers,
+  habitLog: hers,
+  plan: givenToHer,
+  planWorkout: givenToHer,
+  planPause: hers,
+  workoutChange: hers,
+  workoutLog: hers,
+  goal: hers,
+  userBadge: givenToHer,
+};
+
+async function makeWorld() {
+  const server = await startServer();
+  const ownCoach = await server.coach();
+  const owner = await server.member();
+  const otherCoach = await server.coach();
+  const otherMember = await server.member();
+  const loner = await server.member();
+  await server.db.updateTable('account').set({ coachId: null }).where('id', '=', loner.id).execute();
+  const staff = { ownCoach, otherCoach, admin: await server.admin() };
+  const people = { anonymous: server.anonymous, owner, otherMember, loner, ...staff };
+  return { server, ...people, rows: await putSamples(server, owner) };
+}
+
+/** The names of those for whom `attempt` succeeds. */
+async function thoseWho(world, attempt, names = SIGNED_IN) {
+  const found = [];
+  for (const who of names) if (await attempt(world[who], who)) found.push(who);
+  return new Set(found);
+}
+
+const SIGNATURES = ROUTES.map(({ method, path }) => `${method} ${path}`);
+
+test('every route and every record type has an entry here', () => {
+  expect(Object.keys(ROUTE_ACCESS).sort()).toEqual([...SIGNATURES].sort());
+  expect(Object.keys(RECORD_ACCESS).sort()).toEqual([...RECORD_TYPES].sort());
+});
+
+test.each(Object.keys(ROUTE_ACCESS))('%s lets in only those whom it should', async (signature) => {
+  const { allowed, refusal, prepare } = ROUTE_ACCESS[signature];
+  const world = await makeWorld();
+  const [method, pattern] = signature.split(' ');
+  const { params, body = method === 'GET' ? undefined : {} } = (await prepare?.(world)) ?? {};
+  const known = { id: world.owner.id, memberId: world.owner.id, ...params };
+  const path = pattern.replace(/:(\w+)/g, (_, name) => known[name] ?? world.rows[name.slice(0, -2)].id);
+
+  const [got, wanted] = [{}, {}];
+  for (const who of EVERYONE) {
+    const { status } = await world[who].call(method, path, body);
+    got[who] = status < 500 && ![401, 403, 404].includes(status) ? 'let in' : status;
+    wanted[who] = allowed.includes(who) ? 'let in' : who === 'anonymous' ? 401 : refusal;
+  }
+  expect(got).toEqual(wanted);
+});
+
+test('a member with no coach is open to nobody else', async () => {
+  const world = await makeWorld();
+  for (const { path } of ROUTES.filter(
+    (route) => route.method === 'GET' && /^\/members\/:id[^:]*$/.test(route.path),
+  )) {
+    const reads = async (person) =>
+      (await person.call('GET', path.replace(':id', world.loner.id))).status < 400;
+    expect(
+      await thoseWho(
+        world,
+        reads,
+        EVERYONE.filter((who) => who !== 'loner'),
+      ),
+      path,
+    ).toEqual(new Set());
+  }
+});
+
+describe.each(Object.keys(RECORD_ACCESS))('a member’s %s', (type) => {
+  const { readers, editors, deleters } = RECORD_ACCESS[type];
+
+  test('is read, changed and referred to only by those who should', async () => {
+    const world = await makeWorld();
+    const { id, value } = world.rows[type];
+    const holds = (reply) => JSON.stringify(reply).includes(`"type":"${type}","id":"${id}"`);
+    const reads = async (person) => holds(await person.call('GET', `/members/${world.owner.id}/records`));
+    expect(await thoseWho(world, reads, EVERYONE)).toEqual(new Set(readers));
+
+    const isSentIt = async (person) => holds(await person.sync([{ type, id, value, editedAt: 0 }]));
+    expect(await thoseWho(world, isSentIt)).toEqual(new Set(['owner']));
+
+    const writes = (next) => async (person) => (await person.write(type, next, { id })).status !== 'rejected';
+    expect(await thoseWho(world, writes(value))).toEqual(new Set(editors));
+
+    // Any field that holds the id of another of her records is a reference, whether or not it is declared.
+    const herIds = Object.values(world.rows).map((row) => row.id);
+    const references = Object.keys(value).filter((field) => herIds.includes(value[field]));
+    const theirs = await putSamples(world.server, world.otherMember);
+    for (const field of references) {
+      for (const target of [value[field], randomUUID()]) {
+        const own = theirs[type];
+        const forged = { ...own.value, [field]: target };
+        const verdict = await world.otherMember.write(type, forged, {
+          id: own.id.replace(own.value[field], target),
+        });
+        expect(verdict.error?.code, field).toMatch(
+          editors.length > 0 ? /^notFound$/ : /^(notFound|readOnly)$/,
+        );
+      }
+    }
+
+    expect(await thoseWho(world, writes(null))).toEqual(new Set(deleters));
+  });
+});

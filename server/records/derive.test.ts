@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { SAMPLES } from '@/test/samples';
+import { startServer, TODAY } from '@/test/server';
+
+const weight = (valueMetric) => ({ date: TODAY, kind: 'weight', valueMetric });
+const goalRow = async (member) => (await member.list('records')).find(({ type }) => type === 'goal');
+const codes = async (member) => (await member.list('badges')).map(({ code }) => code);
+
+async function setUp() {
+  const server = await startServer();
+  const ann = await server.member();
+  server.advance(1000);
+  return { server, ann };
+}
+
+test('badges follow a write within a second, in one job, and are earned once', async () => {
+  const { server, ann } = await setUp();
+  await ann.save('workoutLog', SAMPLES.workoutLog());
+  await ann.save('workoutLog', SAMPLES.workoutLog());
+  expect(await server.db.selectFrom('job').select('kind').execute()).toEqual([{ kind: 'derive' }]);
+  await server.settle();
+  expect(await ann.list('badges')).toMatchObject([
+    { code: 'workouts-1', earnedAt: SAMPLES.workoutLog().endedAt },
+  ]);
+
+  const { seq } = await ann.save('measurement', weight(89));
+  await server.settle();
+  expect((await ann.sync([], { cursor: seq })).changes).toEqual([]);
+});
+
+test('reaching a goal moves the cursor but not its stamp, and correcting the entry undoes it all', async () => {
+  const { server, ann } = await setUp();
+  const before = await goalRow(ann);
+  const { id, seq } = await ann.save('measurement', weight(79));
+  await server.settle();
+  const achieved = await goalRow(ann);
+  expect(achieved).toMatchObject({ editedAt: before.editedAt, value: { status: 'achieved' } });
+  expect(achieved.seq).toBeGreaterThan(seq);
+  expect(await codes(ann)).toContain('weight-lost-5');
+
+  await ann.save('measurement', weight(97), { id });
+  await server.settle();
+  expect((await goalRow(ann)).value.status).toBe('active');
+  expect(await codes(ann)).not.toContain('weight-lost-5');
+});
+
+test('the only status that a client can set is archived, and it stays', async () => {
+  const { server, ann } = await setUp();
+  const { id, value } = await goalRow(ann);
+  expect((await ann.save('goal', { ...value, status: 'achieved' }, { id })).value.status).toBe('active');
+  await ann.save('goal', { ...value, status: 'archived' }, { id });
+  await ann.save('measurement', weight(79));
+  await server.settle();
+  expect((await goalRow(ann)).value.status).toBe('archived');
+});
+
+test('correcting the onboarding weigh-in corrects the first goal’s start', async () => {
+  const { ann } = await setUp();
+  const [{ id }] = await ann.list('measurements');
+  await ann.save('measurement', weight(100), { id });
+  await ann.save('measurement', weight(95));
+  expect(await ann.list('goals')).toMatchObject([{ startValue: 100, current: 95, progress: 25 }]);
+});

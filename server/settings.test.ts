@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { publicUrlOf, readSettings } from './settings';
+
+test('with nothing set, or blanks, the server is on loopback at port 3000', () => {
+  expect(publicUrlOf(readSettings({ PORT: '', HOST: ' ' }))).toBe('http://127.0.0.1:3000');
+});
+
+test.each([
+  [{ HOST: '0.0.0.0', PORT: '80' }, 'http://localhost:80'],
+  [{ HOST: '::1' }, 'http://[::1]:3000'],
+  [{ PUBLIC_URL: 'https://coaching.example.test/' }, 'https://coaching.example.test'],
+])('with %o links start with %s', (environment, url) => {
+  expect(publicUrlOf(readSettings(environment))).toBe(url);
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['HOST', 'not a host'],
+  ['DATABASE_URL', 'mysql://localhost/coaching'],
+  ['PUBLIC_URL', 'coaching.example.test'],
+  ['PUBLIC_URL', 'https://example.test/coaching'],
+  ['SMTP_URL', 'https://example.test'],
+  ['RATE_LIMIT_SCALE', '0'],
+  ['TRUST_PROXY', 'yes'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
+});

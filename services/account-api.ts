@@ -20,9 +20,17 @@ interface Options {
   onExpired(): void;
 }
 
+const failsEveryCall = (error: unknown): boolean =>
+  (['unauthorized', 'offline', 'timeout'] as const).some((code) => hasProblem(error, code));
+
 /** Calls the API as one user, and never as another: browser tabs share a cookie, so it may change hands. */
 export function createAccountApi({ userId, http, vault, onExpired }: Options): AccountApi {
   let renewal: Promise<Tokens> | undefined;
+
+  function reportExpiry(error: unknown): never {
+    if (hasProblem(error, 'unauthorized')) onExpired();
+    throw error;
+  }
 
   function renew(obtain: () => Promise<Tokens>): Promise<Tokens> {
     renewal = obtain()
@@ -31,17 +39,20 @@ export function createAccountApi({ userId, http, vault, onExpired }: Options): A
         await vault.save(tokens);
         return tokens;
       })
-      .catch((error: unknown) => {
-        if (hasProblem(error, 'unauthorized')) onExpired();
-        throw error;
-      })
+      .catch(reportExpiry)
       .finally(() => (renewal = undefined));
     return renewal;
   }
 
   async function accessToken(refused?: string): Promise<string> {
     const held = await vault.load();
-    if (renewal) return (await renewal).accessToken;
+    if (renewal) {
+      return renewal.then(
+        (tokens) => tokens.accessToken,
+        // A mistyped password is a failure of that call alone, and the old token still stands.
+        (error: unknown) => (failsEveryCall(error) ? Promise.reject(error) : accessToken(refused)),
+      );
+    }
     if (held?.userId === userId && held.accessToken !== refused) return held.accessToken;
     return (await renew(() => http('POST', '/auth/refresh', { refreshToken: held?.refreshToken })))
       .accessToken;
@@ -61,7 +72,8 @@ export function createAccountApi({ userId, http, vault, onExpired }: Options): A
       return await requestWith(token)(...call);
     } catch (error) {
       if (!hasProblem(error, 'unauthorized')) throw error;
-      return requestWith(await accessToken(token))(...call);
+      const retry = requestWith(await accessToken(token));
+      return retry<never>(...call).catch(reportExpiry);
     }
   };
 

@@ -1,5 +1,6 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { ProblemError, type Problem } from '@/domain/problem';
+import { ProblemError, refuse, type Problem } from '@/domain/problem';
+import { en } from '@/locales/en';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -15,7 +16,9 @@ export type Request = <Reply = void>(
 
 function problemOf(error: unknown): Problem {
   if (!isAxiosError<{ error?: Problem }>(error)) throw error;
-  if (error.response) return error.response.data?.error ?? { code: 'serverError' };
+  // A proxy in between has errors of its own, in other shapes.
+  const problem = error.response?.data?.error;
+  if (error.response) return problem?.code && problem.code in en.problems ? problem : { code: 'serverError' };
   return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'offline' };
 }
 
@@ -27,10 +30,11 @@ export function createHttp(baseURL: string, headers: Record<string, string> = {}
     transitional: { clarifyTimeoutError: true },
   });
   return async (method, url, data, options) => {
-    try {
-      return (await client.request({ ...options, method, url, data })).data;
-    } catch (error) {
+    const reply = await client.request({ ...options, method, url, data }).catch((error: unknown) => {
       throw new ProblemError(problemOf(error));
-    }
+    });
+    // A Wi-Fi sign-in page answers 200 to anything, and must never be taken for the server.
+    const unreadable = typeof reply.data === 'string' && reply.status !== 204 && !options?.responseType;
+    return unreadable ? refuse('offline') : reply.data;
   };
 }

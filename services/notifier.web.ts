@@ -1,6 +1,8 @@
 import type { Notifier } from './notifier-types';
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
+// A longer delay overflows, and the timer fires at once.
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
 const supported = (): boolean => 'Notification' in window && window.isSecureContext;
 
 /** A page can notify only while it is open. */
@@ -11,7 +13,7 @@ export const notifier: Notifier = {
   },
   async schedule({ id, at, title, body }) {
     clearTimeout(timers.get(id));
-    if (!supported() || Notification.permission !== 'granted') return;
+    if (!supported() || Notification.permission !== 'granted' || at - Date.now() > LONGEST_TIMER_MS) return;
     timers.set(
       id,
       setTimeout(() => new Notification(title, { body, tag: id }), at - Date.now()),

@@ -1,5 +1,5 @@
 import { ProblemError, refuse } from '@/domain/problem';
-import { RECORDS } from '@/domain/records/registry';
+import { RECORD_TYPES, RECORDS } from '@/domain/records/registry';
 import type { Row } from '@/domain/sync';
 import { removeUnder, type Edits, type Entries, type KeyValueStore } from '@/services/key-value-store';
 import type { Drafts } from './drafts';
@@ -35,14 +35,16 @@ export function openDeviceCopy(storage: KeyValueStore, userId: string) {
   const rowsPrefix = (epoch: string | null): string => `${prefix}rows/${epoch}/`;
 
   function positionIn(entries: Entries): SyncPosition {
-    const { format = FORMAT, ...position } = JSON.parse(entries.get(positionKey) ?? '{}') as {
-      format?: number;
-    };
-    return format > FORMAT ? refuse('unsupportedVersion') : { ...START, ...position };
+    const stored = JSON.parse(entries.get(positionKey) ?? '{}') as { format?: number; types?: string[] };
+    const { format = FORMAT, types = [], ...position } = stored;
+    if (format > FORMAT) refuse('unsupportedVersion');
+    // An older version of the app passed over the rows of types that it did not know.
+    const missedRows = RECORD_TYPES.some((type) => !types.includes(type));
+    return { ...START, ...position, ...(missedRows && { cursor: 0 }) };
   }
 
   const positionEdit = (position: SyncPosition): Edits => [
-    [positionKey, JSON.stringify({ format: FORMAT, ...position })],
+    [positionKey, JSON.stringify({ format: FORMAT, types: RECORD_TYPES, ...position })],
   ];
 
   const otherEdits = ({ queued = [], dropped = [], drafts = {} }: Update): Edits => [

@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-notifications',
     'expo-secure-store',
+    'expo-video',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: PAGE }],
   ],

@@ -39,6 +39,7 @@ export type MemberTabs = {
 };
 
 export type MemberRoutes = {
+  Library: undefined;
   Player: undefined;
   WorkoutSummary: { logId: string };
   Intake: undefined;

@@ -1,12 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { MediaLink } from '@/domain/media';
 import { createAccountApi, type AccountApi } from '@/services/account-api';
 import { http } from '@/services/api';
 import { newId } from '@/services/ids';
 import { removeUnder } from '@/services/key-value-store';
+import { serverUrl } from '@/services/server-url';
 import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
+import { openVideoFiles } from '@/services/video-files';
 import { openAccountStore, type AccountStore } from './account-store';
 import { cachePrefix, openQueryCache } from './query-cache';
+import { openVideos, type Videos } from './videos';
 
 /** Everything on this device that belongs to one signed-in user. */
 export interface Account {
@@ -14,12 +18,15 @@ export interface Account {
   api: AccountApi;
   store: AccountStore;
   queries: QueryClient;
+  videos: Videos;
   close(options: { wipe: boolean }): Promise<void>;
 }
 
 export async function openAccount(userId: string, onExpired: () => void): Promise<Account> {
   const api = createAccountApi({ userId, http, vault, onExpired });
-  const [store, queries] = await Promise.all([
+  const linkTo = async (url: string): Promise<string> =>
+    serverUrl + (await api.request<MediaLink>('GET', `${url}/link`)).url;
+  const [store, queries, videos] = await Promise.all([
     openAccountStore(storage, {
       userId,
       send: (request) => api.request('POST', '/sync', request),
@@ -27,16 +34,19 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
       newId,
     }),
     openQueryCache(storage, userId),
+    openVideos(openVideoFiles(userId), linkTo),
   ]);
   return {
     userId,
     api,
     store,
     queries,
+    videos,
     async close({ wipe }) {
       queries.clear();
       await store.close({ wipe });
       if (wipe) await removeUnder(storage, cachePrefix(userId));
+      await videos.close({ wipe });
     },
   };
 }

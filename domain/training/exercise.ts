@@ -85,6 +85,7 @@ export const exerciseSchema = exerciseDetailsSchema.extend({
   slug: z.string().nullable().describe('The lasting name of a built-in exercise.'),
   videoUrl: z.string().nullable(),
   durationSec: whole(0, 86_400).nullable().describe("The video's length."),
+  videoBytes: z.number().nullable(),
   createdBy: id.nullable(),
   retired: z.boolean(),
 });

@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import * as accounts from './migrations/001-accounts';
 import * as catalogues from './migrations/002-catalogues';
 import * as records from './migrations/003-records';
+import * as media from './migrations/004-media';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-catalogues': catalogues,
   '003-records': records,
+  '004-media': media,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Badge } from '@/domain/badges/badge';
+import type { MediaPurpose } from '@/domain/media';
 import type { Role, Specialty } from '@/domain/people/account';
 import type { RecordType, RecordValues } from '@/domain/records/history';
 import type { Verdict } from '@/domain/sync';
@@ -55,6 +56,21 @@ interface JobTable {
   version: Generated<number>;
 }
 
+/** One row for every file in the media store. */
+interface MediaTable {
+  id: string;
+  uploadedBy: string | null;
+  purpose: MediaPurpose;
+  /** Moves only forwards. Only its uploader sees a pending file, and nobody sees a discarded one. */
+  status: 'pending' | 'attached' | 'discarded';
+  contentType: string;
+  bytes: number;
+  durationSec: number | null;
+  /** Signs its links. Kept here so that every server accepts them, also after a restart. */
+  linkSecret: string;
+  createdAt: number;
+}
+
 export type LinkPurpose = 'confirm' | 'signIn' | 'reset' | 'invite' | 'firstAdmin';
 
 type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string; userId: string } };
@@ -75,6 +91,7 @@ export interface Tables extends RecordTables {
   ledger: LedgerTable;
   receipt: { userId: string; writeId: string; status: Verdict['status']; problem: string | null };
   job: JobTable;
+  media: MediaTable;
   exercise: Columns<Exercise>;
   planTemplate: Columns<Template>;
   badge: Columns<Badge>;

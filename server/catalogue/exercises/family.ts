@@ -47,6 +47,7 @@ export function family(pattern: Pattern, entries: Record<string, Entry>): Exerci
       easierId: linkTo(easier),
       harderId: linkTo(harder),
       videoUrl: null,
+      videoBytes: null,
       durationSec: null,
       createdBy: null,
       retired: false,

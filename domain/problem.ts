@@ -26,6 +26,7 @@ export type ProblemCode =
   | 'unknownExercise'
   | 'rangeOutOfOrder'
   | 'afterLastWeek'
+  | 'oneWorkoutADay'
   | 'exerciseTitleTaken'
   | 'ownVariation'
   | 'kindFixed'

@@ -50,6 +50,10 @@ const ROUTE_ACCESS = {
   'GET /members/:id/records': ownerOrCoach,
   'GET /exercises': signedIn,
   'GET /plan-templates': signedIn,
+  'POST /plan-templates': only(COACHES),
+  'PUT /plan-templates/:templateId': only(COACHES, 403, () => ({ params: { templateId: randomUUID() } })),
+  'DELETE /plan-templates/:templateId': only(COACHES, 403, () => ({ params: { templateId: randomUUID() } })),
+  'PUT /members/:id/plans/:planId': only(['ownCoach'], 404),
   'GET /badges': signedIn,
 };
 

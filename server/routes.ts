@@ -6,8 +6,10 @@ import { demoSignIns } from './demo/people';
 import { describeApi } from './http/openapi';
 import { route, type Route } from './http/route';
 import { peopleRoutes } from './people/routes';
+import { planEditRoutes } from './plans/edit-routes';
 import { recordRoutes } from './records/routes';
 import { syncRoutes } from './sync/routes';
+import { templateRoutes } from './templates/routes';
 
 let document: object | undefined;
 
@@ -46,5 +48,7 @@ export const ROUTES: readonly Route[] = [
   ...peopleRoutes,
   ...syncRoutes,
   ...recordRoutes,
+  ...templateRoutes,
+  ...planEditRoutes,
   ...catalogueRoutes,
 ];

@@ -25,6 +25,7 @@ export const problems = {
   unknownExercise: 'That exercise is not in the library.',
   rangeOutOfOrder: '{{field}} must be at least {{min}}.',
   afterLastWeek: 'A workout falls after week {{max}}, where the plan ends.',
+  oneWorkoutADay: 'A plan can have only one workout a day.',
   exerciseTitleTaken: 'The library already has an exercise with that title, perhaps a retired one.',
   ownVariation: '{{field}} must be a different exercise.',
   kindFixed: 'How an exercise is logged cannot change once it is saved.',

@@ -1,4 +1,4 @@
-import { ProblemError, type Problem } from '../../problem';
+import { refuse, type Problem } from '../../problem';
 import { usesReps, type Exercise, type ExerciseKind } from '../exercise';
 import type { PlanItem, WorkoutOutline } from '../plan';
 
@@ -26,13 +26,15 @@ export function checkOutline(
   { weeks, workouts }: { weeks: number; workouts: readonly WorkoutOutline[] },
   exercises: Kinds,
 ): void {
+  const taken = new Set<number>();
   workouts.forEach(({ dayIndex, items }, at) => {
     const path = `workouts.${at}`;
-    if (dayIndex >= weeks * 7)
-      throw new ProblemError({ code: 'afterLastWeek', field: `${path}.dayIndex`, params: { max: weeks } });
+    if (dayIndex >= weeks * 7) refuse('afterLastWeek', `${path}.dayIndex`, { max: weeks });
+    if (taken.has(dayIndex)) refuse('oneWorkoutADay', `${path}.dayIndex`);
+    taken.add(dayIndex);
     items.forEach((item, index) => {
       const problem = itemProblem(item, exercises);
-      if (problem) throw new ProblemError({ ...problem, field: `${path}.items.${index}.${problem.field}` });
+      if (problem) refuse(problem.code, `${path}.items.${index}.${problem.field}`, problem.params);
     });
   });
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { putSamples } from '@/test/samples';
 import { startServer } from '@/test/server';
+import { film, NEW_EXERCISE } from '@/test/videos';
 import { ROUTES } from './routes';
 
 // Who may do what is written out here, apart from the policy, so that the two check each other.
@@ -23,6 +24,14 @@ const anyone = only(EVERYONE);
 const signedIn = only(SIGNED_IN);
 const admin = only(['admin']);
 const ownerOrCoach = only(['owner', 'ownCoach'], 404);
+
+async function filmedExercise({ server, ownCoach }) {
+  const { id } = await ownCoach.post('/exercises', NEW_EXERCISE);
+  const { videoUrl } = await film(server, ownCoach, id);
+  return { params: { exerciseId: id, key: videoUrl.split('/').pop() } };
+}
+const herExercise = (body) =>
+  only(['ownCoach', 'admin'], 403, async (world) => ({ ...(await filmedExercise(world)), body }));
 
 const ROUTE_ACCESS = {
   'GET /health': anyone,
@@ -55,6 +64,13 @@ const ROUTE_ACCESS = {
   'DELETE /plan-templates/:templateId': only(COACHES, 403, () => ({ params: { templateId: randomUUID() } })),
   'PUT /members/:id/plans/:planId': only(['ownCoach'], 404),
   'GET /badges': signedIn,
+  'POST /exercises': only([...COACHES, 'admin']),
+  'PUT /exercises/:exerciseId': herExercise(NEW_EXERCISE),
+  'PUT /exercises/:exerciseId/retired': herExercise({ retired: true }),
+  'PUT /exercises/:exerciseId/video': only([...COACHES, 'admin'], 403, filmedExercise),
+  'POST /media': only([...COACHES, 'admin']),
+  'GET /media/:key': only(SIGNED_IN, 403, filmedExercise),
+  'GET /media/:key/link': only(SIGNED_IN, 403, filmedExercise),
 };
 
 const hers = { readers: ['owner', 'ownCoach'], editors: ['owner'], deleters: ['owner'] };

@@ -3,8 +3,10 @@ import { serviceInfoSchema } from '@/domain/people/account';
 import { authRoutes } from './auth/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { demoSignIns } from './demo/people';
+import { exerciseRoutes } from './exercises/routes';
 import { describeApi } from './http/openapi';
 import { route, type Route } from './http/route';
+import { mediaRoutes } from './media/routes';
 import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
 import { recordRoutes } from './records/routes';
@@ -51,4 +53,6 @@ export const ROUTES: readonly Route[] = [
   ...templateRoutes,
   ...planEditRoutes,
   ...catalogueRoutes,
+  ...exerciseRoutes,
+  ...mediaRoutes,
 ];

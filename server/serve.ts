@@ -1,17 +1,21 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { HOUR_MS } from '@/domain/calendar';
 import { mailLinkJob } from './auth/links';
 import { serveSocket } from './events/socket';
 import { createApp } from './http/app';
 import { runJobs } from './jobs/runner';
+import { sweepMediaJob } from './media/uploads';
 import { deriveJob } from './records/derive';
 import { ROUTES } from './routes';
 import type { Services } from './services';
 import { OperatorError, publicUrlOf } from './settings';
 
-const JOBS = [mailLinkJob, deriveJob];
+const JOBS = [mailLinkJob, deriveJob, sweepMediaJob];
 const GRACE_MS = 5000;
+// Node's own five minutes would cut off a large video on a slow line.
+const LONGEST_REQUEST_MS = HOUR_MS;
 
 export interface RunningServer {
   port: number;
@@ -21,7 +25,7 @@ export interface RunningServer {
 
 export async function serve(services: Services, webFolder: string): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
-  const server = createServer().listen(PORT, HOST);
+  const server = createServer({ requestTimeout: LONGEST_REQUEST_MS }).listen(PORT, HOST);
   try {
     await once(server, 'listening');
   } catch (error) {

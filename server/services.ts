@@ -9,6 +9,7 @@ import type { Db } from './db/schema';
 import { createLocalBus, type EventBus, type ServerEvent } from './events/bus';
 import { createPostgresBus } from './events/postgres-bus';
 import { createMailer, type Mailer } from './mail/mailer';
+import { createDiskStore, type MediaStore } from './media/store';
 import { OperatorError, publicUrlOf, type Settings } from './settings';
 
 /** One transaction. Its events are published only after it commits. Do no hashing or network inside it. */
@@ -31,6 +32,7 @@ export interface Services {
   now(): number;
   events: EventBus;
   mailer: Mailer;
+  media: MediaStore;
   passwords: Passwords;
   log: Logger;
   reportError(error: unknown): void;
@@ -96,6 +98,7 @@ export async function openServices(settings: Settings, options: ServiceOptions =
     now,
     events,
     mailer: createMailer(settings),
+    media: createDiskStore(join(settings.DATA_DIR, 'media')),
     passwords,
     log,
     reportError,

@@ -37,7 +37,7 @@ export const fields = {
   aliases: 'Other names',
   easierId: 'Easier variation',
   harderId: 'Harder variation',
-  file: 'A file',
+  file: 'File',
   weeks: 'Weeks',
   workouts: 'Workouts',
   items: 'Exercises',

@@ -1,5 +1,3 @@
-import type { ExerciseKind } from '@/domain/training/exercise';
-
 export const library = {
   title: 'Exercises',
   search: 'Search exercises',
@@ -59,7 +57,6 @@ export const library = {
   add: 'Add',
   addTitle: 'Add an exercise',
   editTitle: 'Edit exercise',
-  added: 'Exercise added.',
   retire: 'Retire',
   restore: 'Restore',
   retiredToast: 'Retired. It stays in the plans that have it.',
@@ -68,13 +65,6 @@ export const library = {
   someoneElses: 'Only whoever added this exercise, or an admin, can edit it.',
 
   kindFixed: 'This cannot be changed once saved, because logs depend on it.',
-  kindExample: {
-    load: 'Such as a dumbbell row',
-    bodyweight: 'Such as a wall push-up',
-    assisted: 'More help makes it easier',
-    timed: 'Such as a plank',
-    distance: 'Such as a walk',
-  } satisfies Record<ExerciseKind, string>,
   bothSides: 'Both together',
   patternHint: 'A plan is fitted to a member by swapping exercises of the same movement.',
   equipmentHint: 'Choose all that it needs, or nothing.',
@@ -83,6 +73,7 @@ export const library = {
   aliasesHint: 'With commas between them. Searches find these too.',
   noVariation: 'None',
   clearVariation: 'Clear: {{label}}',
+  mendAbove: 'Not saved yet. {{problem}}',
   discardTitle: 'Discard your changes?',
   discardText: 'What you have entered will not be saved.',
   discard: 'Discard',
@@ -90,6 +81,7 @@ export const library = {
 
   videoRules:
     'MP4 or MOV (H.264), up to {{megabytes}} MB and {{minutes}} minutes. Everyone signed in can watch it.',
+  noVideo: 'No video yet',
   upload: 'Upload a video',
   uploading: 'Uploading',
   uploaded: 'The video is in the library.',

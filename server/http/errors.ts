@@ -14,8 +14,10 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   forbidden: 403,
   notFound: 404,
   emailTaken: 409,
+  exerciseTitleTaken: 409,
   alreadyOnboarded: 409,
   requestTooLarge: 413,
+  videoTooLarge: 413,
   rateLimited: 429,
   serverError: 500,
 };

@@ -1,0 +1,33 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
+import { HOUR_MS } from '@/domain/calendar';
+import { mediaUrl, type MediaLink } from '@/domain/media';
+
+export const LINK_MS = HOUR_MS;
+
+export const linkQuery = z.object({ expires: z.string().optional(), signature: z.string().optional() });
+
+interface Linked {
+  id: string;
+  linkSecret: string;
+}
+
+const sign = ({ linkSecret }: Linked, expires: string): string =>
+  createHmac('sha256', linkSecret).update(expires).digest('base64url');
+
+export function linkTo(media: Linked, now: number): MediaLink {
+  const expires = String(now + LINK_MS);
+  return {
+    url: `${mediaUrl(media.id)}?expires=${expires}&signature=${sign(media, expires)}`,
+    expiresAt: new Date(now + LINK_MS).toISOString(),
+  };
+}
+
+export function isLiveLink(
+  media: Linked,
+  { expires = '', signature = '' }: z.output<typeof linkQuery>,
+  now: number,
+): boolean {
+  const [given, wanted] = [Buffer.from(signature), Buffer.from(sign(media, expires))];
+  return Number(expires) > now && given.length === wanted.length && timingSafeEqual(given, wanted);
+}

@@ -1,0 +1,60 @@
+import { MAX_VIDEO_MB, mediaLinkSchema, mediaSchema } from '@/domain/media';
+import { refuse } from '@/domain/problem';
+import type { Db, Tables } from '../db/schema';
+import { route } from '../http/route';
+import { isLiveLink, LINK_MS, linkQuery, linkTo } from './links';
+import { receiveFile } from './receive';
+import { storeUpload } from './uploads';
+
+type MediaRow = Tables['media'];
+
+const findMedia = (db: Db, key: string): Promise<MediaRow | undefined> =>
+  db
+    .selectFrom('media')
+    .selectAll()
+    .where('id', '=', key)
+    .where('status', '!=', 'discarded')
+    .executeTakeFirst();
+
+/** Only these get links, since a link works for whoever holds it. */
+const isOpenToAll = ({ purpose, status }: MediaRow): boolean =>
+  purpose === 'exerciseVideo' && status === 'attached';
+
+export const mediaRoutes = [
+  route('POST /media', {
+    summary: `Upload a video of up to ${MAX_VIDEO_MB} MB, as the multipart field "file". It is private until attached`,
+    access: 'staff',
+    reply: mediaSchema,
+    handle: ({ services, caller, request, response }) =>
+      storeUpload(services, { uploadedBy: caller.id, purpose: 'exerciseVideo' }, (path) =>
+        receiveFile(request, response, path),
+      ),
+  }),
+
+  route('GET /media/:key/link', {
+    summary: "A short-lived link to an exercise's video, for a player that sends no headers",
+    access: 'signedIn',
+    reply: mediaLinkSchema,
+    async handle({ services, params }) {
+      const media = await findMedia(services.db, params.key);
+      return media && isOpenToAll(media) ? linkTo(media, services.now()) : refuse('notFound');
+    },
+  }),
+
+  route('GET /media/:key', {
+    summary: 'A file, or a Range of it. It needs either a token or a signed link',
+    access: 'anyone',
+    query: linkQuery,
+    async handle({ services, caller, params, query, response }) {
+      const media = await findMedia(services.db, params.key);
+      const linked = media && isOpenToAll(media) && isLiveLink(media, query, services.now());
+      if (!caller && !linked) refuse('unauthorized');
+      if (!media || !(isOpenToAll(media) || media.uploadedBy === caller?.id)) refuse('notFound');
+      await services.media.send(media.id, response, {
+        'Content-Type': media.contentType,
+        // A looping player would otherwise fetch the file on every turn.
+        'Cache-Control': linked ? `private, max-age=${LINK_MS / 1000}` : 'no-store',
+      });
+    },
+  }),
+];

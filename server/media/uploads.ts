@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import { DAY_MS } from '@/domain/calendar';
+import { mediaUrl, type Media, type MediaPurpose } from '@/domain/media';
+import { refuse } from '@/domain/problem';
+import { newSecret } from '../auth/secrets';
+import { enqueue, type Job } from '../jobs/queue';
+import type { Services, Tx } from '../services';
+import { inspectVideo, type Inspected } from './inspect-video';
+
+const INSPECTORS: Record<MediaPurpose, (path: string) => Promise<Inspected>> = {
+  exerciseVideo: inspectVideo,
+};
+
+/** Deletes an upload, unless it is in use. */
+export const sweepMediaJob: Job<{ key: string }> = {
+  kind: 'sweepMedia',
+  async run({ db, media }, { key }) {
+    // The row goes first, in one statement, so that it cannot be attached while its file is being removed.
+    await db.deleteFrom('media').where('id', '=', key).where('status', '!=', 'attached').execute();
+    const inUse = await db.selectFrom('media').select('id').where('id', '=', key).executeTakeFirst();
+    if (!inUse) await media.remove(key);
+  },
+};
+
+export interface Uploader {
+  uploadedBy: string | null;
+  purpose: MediaPurpose;
+}
+
+/** Checks and keeps the file that `write` puts at the path it is given. It is pending until it is attached. */
+export async function storeUpload(
+  services: Services,
+  uploader: Uploader,
+  write: (path: string) => Promise<void>,
+): Promise<Media> {
+  const { db, media } = services;
+  const key = randomUUID();
+  // Booked before the first byte, so that not even a crash leaves a file behind.
+  await services.transact((tx) => enqueue(tx, sweepMediaJob, { key }, DAY_MS));
+  try {
+    const path = await media.incoming(key);
+    await write(path);
+    const facts = { ...(await INSPECTORS[uploader.purpose](path)), bytes: (await stat(path)).size };
+    await media.keep(key);
+    await db
+      .insertInto('media')
+      .values({
+        id: key,
+        ...uploader,
+        ...facts,
+        status: 'pending',
+        linkSecret: newSecret(),
+        createdAt: services.now(),
+      })
+      .execute();
+    return { key, url: mediaUrl(key), ...facts };
+  } catch (error) {
+    await media.remove(key);
+    throw error;
+  }
+}
+
+/** Puts a pending upload to use, once. Anyone else's is not found. */
+export async function attachUpload(
+  tx: Tx,
+  key: string,
+  { uploadedBy, purpose }: Uploader,
+): Promise<Pick<Media, 'bytes' | 'durationSec'>> {
+  const attached = await tx.db
+    .updateTable('media')
+    .set({ status: 'attached' })
+    .where((eb) => eb.and({ id: key, uploadedBy, purpose, status: 'pending' }))
+    .returning(['bytes', 'durationSec'])
+    .executeTakeFirst();
+  return attached ?? refuse('notFound', 'key');
+}
+
+export async function discardUpload(tx: Tx, key: string): Promise<void> {
+  await tx.db.updateTable('media').set({ status: 'discarded' }).where('id', '=', key).execute();
+  await enqueue(tx, sweepMediaJob, { key });
+}

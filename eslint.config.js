@@ -64,7 +64,7 @@ module.exports = defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.{ts,tsx,mts}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

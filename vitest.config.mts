@@ -5,7 +5,9 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['{domain,locales,server,services,store,scripts,constants,context,hooks,components,app}/**/*.test.ts'],
+    include: [
+      '{domain,locales,server,services,store,scripts,constants,context,hooks,components,app}/**/*.test.ts',
+    ],
     // The default leaves a core idle, which on two cores is half of them.
     maxWorkers: '100%',
     testTimeout: 60_000,

@@ -38,6 +38,8 @@ export type ProblemCode =
   | 'videoFormat'
   | 'videoIsHevc'
   | 'deviceFull'
+  | 'planRunning'
+  | 'nothingFits'
   | 'readOnly'
   | 'notFound'
   | 'forbidden'

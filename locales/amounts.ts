@@ -48,6 +48,15 @@ export function formatDuration(seconds: number): string {
   return t('units.twoParts', { large: withUnit(large, 'min'), small: withUnit(small, 's') });
 }
 
+/** Time spent training: never "0 min", and in hours once it is long. */
+export function formatMinutes(minutes: number): string {
+  const { large, small } = split(Math.max(Math.sign(minutes), Math.round(minutes)), 60);
+  if (large < 2) return withUnit(large * 60 + small, 'min');
+  return large >= 10 || small === 0
+    ? withUnit(Math.round(minutes / 60), 'h')
+    : t('units.twoParts', { large: withUnit(large, 'h'), small: withUnit(small, 'min') });
+}
+
 export function formatDistance(metres: number, units: Units): string {
   const { unit, metresEach } = distanceUnit(units);
   return metres < 400 ? withUnit(Math.round(metres), 'm') : withUnit(round(metres / metresEach, 2), unit);
@@ -56,3 +65,6 @@ export function formatDistance(metres: number, units: Units): string {
 export function distanceUnit(units: Units): { unit: 'km' | 'mi'; metresEach: number } {
   return units.length === 'in' ? { unit: 'mi', metresEach: 1609.344 } : { unit: 'km', metresEach: 1000 };
 }
+
+export const formatPercent = (value: number | null): string =>
+  value === null ? t('common.none') : t('units.percent', { value });

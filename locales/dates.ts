@@ -7,6 +7,7 @@ const PATTERNS = {
   medium: 'ccc d LLL',
   short: 'd LLL',
   withYear: 'd LLL yyyy',
+  month: 'LLL yyyy',
   weekday: 'cccc',
   shortWeekday: 'ccc',
   day: 'd',

@@ -9,6 +9,7 @@ import { route, type Route } from './http/route';
 import { mediaRoutes } from './media/routes';
 import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
+import { planRoutes } from './plans/routes';
 import { recordRoutes } from './records/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
@@ -52,6 +53,7 @@ export const ROUTES: readonly Route[] = [
   ...recordRoutes,
   ...templateRoutes,
   ...planEditRoutes,
+  ...planRoutes,
   ...catalogueRoutes,
   ...exerciseRoutes,
   ...mediaRoutes,

@@ -24,6 +24,10 @@ export interface ActiveWorkout {
   startedAt: number;
   date: IsoDate;
   exercises: ActiveExercise[];
+  /** The exercise in view. */
+  focus: number;
+  /** The end time is stored, so the rest is right after a locked phone or a reload. */
+  rest: { endsAt: number; totalSec: number } | null;
 }
 
 /** The work sets of the latest workout with this exercise, wherever it stood in the plan. */
@@ -49,6 +53,8 @@ interface Start extends Pick<ActiveWorkout, 'logId' | 'planWorkoutId' | 'title'>
 export function startWorkout({ items, logs, exercises, now, timeZone, ...identity }: Start): ActiveWorkout {
   return {
     ...identity,
+    focus: 0,
+    rest: null,
     startedAt: now,
     date: localDate(now, timeZone),
     exercises: items.map((item) => {
@@ -101,6 +107,34 @@ export function changeSet(
       return carries && index > place.set && set.doneAt === null ? { ...set, weightKg } : set;
     });
   });
+}
+
+const isOpen = ({ doneAt }: ActiveSet): boolean => doneAt === null;
+
+/** Logs a set, starts its rest, and moves on once the exercise is complete. */
+export function tickSet(
+  workout: ActiveWorkout,
+  place: SetPlace,
+  values: Partial<SetValues>,
+  now: number,
+): ActiveWorkout {
+  const ticked = changeSet(workout, place, { ...values, doneAt: now });
+  const unfinished = ticked.exercises.flatMap(({ sets }, index) => (sets.some(isOpen) ? index : []));
+  const focus = unfinished.find((index) => index >= place.exercise) ?? unfinished[0];
+  const totalSec = focus === undefined ? 0 : (ticked.exercises[place.exercise]?.item.restSec ?? 0);
+  return {
+    ...ticked,
+    focus: focus ?? place.exercise,
+    rest: totalSec > 0 ? { endsAt: now + totalSec * 1000, totalSec } : null,
+  };
+}
+
+export function extendRest(workout: ActiveWorkout, seconds: number): ActiveWorkout {
+  const { rest } = workout;
+  return {
+    ...workout,
+    rest: rest && { endsAt: rest.endsAt + seconds * 1000, totalSec: Math.max(1, rest.totalSec + seconds) },
+  };
 }
 
 export function addSet(workout: ActiveWorkout, exercise: number): ActiveWorkout {

@@ -4,13 +4,15 @@ import { refuse } from '../problem';
 import { defineRecord } from '../records/definition';
 import { MAX_ITEMS, MAX_WEEKS } from './plan';
 
+export const MOVABLE_WEEKS_PAST_END = 8;
+
 export const SKIP_REASONS = ['noTime', 'tired', 'unwell', 'pain', 'away', 'other'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** The member's own changes to one planned workout. Being hers, they never collide with the coach's edits. */
 export const workoutChangeSchema = z.object({
   planWorkoutId: id,
-  movedToDay: orNull(whole(-31, (MAX_WEEKS + 8) * 7)).describe(
+  movedToDay: orNull(whole(-31, (MAX_WEEKS + MOVABLE_WEEKS_PAST_END) * 7)).describe(
     'Replaces `dayIndex`, so a pause shifts it too.',
   ),
   skipReason: orNull(z.enum(SKIP_REASONS)),

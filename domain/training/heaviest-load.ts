@@ -8,7 +8,7 @@ export type ExerciseKinds = ReadonlyMap<string, { kind: ExerciseKind }>;
 const SMALLEST_GAIN_KG = 0.05;
 
 /** The heaviest load really lifted on each exercise in one workout. */
-function topLoads({ sets }: WorkoutLog): Map<string, number> {
+export function topLoads({ sets }: WorkoutLog): Map<string, number> {
   const top = new Map<string, number>();
   for (const { exerciseId, weightKg, reps, type } of sets) {
     if (weightKg === null || !reps || type === 'warmup') continue;

@@ -37,6 +37,22 @@ export function readMetric(typed: string, unit: Unit): number | undefined {
   return value === undefined ? undefined : toMetric(value, unit);
 }
 
+/**
+ * Reads "2 3 5", "2, 3, 5", "2,3,5" or "2,5 kg and 4 kg". Two digits around one comma, as in "2,5", could be one
+ * weight or two, so on their own they give NaN.
+ */
+export function readMetricList(typed: string, unit: Unit): number[] {
+  const words = typed
+    .toLowerCase()
+    .replaceAll(new RegExp(`${unit}s?|\\band\\b`, 'g'), ' ')
+    .split(/[,;]?\s+|;|,$/)
+    .filter(Boolean);
+  const [only] = words;
+  const parts = words.length === 1 && only?.includes(',') ? only.split(',') : words;
+  if (words.length === 1 && /^\d+,\d+$/.test(only ?? '')) return [NaN];
+  return parts.map((part) => readMetric(part, unit) ?? NaN);
+}
+
 export function readAmount(typed: TypedAmount, unit: Unit): number | undefined {
   const parts = TWO_PART_UNITS[unit];
   if (!parts) return readMetric(typed.large, unit);

@@ -50,7 +50,8 @@ export const fields = {
   distanceM: 'Distance',
   restSec: 'Rest',
   note: 'Note',
+  memberIds: 'Members',
   weekdays: 'Training days',
   minutes: 'Minutes',
-  weightsKg: 'Weights',
+  weightsKg: 'Each weight',
 };

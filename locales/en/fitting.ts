@@ -1,1 +1,41 @@
-export const fitting = {};
+import type { ReasonCode } from '@/domain/training/suggest';
+
+export const fitting = {
+  reason: {
+    nextStep: 'The next step up',
+    menopause: 'Made for menopause',
+    gentle: 'Gentle',
+    kindToJoints: 'Kind to sore joints',
+    usesEquipment: 'Right equipment',
+    noEquipment: 'No equipment',
+    rightLevel: 'Right level',
+    fitsDays: 'Fits the week',
+    fitsTime: 'Fits the time',
+    needsEquipment: 'Some swaps needed',
+    aboveLevel: 'A stretch',
+    doneBefore: 'Done before',
+  } satisfies Record<ReasonCode, string>,
+  fitsAsItIs: 'It fits as it is, so nothing was changed.',
+  movedDays: 'Workouts on {{days}}',
+  movedDaysWhy: 'To match the days available',
+  fewerDays_one: '1 day a week, not {{planned}}',
+  fewerDays_other: '{{count}} days a week, not {{planned}}',
+  fewerDaysWhy_one: 'Fewer days are available, so 1 workout is left out',
+  fewerDaysWhy_other: 'Fewer days are available, so {{count}} workouts are left out',
+  inPlaceOf: 'In place of {{title}}',
+  removed: '{{title}} is left out',
+  noStandIn: 'nothing similar suits',
+  retired: 'no longer in the library',
+  soreJoint: 'sore {{joint}}',
+  lacks: 'no {{equipment}}',
+  trim: {
+    exercises: 'Left out to fit {{minutes}} minutes',
+    sets: 'Fewer sets to fit {{minutes}} minutes',
+    rests: 'Shorter rests to fit {{minutes}} minutes',
+    length: 'Shortened to fit {{minutes}} minutes',
+  },
+  tooFewExercises: '{{title}} has only {{exercises}} left that suit.',
+  overTime: '{{title}} still takes about {{minutes}} minutes.',
+  nothingSuitable: 'Nothing in {{title}} suits, so it is left out.',
+  unknownExercise: 'One exercise is not in the library, so it could not be checked.',
+};

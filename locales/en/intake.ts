@@ -14,7 +14,7 @@ export const intake = {
   daysLabel: 'Which days could you train?',
   minutesLabel: 'How long have you got?',
   timeLabel: 'When do you prefer?',
-  time: { '07:00': 'Morning', '12:30': 'Midday', '18:00': 'Evening', any: 'Any time' },
+  time: { morning: 'Morning', midday: 'Midday', evening: 'Evening', any: 'Any time' },
   equipmentLabel: 'What do you have to hand?',
   equipmentHint: 'A wall and some floor are enough to start.',
   weightsLabel: 'Which weights do you own?',
@@ -44,5 +44,6 @@ export const intake = {
   unansweredTitle: 'Make it fit you',
   unansweredText: 'A minute of questions about your days, equipment and joints.',
   answer: 'Answer',
-  leaveTitle: 'Leave without saving?',
+  change: 'Change answers',
+  gentleOnly: 'Because of your health answers, only gentle plans are suggested.',
 };

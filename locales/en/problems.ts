@@ -39,6 +39,8 @@ export const problems = {
   videoIsHevc:
     'That video is HEVC, which some phones and browsers cannot play. Export it as H.264, or on an iPhone film it with Settings, Camera, Formats set to Most Compatible.',
   deviceFull: 'There is not enough space on this device. Free some, then try again.',
+  planRunning: 'A plan is already running then. Choose whether to replace it or keep both.',
+  nothingFits: 'None of the workouts in this plan can be fitted to the equipment and joints given.',
   readOnly: 'This cannot be changed from here.',
   notFound: 'We could not find that. It may have been removed.',
   forbidden: 'Your account is not allowed to do that.',

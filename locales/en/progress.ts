@@ -34,7 +34,6 @@ export const body = {
   noneText: 'The same time of day gives the clearest picture.',
   chart: 'Weight over time',
   period: 'Period',
-  weeks: '{{count}} weeks',
   chartSummary: 'From {{from}} on {{fromDate}} to {{to}} on {{toDate}}.',
   chartNeedsTwo: 'The chart appears once there are weigh-ins on two days in this period.',
 };

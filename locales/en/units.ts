@@ -11,6 +11,7 @@ export const units = {
     mi: 'mi',
     s: 's',
     min: 'min',
+    h: 'h',
   },
   name: { kg: 'kilograms', lb: 'pounds', st: 'stone', cm: 'centimetres', in: 'inches', ft: 'feet' },
   amount: '{{value}} {{unit}}',

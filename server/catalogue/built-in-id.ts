@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
-/** A UUID (version 8) made from a lasting name, so that built-in content has the same id on every server. */
-export function builtInId(kind: 'exercise' | 'template' | 'badge', slug: string): string {
-  const hex = createHash('sha256').update(`${kind}:${slug}`).digest('hex');
+/** A UUID (version 8) that is the same wherever and whenever it is made from this name. */
+export function idFromName(name: string): string {
+  const hex = createHash('sha256').update(name).digest('hex');
   return [
     hex.slice(0, 8),
     hex.slice(8, 12),
@@ -11,3 +11,7 @@ export function builtInId(kind: 'exercise' | 'template' | 'badge', slug: string)
     hex.slice(20, 32),
   ].join('-');
 }
+
+/** Built-in content has the same id on every server. */
+export const builtInId = (kind: 'exercise' | 'template' | 'badge', slug: string): string =>
+  idFromName(`${kind}:${slug}`);

@@ -16,6 +16,7 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   emailTaken: 409,
   exerciseTitleTaken: 409,
   alreadyOnboarded: 409,
+  planRunning: 409,
   requestTooLarge: 413,
   videoTooLarge: 413,
   rateLimited: 429,

@@ -1,7 +1,18 @@
 import { SettingsScreen } from '../account/settings-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
+import { AssignScreen } from './assign/assign-screen';
+import { MemberScreen } from './members/member-page';
+import { MEMBER_SCREENS } from './members/member-screens';
+import { MembersScreen } from './members/members-screen';
 
 export const CoachNavigator = createRoleNavigator({
-  tabs: { More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' } },
-  screens: {},
+  tabs: {
+    Members: { path: '', component: MembersScreen, icon: 'people-outline', selectedIcon: 'people' },
+    More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
+  },
+  screens: {
+    Member: { path: 'members/:memberId', component: MemberScreen },
+    Assign: { path: 'assign', component: AssignScreen },
+    ...MEMBER_SCREENS,
+  },
 });

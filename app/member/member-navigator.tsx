@@ -1,7 +1,42 @@
-import { SettingsScreen } from '../account/settings-screen';
+import type { MemberRoutes, MemberTabs } from '@/constants/routes';
+import { ExerciseScreen } from '../library/exercise-screen';
+import { LibraryScreen } from '../library/library-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
+import type { ScreenTable, TabTable } from '../navigation/route-table';
+import { SHARED_SCREENS } from '../shared/shared-screens';
+import { IntakeScreen } from './intake/intake-screen';
+import { PlansScreen } from './plans/plans-screen';
+import { SuggestionScreen } from './plans/suggestion-screen';
+import { SuggestionsScreen } from './plans/suggestions-screen';
+import { PlayerScreen } from './player/player-screen';
+import { ResumeBar } from './player/resume-bar';
+import { SummaryScreen } from './player/summary-screen';
+import { ProgressScreen } from './progress/progress-screen';
+import { TodayScreen } from './today/today-screen';
+
+const tabs: TabTable<keyof MemberTabs> = {
+  Today: { path: '', component: TodayScreen, icon: 'home-outline', selectedIcon: 'home' },
+  Plans: { path: 'plans', component: PlansScreen, icon: 'barbell-outline', selectedIcon: 'barbell' },
+  Progress: {
+    path: 'progress',
+    component: ProgressScreen,
+    icon: 'stats-chart-outline',
+    selectedIcon: 'stats-chart',
+  },
+};
+
+const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
+  Player: { path: 'player', component: PlayerScreen },
+  WorkoutSummary: { path: 'well-done/:logId', component: SummaryScreen },
+  Intake: { path: 'your-training', component: IntakeScreen },
+  Suggestions: { path: 'suggestions', component: SuggestionsScreen },
+  Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },
+  Library: { path: 'exercises', component: LibraryScreen },
+  Exercise: { path: 'exercises/:exerciseId', component: ExerciseScreen },
+};
 
 export const MemberNavigator = createRoleNavigator({
-  tabs: { Today: { path: '', component: SettingsScreen, icon: 'home-outline', selectedIcon: 'home' } },
-  screens: {},
+  tabs,
+  screens: { ...screens, ...SHARED_SCREENS },
+  bar: <ResumeBar />,
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, type ColorName } from '@/constants/theme';
+import { radius, space, typeScale, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -22,6 +22,7 @@ export function StatTile({ label, value, detail, edge = 'accent', icon, onPress 
     flex: 1,
     minWidth: 92,
     padding: space.md,
+    paddingRight: space.sm,
     paddingLeft: space.md + 2,
     borderRadius: radius.card,
   };
@@ -36,7 +37,13 @@ export function StatTile({ label, value, detail, edge = 'accent', icon, onPress 
         </Text>
         {icon && <Icon name={icon} size={16} color={edge === 'accent' ? 'accentText' : edge} />}
       </Row>
-      <Text variant={value.length > 8 ? 'heading' : 'figure'}>{value}</Text>
+      <Text
+        bold
+        variant={value.length > 9 ? 'body' : 'figure'}
+        style={{ lineHeight: typeScale.figure.lineHeight, letterSpacing: -0.4 }}
+      >
+        {value}
+      </Text>
       {detail ? (
         <Text variant="caption" bold={Boolean(onPress)} color={onPress ? 'accentText' : 'secondary'}>
           {detail}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeGrid } from '@/components/badges/badge-grid';
+import { WeighInList } from '@/components/body/weigh-in-list';
+import { GoalPanel } from '@/components/goals/goal-panel';
+import { HistoryList } from '@/components/training/history-list';
+import { PlanList } from '@/components/training/plan-list';
+import { WeekView } from '@/components/training/week-view';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Segmented } from '@/components/ui/segmented';
+import { EmptyState } from '@/components/ui/states';
+import type { ScreenProps } from '@/constants/routes';
+import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
+import { formatAmount } from '@/locales/amounts';
+import { facts } from '@/locales/prescription';
+import { HealthFlagNotice, IntakeAnswers } from './intake-answers';
+import { MemberRecords } from './member-records';
+
+const VIEWS = ['plans', 'week', 'history', 'progress', 'body'] as const;
+
+function MemberViews(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: memberId, name, birthYear, sex, heightCm } = useProfile();
+  const units = useUnits();
+  const [intake] = useRecords('intake');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('plans');
+  const noPlan = (
+    <Card>
+      <EmptyState icon="clipboard-outline" title={t('coach.noPlan')} text={t('coach.noPlanText')} />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title={name}
+      subtitle={facts(
+        birthYear !== null && t('coach.born', { year: birthYear }),
+        sex !== 'undisclosed' && t(`onboarding.about.${sex}`),
+        heightCm !== null && formatAmount(heightCm, 'height', units),
+      )}
+      scrolls={view !== 'history' && view !== 'body'}
+      actions={
+        <Button
+          compact
+          title={t('coach.assignPlan')}
+          onPress={() => navigation.navigate('Assign', { memberId })}
+        />
+      }
+      pinned={
+        <Segmented
+          label={name}
+          options={VIEWS.map((value) => ({ value, title: t(`coach.view.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      {view === 'plans' && (
+        <>
+          <HealthFlagNotice intake={intake} />
+          <PlanList whenNone={noPlan} />
+          <Section title={t('coach.answers')}>
+            <IntakeAnswers intake={intake} />
+          </Section>
+        </>
+      )}
+      {view === 'week' && <WeekView />}
+      {view === 'history' && <HistoryList />}
+      {view === 'progress' && (
+        <>
+          <GoalPanel />
+          <BadgeGrid />
+        </>
+      )}
+      {view === 'body' && <WeighInList />}
+    </Screen>
+  );
+}
+
+export function MemberPage({ memberId }: { memberId: string }): ReactNode {
+  return (
+    <MemberRecords memberId={memberId}>
+      <MemberViews />
+    </MemberRecords>
+  );
+}
+
+export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
+  return <MemberPage memberId={route.params.memberId} />;
+}

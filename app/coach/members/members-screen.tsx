@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/avatar';
+import { Chip } from '@/components/ui/chip';
+import { ChooseOne } from '@/components/ui/choices';
+import { ListAndDetail } from '@/components/ui/list-and-detail';
+import { ListRow } from '@/components/ui/list-row';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
+import { StatTile, StatTiles } from '@/components/ui/stat-tile';
+import { EmptyState, QueryState } from '@/components/ui/states';
+import { Input } from '@/components/ui/text-field';
+import type { ScreenProps } from '@/constants/routes';
+import { useMe } from '@/context/account';
+import { addDays } from '@/domain/calendar';
+import type { RosterEntry } from '@/domain/training/assignment';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useToday } from '@/hooks/use-today';
+import { MemberPage } from './member-page';
+import { hasHealthFlag, matching, needsPlan, planLine, useRoster } from './roster';
+
+const FILTERS = { all: () => true, needsPlan, health: hasHealthFlag };
+type Filter = keyof typeof FILTERS;
+
+function MemberList({
+  members,
+  selected,
+}: {
+  members: RosterEntry[];
+  selected: string | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const { acceptingMembers } = useMe();
+  const weekAgo = addDays(useToday(), -7);
+  const [filter, setFilter] = useState<Filter>('all');
+  const [search, setSearch] = useState('');
+  if (members.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('coach.noMembers')}
+        text={t(acceptingMembers ? 'coach.noMembersText' : 'coach.notAcceptingText')}
+      />
+    );
+  }
+
+  const open = (memberId: string): void =>
+    isWide
+      ? navigation.navigate('Tabs', { screen: 'Members', params: { selected: memberId } })
+      : navigation.navigate('Member', { memberId });
+  const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({
+    value,
+    title: t(`coach.filter.${value}`, { total: members.filter(FILTERS[value]).length }),
+  }));
+  const header = (
+    <>
+      <StatTiles>
+        <StatTile
+          label={t('coach.onAPlan')}
+          value={t('common.outOf', {
+            part: members.filter((member) => !needsPlan(member)).length,
+            total: members.length,
+          })}
+        />
+        <StatTile
+          edge="teal"
+          label={t('coach.trainedLately')}
+          value={t('common.outOf', {
+            part: members.filter(({ lastWorkoutOn }) => (lastWorkoutOn ?? '') > weekAgo).length,
+            total: members.length,
+          })}
+        />
+      </StatTiles>
+      <Input
+        icon="search"
+        label={t('coach.search')}
+        placeholder={t('coach.search')}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <ChooseOne
+        hideLabel
+        look="pills"
+        label={t('coach.show')}
+        options={filters}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+
+  return (
+    <LongList
+      items={matching(members.filter(FILTERS[filter]), search)}
+      header={header}
+      empty={<EmptyState icon="search" title={t('admin.noMatch')} />}
+      renderItem={(member) => (
+        <ListRow
+          leading={<Avatar name={member.name} />}
+          title={member.name}
+          detail={planLine(member)}
+          trailing={hasHealthFlag(member) && <Chip tone="danger" text={t('coach.healthFlag')} />}
+          selected={isWide && member.id === selected}
+          onPress={() => open(member.id)}
+        />
+      )}
+    />
+  );
+}
+
+export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
+  const { t } = useTranslation();
+  const roster = useRoster();
+  const selected = route.params?.selected;
+  const list = (
+    <Screen title={t('tabs.Members')} scrolls={false}>
+      <QueryState query={roster}>
+        {(members) => <MemberList members={members} selected={selected} />}
+      </QueryState>
+    </Screen>
+  );
+  return (
+    <ListAndDetail
+      list={list}
+      detail={selected ? <MemberPage memberId={selected} /> : undefined}
+      placeholder={
+        <EmptyState
+          icon="person-outline"
+          title={t('coach.chooseMember')}
+          text={t('coach.chooseMemberText')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { RosterEntry } from '@/domain/training/assignment';
+import { isCurrent } from '@/domain/training/schedule';
+import { useList } from '@/hooks/use-server-data';
+import { formatPercent } from '@/locales/amounts';
+import { t } from '@/locales/i18n';
+import { facts } from '@/locales/prescription';
+
+export const useRoster = (): UseQueryResult<RosterEntry[]> => useList('/members');
+
+export const needsPlan = ({ plan }: RosterEntry): boolean => !plan || !isCurrent(plan);
+export const hasHealthFlag = ({ intake }: RosterEntry): boolean => Boolean(intake?.healthFlags.length);
+
+export function matching(members: readonly RosterEntry[], search: string): RosterEntry[] {
+  const wanted = search.trim().toLowerCase();
+  return members
+    .filter(({ name }) => name.toLowerCase().includes(wanted))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+export function planLine({ plan }: RosterEntry): string {
+  if (!plan || plan.state === 'archived') return t('coach.noPlan');
+  if (plan.state !== 'running') return facts(plan.title, t(`plans.state.${plan.state}`));
+  return facts(
+    t('training.weekOf', { week: plan.week, weeks: plan.weeks }),
+    plan.adherence !== null && t('coach.kept', { percent: formatPercent(plan.adherence) }),
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeRows } from '@/components/badges/badge-grid';
+import { WeighInDialog } from '@/components/body/weigh-in-dialog';
+import { loadCharts } from '@/components/charts/chart';
+import { useWeightGoal, WeightGoalCard } from '@/components/goals/weight-goal-card';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { StatTile, StatTiles } from '@/components/ui/stat-tile';
+import { weighInsOf } from '@/domain/body/measurement';
+import { addDays, startOfWeek } from '@/domain/calendar';
+import { countsAsWorkout } from '@/domain/training/workout-log';
+import { useBadgeStandings } from '@/hooks/use-badge-standings';
+import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
+import { useSchedule } from '@/hooks/use-schedule';
+import { useToday } from '@/hooks/use-today';
+import { formatWeight } from '@/locales/amounts';
+import { AgendaCards } from './agenda-cards';
+import { Greeting } from './greeting';
+
+const NEW_FOR_DAYS = 7;
+
+function Tiles(): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const [weighing, setWeighing] = useState(false);
+  const latest = weighInsOf(useRecords('measurement')).at(-1);
+  const first = startOfWeek(useToday(), useProfile().weekStart);
+  const last = addDays(first, 6);
+  const isThisWeek = ({ date }: { date: string | null }): boolean =>
+    date !== null && date >= first && date <= last;
+  const done = useRecords('workoutLog').filter((log) => isThisWeek(log) && countsAsWorkout(log)).length;
+  const planned = useSchedule().flatMap(({ workouts }) => workouts.filter(isThisWeek)).length;
+
+  return (
+    <StatTiles>
+      <StatTile
+        edge="teal"
+        icon="barbell"
+        label={t('today.thisWeek')}
+        value={String(done)}
+        detail={planned ? t('today.planned', { count: planned }) : t('today.keepMoving')}
+      />
+      <StatTile
+        icon="add-circle"
+        label={t('today.weight')}
+        value={latest ? formatWeight(latest.valueMetric, units) : t('common.none')}
+        detail={t('body.weighIn')}
+        onPress={() => setWeighing(true)}
+      />
+      {weighing && <WeighInDialog onClose={() => setWeighing(false)} />}
+    </StatTiles>
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goal = useWeightGoal();
+  const since = addDays(useToday(), -NEW_FOR_DAYS);
+  const newBadges = useBadgeStandings().filter(({ award }) => award && award.date > since);
+  const openProgress = (view: 'goals' | 'badges'): void =>
+    navigation.navigate('Tabs', { screen: 'Progress', params: { view } });
+
+  useEffect(() => void loadCharts(), []);
+
+  return (
+    <Screen hero={<Greeting />}>
+      <AgendaCards />
+      <Tiles />
+      {goal && <WeightGoalCard goal={goal} onPress={() => openProgress('goals')} />}
+      {newBadges.length > 0 && (
+        <Section
+          title={t('badges.new')}
+          action={{ title: t('common.seeAll'), onPress: () => openProgress('badges') }}
+        >
+          <BadgeRows standings={newBadges} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { SharedRoutes } from '@/constants/routes';
+import type { ScreenTable } from '../navigation/route-table';
+import { PlanScreen } from './plan/plan-screen';
+import { WorkoutLogScreen } from './workout-log/workout-log-screen';
+import { WorkoutScreen } from './workout/workout-screen';
+
+/** Screens about one member, which she and her coach both open. */
+export const SHARED_SCREENS: ScreenTable<keyof SharedRoutes> = {
+  Plan: { path: 'plans/:planId', component: PlanScreen },
+  Workout: { path: 'workouts/:workoutId', component: WorkoutScreen },
+  WorkoutLog: { path: 'history/:logId', component: WorkoutLogScreen },
+};

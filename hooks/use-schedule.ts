@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useSubjectState } from '@/context/subject';
+import type { IsoDate } from '@/domain/calendar';
+import { schedulePlans, type ScheduledPlan, type ScheduledWorkout } from '@/domain/training/schedule';
+import type { RecordType } from '@/domain/records/history';
+import { selectHistory } from '@/store/selectors';
+import type { AccountState } from '@/store/state';
+import { useToday } from './use-today';
+
+const records =
+  <T extends RecordType>(type: T) =>
+  (state: AccountState) =>
+    selectHistory(state, [type])[type];
+
+// A selector, so that every screen shares one result.
+const selectSchedule = createSelector(
+  [
+    records('plan'),
+    records('planWorkout'),
+    records('planPause'),
+    records('workoutChange'),
+    records('workoutLog'),
+    (_state: AccountState, today: IsoDate) => today,
+  ],
+  (plan, planWorkout, planPause, workoutChange, workoutLog, today) =>
+    schedulePlans({ plan, planWorkout, planPause, workoutChange, workoutLog }, today),
+);
+
+/** The plans of whoever is on show, laid on the calendar, newest first. */
+export function useSchedule(): ScheduledPlan[] {
+  const today = useToday();
+  return useSubjectState((state) => selectSchedule(state, today));
+}
+
+export function useScheduledWorkout(
+  workoutId: string,
+): { scheduled: ScheduledWorkout; inPlan: ScheduledPlan } | undefined {
+  for (const inPlan of useSchedule()) {
+    const scheduled = inPlan.workouts.find(({ workout }) => workout.id === workoutId);
+    if (scheduled) return { scheduled, inPlan };
+  }
+  return undefined;
+}

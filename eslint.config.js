@@ -49,7 +49,7 @@ const READ_ALOUD_OR_SHOWN = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['dist', '.cache', '.expo', 'data', 'demo-data', 'test-results']),
+  globalIgnores(['dist', '.cache', '.expo', 'data', 'data-demo', 'test-results']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -12,7 +12,8 @@ const CLI = join(__dirname, '../dist/server/cli.mjs');
 
 /** The built server, as a process of its own with an empty data folder. */
 export async function launchServer(command = 'start') {
-  const dataDir = mkdtempSync(join(tmpdir(), 'coaching-e2e-'));
+  const folder = mkdtempSync(join(tmpdir(), 'coaching-e2e-'));
+  const dataDir = join(folder, 'data');
   // Nothing is inherited, so that a developer's own DATABASE_URL or SMTP_URL is never reached.
   const env = { PORT: '0', DATA_DIR: dataDir };
   const child = spawn(process.execPath, [CLI, command], { env });
@@ -67,7 +68,7 @@ export async function launchServer(command = 'start') {
     async stop() {
       child.kill();
       await exited;
-      rmSync(dataDir, { recursive: true, force: true });
+      rmSync(folder, { recursive: true, force: true });
     },
   };
   server.anonymous = clientOf(server);

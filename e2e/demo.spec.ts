@@ -1,0 +1,48 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './fixtures';
+import { button, mainTab, tab, text } from './steps';
+
+test.use({ serverCommand: 'demo' });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`)).toEqual([]);
+}
+
+for (const theme of ['Dark', 'Light']) {
+  test(`the demo’s member has a workout today and months of progress, accessibly in ${theme}`, async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await button(page, /Margaret Hale \(fictional\)/).click();
+    await button(page, 'Settings').click();
+    await tab(page, theme).click();
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await expect(text(page, "Today's workout")).toBeVisible();
+    await expectAccessible(page);
+
+    await mainTab(page, 'Plans').click();
+    await expectAccessible(page);
+    await mainTab(page, 'Progress').click();
+    await expect(text(page, /^From 1\d st/)).toBeVisible();
+    await expectAccessible(page);
+    await tab(page, 'Badges').click();
+    await expect(button(page, /^10 workouts, earned/)).toBeVisible();
+    await expectAccessible(page);
+    await mainTab(page, 'Today').click();
+    await button(page, 'Start').click();
+    await expect(button(page, 'Finish')).toBeVisible();
+    await expectAccessible(page);
+  });
+}
+
+test('the demo’s coach sees her members', async ({ page }) => {
+  await page.goto('/');
+  await button(page, /Priya Nair/).click();
+  await expect(button(page, /Joan Walsh/)).toContainText('Health');
+  await expect(button(page, /Aisha Khan/)).toContainText('Finished');
+  await expect(button(page, /Wei Chen/)).toContainText('Paused');
+  await expectAccessible(page);
+});

@@ -6,7 +6,7 @@ import type { TokenVault } from './token-vault';
 export interface AccountApi {
   request: Request;
   /** Follows `next` to the end of a list. */
-  list<Item>(path: string): Promise<Item[]>;
+  list<Item>(path: string, after?: string): Promise<Item[]>;
   /** Pass a token that the server has refused, to get a new one. */
   accessToken(refused?: string): Promise<string>;
   /** For a call that revokes the tokens and returns new ones: no refresh starts while it runs. */
@@ -80,9 +80,9 @@ export function createAccountApi({ userId, http, vault, onExpired }: Options): A
   return {
     request,
     accessToken,
-    async list<Item>(path: string) {
+    async list<Item>(path: string, from?: string) {
       const items: Item[] = [];
-      let after: string | undefined;
+      let after = from;
       do {
         const page = await request<{ items: Item[]; next?: string }>('GET', path, undefined, {
           params: { after },

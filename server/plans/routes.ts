@@ -82,14 +82,14 @@ export const planRoutes = [
       ),
   }),
 
-  route('PUT /members/:id/pauses/:pauseId', {
+  route('PUT /members/:id/pauses/:planPauseId', {
     summary: "Pause or resume a member's plan. She does the same through sync",
     access: 'ownCoach',
     body: planPauseSchema,
     handle: ({ services, params, body }) =>
       services.transact((tx) =>
         withRecords(tx, params.id, async (records) => {
-          const pauseId = parse(id, params.pauseId);
+          const pauseId = parse(id, params.planPauseId);
           const current = await readRow(tx.db, params.id, 'planPause', pauseId);
           const write = {
             writeId: pauseId,

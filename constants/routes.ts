@@ -26,6 +26,7 @@ export type SharedRoutes = {
   Plan: { planId: string; memberId?: string };
   Workout: { workoutId: string; memberId?: string };
   WorkoutLog: { logId: string; memberId?: string };
+  ExerciseHistory: { exerciseId: string; memberId?: string };
 };
 
 export type LibraryRoutes = {
@@ -35,12 +36,15 @@ export type LibraryRoutes = {
 export type MemberTabs = {
   Today: undefined;
   Plans: { view?: 'week' | 'plans' | 'history' } | undefined;
-  Progress: { view?: 'goals' | 'body' | 'badges' } | undefined;
+  Progress: { view?: 'goals' | 'body' | 'training' | 'badges' } | undefined;
 };
 
 export type MemberRoutes = {
   Library: undefined;
   Player: undefined;
+  WorkoutFeedback: { logId: string };
+  /** Without a `logId`, it enters a past workout or activity. */
+  EditWorkout: { logId?: string } | undefined;
   WorkoutSummary: { logId: string };
   Intake: undefined;
   Suggestions: undefined;

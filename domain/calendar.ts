@@ -29,6 +29,17 @@ export function localDate(epochMs: number, zone: string): IsoDate {
   return DateTime.fromMillis(epochMs, { zone }).toFormat('yyyy-MM-dd', { numberingSystem: 'latn' });
 }
 
+/** `HH:mm` on the wall clock in `zone` at that moment. */
+export function localTime(epochMs: number, zone: string): string {
+  return DateTime.fromMillis(epochMs, { zone }).toFormat('HH:mm', { numberingSystem: 'latn' });
+}
+
+export function instantAt(date: IsoDate, time: string, zone: string): number {
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+}
+
+export const startOfMonth = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`;
+
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(date: IsoDate): number {
   return new Date(date).getUTCDay() || 7;

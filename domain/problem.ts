@@ -13,6 +13,7 @@ export type ProblemCode =
   | 'tooMany'
   | 'invalidEmail'
   | 'invalidDate'
+  | 'invalidTime'
   | 'passwordTooLong'
   | 'futureDate'
   | 'pastDate'
@@ -110,6 +111,7 @@ function reasonFor(issue: z.core.$ZodIssue): Problem {
         params: { max: Number(issue.maximum) },
       };
     case 'invalid_format':
+      if (issue.format === 'time') return { code: 'invalidTime' };
       if (issue.format === 'email') return { code: 'invalidEmail' };
       return { code: issue.format === 'date' ? 'invalidDate' : 'invalid' };
     default:

@@ -1,32 +1,37 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '@/context/toast';
+import { useToast, type Toast } from '@/context/toast';
 import { isPassing, problemIn } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
+import { t } from '@/locales/i18n';
+
+type Task = () => Promise<unknown>;
+
+function runShowingFailure(task: Task, toast: (toast: Toast) => void): void {
+  task().catch((error: unknown) => {
+    const problem = problemIn(error);
+    const retry = { title: t('common.retry'), onPress: () => runShowingFailure(task, toast) };
+    toast({ failed: true, text: describeProblem(problem), action: isPassing(problem) ? retry : undefined });
+  });
+}
+
+/** Starts a task from a press. A failure shows as a toast, with Retry where that could help. */
+export function useRun(): (task: Task) => void {
+  const toast = useToast();
+  return (task) => runShowingFailure(task, toast);
+}
 
 export interface Action {
-  /** Starts a task from a press. A failure shows as a toast, with Retry where that could help. */
-  run(task: () => Promise<unknown>): void;
+  run(task: Task): void;
   busy: boolean;
 }
 
+/** The same, for a control that shows when it is busy. */
 export function useAction(): Action {
-  const { t } = useTranslation();
-  const toast = useToast();
+  const run = useRun();
   const [running, setRunning] = useState(0);
-
-  function run(task: () => Promise<unknown>): void {
+  function counted(task: Task): Promise<unknown> {
     setRunning((count) => count + 1);
-    task()
-      .catch((error: unknown) => {
-        const problem = problemIn(error);
-        const action = isPassing(problem)
-          ? { title: t('common.retry'), onPress: () => run(task) }
-          : undefined;
-        toast({ failed: true, text: describeProblem(problem), action });
-      })
-      .finally(() => setRunning((count) => count - 1));
+    return task().finally(() => setRunning((count) => count - 1));
   }
-
-  return { run, busy: running > 0 };
+  return { run: (task) => run(() => counted(task)), busy: running > 0 };
 }

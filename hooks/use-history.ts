@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { useSubjectState } from '@/context/subject';
 import type { History, RecordType, Stored } from '@/domain/records/history';
 import { unitsOf, type Units } from '@/domain/units/convert';
-import { selectHistory } from '@/store/selectors';
+import { selectHistory, selectorOf } from '@/store/selectors';
 
 /** The records on show, with unsent changes laid over them. It changes only when one of these types does. */
 export function useHistory<T extends RecordType>(types: readonly T[]): Pick<History, T> {
@@ -10,7 +10,7 @@ export function useHistory<T extends RecordType>(types: readonly T[]): Pick<Hist
 }
 
 export function useRecords<T extends RecordType>(type: T): History[T] {
-  return useSubjectState((state) => selectHistory(state, [type])[type]);
+  return useSubjectState(selectorOf(type));
 }
 
 /** Screens behind a role's navigator always have one. */

@@ -2,24 +2,18 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useSubjectState } from '@/context/subject';
 import type { IsoDate } from '@/domain/calendar';
 import { schedulePlans, type ScheduledPlan, type ScheduledWorkout } from '@/domain/training/schedule';
-import type { RecordType } from '@/domain/records/history';
-import { selectHistory } from '@/store/selectors';
+import { selectorOf } from '@/store/selectors';
 import type { AccountState } from '@/store/state';
 import { useToday } from './use-today';
-
-const records =
-  <T extends RecordType>(type: T) =>
-  (state: AccountState) =>
-    selectHistory(state, [type])[type];
 
 // A selector, so that every screen shares one result.
 const selectSchedule = createSelector(
   [
-    records('plan'),
-    records('planWorkout'),
-    records('planPause'),
-    records('workoutChange'),
-    records('workoutLog'),
+    selectorOf('plan'),
+    selectorOf('planWorkout'),
+    selectorOf('planPause'),
+    selectorOf('workoutChange'),
+    selectorOf('workoutLog'),
     (_state: AccountState, today: IsoDate) => today,
   ],
   (plan, planWorkout, planPause, workoutChange, workoutLog, today) =>

@@ -1,48 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/account';
-import { useExercises } from '@/context/catalogues';
 import { useToast } from '@/context/toast';
-import { countSets, startWorkout } from '@/domain/training/active-workout';
-import { itemsToDo } from '@/domain/training/agenda';
-import type { ScheduledWorkout } from '@/domain/training/schedule';
+import { countSets, startWorkout } from '@/domain/training/active/workout';
+import type { PlanItem } from '@/domain/training/plan';
 import { newId } from '@/services/ids';
-import { selectHistory } from '@/store/selectors';
-import { useAction } from './use-action';
+import { useRun } from './use-action';
 import { useProfile } from './use-history';
+import { useTrainee } from './use-trainee';
+
+interface Workout {
+  title: string;
+  items: PlanItem[];
+  planWorkoutId?: string;
+  easier?: boolean;
+}
 
 /** Opens the player. A workout that already has sets in it is never replaced: she is taken back to it. */
-export function useStartWorkout(): (scheduled: ScheduledWorkout) => void {
+export function useStartWorkout(): (workout: Workout) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const run = useRun();
+  const trainee = useTrainee();
   const { store } = useAccount();
   const { timeZone } = useProfile();
-  const exercises = useExercises();
-  const { run } = useAction();
 
-  async function start(scheduled: ScheduledWorkout): Promise<void> {
-    const { id: planWorkoutId, title } = scheduled.workout;
-    const { workoutLog: logs } = selectHistory(store.redux.getState(), ['workoutLog']);
+  async function start({ title, items, planWorkoutId, easier = false }: Workout): Promise<void> {
+    const logId = newId();
+    const fresh = {
+      logId,
+      title,
+      items,
+      easier,
+      planWorkoutId: planWorkoutId ?? null,
+      timeZone,
+      now: store.now(),
+    };
     await store.changeDraft('workout', (active) =>
       active && (active.planWorkoutId === planWorkoutId || countSets(active).done > 0)
         ? active
-        : startWorkout({
-            logId: newId(),
-            planWorkoutId,
-            title,
-            items: itemsToDo(scheduled, exercises),
-            logs,
-            exercises,
-            now: store.now(),
-            timeZone,
-          }),
+        : startWorkout(fresh, trainee()),
     );
     const active = store.redux.getState().drafts.workout;
-    if (active && active.planWorkoutId !== planWorkoutId)
+    if (active && active.logId !== logId && active.planWorkoutId !== planWorkoutId) {
       toast({ failed: true, text: t('player.finishFirst', { title: active.title }) });
+    }
     navigation.navigate('Player');
   }
 
-  return (scheduled) => run(() => start(scheduled));
+  return (workout) => run(() => start(workout));
 }

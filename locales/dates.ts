@@ -8,6 +8,7 @@ const PATTERNS = {
   short: 'd LLL',
   withYear: 'd LLL yyyy',
   month: 'LLL yyyy',
+  fullMonth: 'LLLL yyyy',
   weekday: 'cccc',
   shortWeekday: 'ccc',
   day: 'd',

@@ -1,4 +1,4 @@
-import type { SetValues } from '@/domain/training/active-workout';
+import type { SetValues } from '@/domain/training/progression';
 import type { Exercise } from '@/domain/training/exercise';
 import type { PlanItem } from '@/domain/training/plan';
 import type { Units } from '@/domain/units/convert';

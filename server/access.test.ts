@@ -62,6 +62,7 @@ const ROUTE_ACCESS = {
   'POST /me/plans': only(MEMBERS),
   'POST /members/:id/plans/:planId/archive': ownerOrCoach,
   'PUT /members/:id/pauses/:planPauseId': only(['ownCoach'], 404),
+  'PUT /members/:id/workouts/:workoutLogId/comment': only(['ownCoach'], 404),
   'GET /exercises': signedIn,
   'GET /plan-templates': signedIn,
   'POST /plan-templates': only(COACHES),
@@ -93,6 +94,7 @@ const RECORD_ACCESS = {
   planPause: hers,
   workoutChange: hers,
   workoutLog: hers,
+  workoutComment: givenToHer,
   goal: hers,
   userBadge: givenToHer,
 };

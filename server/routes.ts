@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { serviceInfoSchema } from '@/domain/people/account';
 import { authRoutes } from './auth/routes';
 import { catalogueRoutes } from './catalogue/routes';
+import { commentRoutes } from './comments/routes';
 import { demoSignIns } from './demo/people';
 import { exerciseRoutes } from './exercises/routes';
 import { describeApi } from './http/openapi';
@@ -54,6 +55,7 @@ export const ROUTES: readonly Route[] = [
   ...templateRoutes,
   ...planEditRoutes,
   ...planRoutes,
+  ...commentRoutes,
   ...catalogueRoutes,
   ...exerciseRoutes,
   ...mediaRoutes,

@@ -47,6 +47,10 @@ export function selectHistory<T extends RecordType>(
   return fromKeys(types, (type) => RECORD_SELECTORS[type](state)) as unknown as Pick<History, T>;
 }
 
+export function selectorOf<T extends RecordType>(type: T): (state: AccountState) => History[T] {
+  return RECORD_SELECTORS[type] as unknown as (state: AccountState) => History[T];
+}
+
 /** The version of a record that an edit starts from. */
 export function selectVersion(
   { rows, outbox }: AccountState,

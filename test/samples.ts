@@ -27,6 +27,7 @@ export const SAMPLES = {
   planPause: (ids) => ({ planId: ids.plan, startDate: date }),
   workoutChange: (ids) => ({ planWorkoutId: ids.planWorkout, movedToDay: 1 }),
   workoutLog: (ids) => ({ planWorkoutId: ids?.planWorkout, date, startedAt, endedAt }),
+  workoutComment: (ids) => ({ workoutLogId: ids.workoutLog, body: 'Well done', authorName: 'Cora', date }),
   goal: (ids) => ({
     type: 'habitStreak',
     habitId: ids.habit,

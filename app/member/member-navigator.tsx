@@ -1,16 +1,20 @@
+import type { ReactNode } from 'react';
 import type { MemberRoutes, MemberTabs } from '@/constants/routes';
 import { ExerciseScreen } from '../library/exercise-screen';
 import { LibraryScreen } from '../library/library-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { SHARED_SCREENS } from '../shared/shared-screens';
+import { EditWorkoutScreen } from './history/edit-workout-screen';
 import { IntakeScreen } from './intake/intake-screen';
 import { PlansScreen } from './plans/plans-screen';
 import { SuggestionScreen } from './plans/suggestion-screen';
 import { SuggestionsScreen } from './plans/suggestions-screen';
+import { FeedbackScreen } from './player/feedback-screen';
 import { PlayerScreen } from './player/player-screen';
 import { ResumeBar } from './player/resume-bar';
 import { SummaryScreen } from './player/summary-screen';
+import { useTimerAlert } from './player/use-timer-alert';
 import { ProgressScreen } from './progress/progress-screen';
 import { TodayScreen } from './today/today-screen';
 
@@ -27,6 +31,8 @@ const tabs: TabTable<keyof MemberTabs> = {
 
 const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
   Player: { path: 'player', component: PlayerScreen },
+  WorkoutFeedback: { path: 'how-was-it/:logId', component: FeedbackScreen },
+  EditWorkout: { path: 'log-workout', component: EditWorkoutScreen },
   WorkoutSummary: { path: 'well-done/:logId', component: SummaryScreen },
   Intake: { path: 'your-training', component: IntakeScreen },
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
@@ -35,8 +41,23 @@ const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
   Exercise: { path: 'exercises/:exerciseId', component: ExerciseScreen },
 };
 
-export const MemberNavigator = createRoleNavigator({
+const Navigator = createRoleNavigator({
   tabs,
   screens: { ...screens, ...SHARED_SCREENS },
   bar: <ResumeBar />,
 });
+
+// On its own, so that a timer's changes do not redraw the navigator.
+function TimerAlert(): null {
+  useTimerAlert();
+  return null;
+}
+
+export function MemberNavigator(): ReactNode {
+  return (
+    <>
+      <TimerAlert />
+      <Navigator />
+    </>
+  );
+}

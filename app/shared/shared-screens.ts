@@ -1,5 +1,6 @@
 import type { SharedRoutes } from '@/constants/routes';
 import type { ScreenTable } from '../navigation/route-table';
+import { ExerciseHistoryScreen } from './exercise-history/exercise-history-screen';
 import { PlanScreen } from './plan/plan-screen';
 import { WorkoutLogScreen } from './workout-log/workout-log-screen';
 import { WorkoutScreen } from './workout/workout-screen';
@@ -9,4 +10,5 @@ export const SHARED_SCREENS: ScreenTable<keyof SharedRoutes> = {
   Plan: { path: 'plans/:planId', component: PlanScreen },
   Workout: { path: 'workouts/:workoutId', component: WorkoutScreen },
   WorkoutLog: { path: 'history/:logId', component: WorkoutLogScreen },
+  ExerciseHistory: { path: 'records/:exerciseId', component: ExerciseHistoryScreen },
 };

@@ -8,11 +8,9 @@ import { useToday } from '@/hooks/use-today';
 import { formatWeight } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { Chart } from '../charts/chart';
+import { PeriodSwitch } from '../charts/period-switch';
 import { Card } from '../ui/card';
-import { Segmented } from '../ui/segmented';
 import { Hint, Text } from '../ui/text';
-
-const PERIODS = [4, 12, 52];
 
 export function WeightChartCard(): ReactNode {
   const { t } = useTranslation();
@@ -26,12 +24,7 @@ export function WeightChartCard(): ReactNode {
   return (
     <Card>
       <Text variant="heading">{t('body.chart')}</Text>
-      <Segmented
-        label={t('body.period')}
-        value={weeks}
-        onChange={setWeeks}
-        options={PERIODS.map((count) => ({ value: count, title: t('training.weeks', { count }) }))}
-      />
+      <PeriodSwitch weeks={weeks} onChange={setWeeks} />
       {first && last && first !== last ? (
         <>
           <Chart

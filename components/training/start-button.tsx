@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountState } from '@/context/account';
+import { useExercises } from '@/context/catalogues';
+import { itemsToDo } from '@/domain/training/agenda';
 import type { ScheduledWorkout } from '@/domain/training/schedule';
 import { useStartWorkout } from '@/hooks/use-start-workout';
 import { Button } from '../ui/button';
@@ -14,11 +16,21 @@ export function StartButton({
 }): ReactNode {
   const { t } = useTranslation();
   const start = useStartWorkout();
-  const inProgress = useAccountState(({ drafts }) => drafts.workout?.planWorkoutId === scheduled.workout.id);
-  const title = inProgress
+  const exercises = useExercises();
+  const { id: planWorkoutId, title, easier } = scheduled.workout;
+  const inProgress = useAccountState(({ drafts }) => drafts.workout?.planWorkoutId === planWorkoutId);
+  const verb = inProgress
     ? 'plans.resumeWorkout'
     : scheduled.status === 'due'
       ? 'plans.start'
       : 'plans.doItToday';
-  return <Button grow variant={variant} icon="play" title={t(title)} onPress={() => start(scheduled)} />;
+  return (
+    <Button
+      grow
+      variant={variant}
+      icon="play"
+      title={t(verb)}
+      onPress={() => start({ planWorkoutId, title, easier, items: itemsToDo(scheduled, exercises) })}
+    />
+  );
 }

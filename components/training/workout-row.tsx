@@ -7,12 +7,14 @@ import { itemsToDo } from '@/domain/training/agenda';
 import { estimateMinutes } from '@/domain/training/estimate';
 import type { ScheduledWorkout } from '@/domain/training/schedule';
 import { wasDone, workoutMinutes } from '@/domain/training/workout-log';
+import { useRecords } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { formatMinutes } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { t as translate } from '@/locales/i18n';
 import { facts } from '@/locales/prescription';
 import { SaveMark } from '../sync/save-mark';
+import { Chip } from '../ui/chip';
 import { ListRow } from '../ui/list-row';
 import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -40,6 +42,18 @@ export function logFacts(log: Stored<'workoutLog'>): string {
   return facts(formatMinutes(workoutMinutes(log)), sets > 0 && translate('training.sets', { count: sets }));
 }
 
+function LogMarks({ log }: { log: Stored<'workoutLog'> }): ReactNode {
+  const { t } = useTranslation();
+  const hasComment = useRecords('workoutComment').some(({ workoutLogId }) => workoutLogId === log.id);
+  return (
+    <>
+      {log.painIn.length > 0 && <Chip tone="danger" text={t('history.pain')} />}
+      {hasComment && <Chip tone="accent" text={t('history.hasComment')} />}
+      <SaveMark id={log.id} />
+    </>
+  );
+}
+
 export function LogRow({
   log,
   leading,
@@ -55,7 +69,11 @@ export function LogRow({
       leading={leading}
       title={logTitle(log)}
       detail={facts(date, logFacts(log))}
-      trailing={<SaveMark id={log.id} />}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <LogMarks log={log} />
+        </Column>
+      }
       onPress={() => open('WorkoutLog', { logId: log.id })}
     />
   );
@@ -85,7 +103,7 @@ export function WorkoutRow({
       trailing={
         <Column gap="xs" align="flex-end">
           <WorkoutStatusChip scheduled={scheduled} />
-          <SaveMark id={log?.id ?? `${workout.id}:change`} />
+          {log ? <LogMarks log={log} /> : <SaveMark id={`${workout.id}:change`} />}
         </Column>
       }
       onPress={() =>

@@ -26,6 +26,8 @@ interface Props {
   centered?: boolean;
   /** False when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** When it changes, the content is new and starts from the top. */
+  scrollKey?: string | number;
   children: ReactNode;
 }
 
@@ -71,7 +73,11 @@ export function Screen(props: Props): ReactNode {
       ) : null}
       {pinned && <Column style={[column, styles.pinned]}>{pinned}</Column>}
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          key={props.scrollKey}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+        >
           {hero}
           <Column gap="xl" style={[column, styles.content, centered && styles.centered]}>
             {children}

@@ -7,7 +7,7 @@ import { Text } from './text';
 interface Props {
   title: string;
   action?: { title: string; label?: string; onPress(): void };
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, action, children }: Props): ReactNode {

@@ -4,7 +4,7 @@ import { compareText, type IsoDate } from '../calendar';
 import { fromKeys, groupBy } from '../collections';
 import { streakDays } from '../habits/streak';
 import type { History } from '../records/history';
-import { loadRecords, type ExerciseKinds } from '../training/heaviest-load';
+import { replayRecords, type ExerciseKinds } from '../training/personal-records';
 import { countsAsWorkout, oldestFirst } from '../training/workout-log';
 import { EPSILON } from '../units/convert';
 import { MEASURES, type Badge, type Measure, type UserBadge } from './badge';
@@ -46,7 +46,9 @@ const STEPS: Record<Measure, (evidence: BadgeEvidence, exercises: ExerciseKinds)
       at: log.endedAt,
     })),
   loadRecords: ({ workoutLog }, exercises) =>
-    loadRecords(workoutLog, exercises).map(({ log }, index) => ({ value: index + 1, log, at: log.endedAt })),
+    replayRecords(workoutLog, exercises)
+      .records.filter(({ kind }) => kind === 'load')
+      .map(({ log }, index) => ({ value: index + 1, log, at: log.endedAt })),
   habitStreak: ({ habitLog }) =>
     [...groupBy(habitLog, ({ habitId }) => habitId).values()]
       .flatMap((logs) => streakDays(logs))

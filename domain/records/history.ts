@@ -7,6 +7,7 @@ import type { Profile } from '../people/profile';
 import type { PlanPause, WorkoutChange } from '../training/adjustments';
 import type { Intake } from '../training/intake';
 import type { Plan, PlanWorkout } from '../training/plan';
+import type { WorkoutComment } from '../training/workout-comment';
 import type { WorkoutLog } from '../training/workout-log';
 import type { WithId } from './definition';
 
@@ -22,6 +23,7 @@ export interface RecordValues {
   planPause: PlanPause;
   workoutChange: WorkoutChange;
   workoutLog: WorkoutLog;
+  workoutComment: WorkoutComment;
   goal: Goal;
   userBadge: UserBadge;
 }

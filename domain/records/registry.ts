@@ -7,6 +7,7 @@ import { profile } from '../people/profile';
 import { planPause, workoutChange } from '../training/adjustments';
 import { intake } from '../training/intake';
 import { plan, planWorkout } from '../training/plan';
+import { workoutComment } from '../training/workout-comment';
 import { workoutLog } from '../training/workout-log';
 import type { RecordDefinition } from './definition';
 import type { History, RecordType, RecordValues } from './history';
@@ -27,6 +28,7 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   planPause,
   workoutChange,
   workoutLog,
+  workoutComment,
   goal,
   userBadge,
 };

@@ -60,17 +60,27 @@ export function estimateMinutes(items: readonly PlanItem[], exercises: ExerciseL
   );
 }
 
-/** Main strength sets only. A set counts 1 for its main muscle, and a half for each other muscle. */
-export function weeklySetsPerMuscle(
-  week: readonly Pick<WorkoutOutline, 'items'>[],
+/** Strength sets only. A set counts 1 for its main muscle, and a half for each other muscle. */
+export function setsPerMuscle(
+  work: readonly Pick<PlanItem, 'exerciseId' | 'sets'>[],
   exercises: ExerciseLookup,
 ): Record<Muscle, number> {
   const totals = fromKeys(MUSCLES, () => 0);
-  for (const { exerciseId, sets, section } of week.flatMap(({ items }) => items)) {
+  for (const { exerciseId, sets } of work) {
     const exercise = exercises.get(exerciseId);
-    if (section !== 'main' || !exercise || !isStrength(exercise)) continue;
+    if (!exercise || !isStrength(exercise)) continue;
     for (const muscle of new Set([exercise.muscleGroup, ...exercise.otherMuscles]))
       totals[muscle] += muscle === exercise.muscleGroup ? sets : sets / 2;
   }
   return totals;
+}
+
+export function weeklySetsPerMuscle(
+  week: readonly Pick<WorkoutOutline, 'items'>[],
+  exercises: ExerciseLookup,
+): Record<Muscle, number> {
+  return setsPerMuscle(
+    week.flatMap(({ items }) => items.filter(({ section }) => section === 'main')),
+    exercises,
+  );
 }

@@ -1,7 +1,7 @@
-import { sum } from '../collections';
-import { topLoads, type ExerciseKinds } from './heaviest-load';
+import { groupBy, sum } from '../collections';
+import type { ExerciseKinds } from './personal-records';
 import type { ScheduledPlan } from './schedule';
-import { oldestFirst, workoutMinutes } from './workout-log';
+import { isWorkSet, oldestFirst, workoutMinutes } from './workout-log';
 
 export interface PlanSummary {
   minutes: number;
@@ -12,9 +12,14 @@ export interface PlanSummary {
 export function summarisePlan({ workouts }: ScheduledPlan, exercises: ExerciseKinds): PlanSummary {
   const logs = oldestFirst(workouts.flatMap(({ log }) => log ?? []));
   const loads = new Map<string, PlanSummary['loads'][number]>();
-  for (const [exerciseId, lastKg] of logs.flatMap((log) => [...topLoads(log)])) {
-    if (exercises.get(exerciseId)?.kind !== 'load') continue;
-    loads.set(exerciseId, { exerciseId, firstKg: loads.get(exerciseId)?.firstKg ?? lastKg, lastKg });
+  for (const log of logs.filter(({ easier }) => !easier)) {
+    const lifted = log.sets.filter(
+      (set) => isWorkSet(set) && set.weightKg && exercises.get(set.exerciseId)?.kind === 'load',
+    );
+    for (const [exerciseId, sets] of groupBy(lifted, (set) => set.exerciseId)) {
+      const lastKg = Math.max(...sets.map(({ weightKg }) => weightKg ?? 0));
+      loads.set(exerciseId, { exerciseId, firstKg: loads.get(exerciseId)?.firstKg ?? lastKg, lastKg });
+    }
   }
   return { minutes: sum(logs.map(workoutMinutes)), loads: [...loads.values()] };
 }

@@ -1,9 +1,22 @@
 import { z } from 'zod';
 import { compareText, daysBetween, localDate, MINUTE_MS } from '../calendar';
-import { amount, id, instant, isoDate, LOAD_KG, optionalText, orNull, text, whole } from '../fields';
+import {
+  amount,
+  clockTime,
+  id,
+  instant,
+  isoDate,
+  LOAD_KG,
+  optionalText,
+  orNull,
+  text,
+  whole,
+} from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, refuseFuture, type WithId } from '../records/definition';
 import { distanceM, durationSec, MAX_ITEMS, planItemSchema } from './plan';
+
+export const SET_TYPES = ['work', 'warmup', 'drop', 'failure'] as const;
 
 export const loggedSetSchema = z.object({
   exerciseId: id,
@@ -11,9 +24,12 @@ export const loggedSetSchema = z.object({
   weightKg: orNull(amount(LOAD_KG)),
   durationSec: orNull(durationSec),
   distanceM: orNull(distanceM),
-  type: z.enum(['work', 'warmup', 'drop', 'failure']).default('work'),
+  type: z.enum(SET_TYPES).default('work'),
 });
 export type LoggedSet = z.output<typeof loggedSetSchema>;
+
+export const MAX_NOTE_LENGTH = 300;
+export const EFFORTS = [1, 2, 3, 4, 5] as const;
 
 export const workoutLogSchema = z.object({
   planWorkoutId: orNull(id),
@@ -30,6 +46,13 @@ export const workoutLogSchema = z.object({
     .max(MAX_ITEMS)
     .default([])
     .describe('What the plan asked for that day.'),
+  easier: z.boolean().default(false).describe('Part of an easier week, so progression passes over it.'),
+  effort: orNull(whole(1, EFFORTS.length)).describe('From 1, very easy, to 5, all out.'),
+  painIn: z.array(id).max(100).default([]).describe('The exercises that hurt.'),
+  notes: z
+    .array(z.object({ exerciseId: id, text: text(MAX_NOTE_LENGTH) }))
+    .max(100)
+    .default([]),
 });
 type WorkoutLogInput = z.output<typeof workoutLogSchema>;
 export type WorkoutLog = Required<WorkoutLogInput>;
@@ -39,7 +62,8 @@ export const workoutLog = defineRecord<WorkoutLogInput, WorkoutLog>({
   writer: 'owner',
   sharedWithCoach: true,
   references: { planWorkoutId: 'planWorkout' },
-  exerciseIds: ({ sets, prescribed }) => [...sets, ...prescribed].map(({ exerciseId }) => exerciseId),
+  exerciseIds: ({ sets, prescribed, notes, painIn }) =>
+    [...sets, ...prescribed, ...notes].map(({ exerciseId }) => exerciseId).concat(painIn),
   settle(input, context) {
     const { current, timeZone } = context;
     if (input.endedAt < input.startedAt) refuse('endsBeforeStart', 'endedAt');
@@ -52,6 +76,14 @@ export const workoutLog = defineRecord<WorkoutLogInput, WorkoutLog>({
   },
 });
 
+/** A workout that is entered or corrected afterwards. */
+export const workoutEntrySchema = z.object({
+  title: text(80),
+  date: isoDate,
+  time: clockTime,
+  minutes: whole(1, 24 * 60),
+});
+
 export function workoutMinutes({ startedAt, endedAt }: Pick<WorkoutLog, 'startedAt' | 'endedAt'>): number {
   return (Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE_MS;
 }
@@ -60,7 +92,10 @@ export function wasDone({ reps, durationSec, distanceM }: LoggedSet): boolean {
   return Boolean(reps || durationSec || distanceM);
 }
 
-const SHORTEST_ACTIVITY_MINUTES = 10;
+/** Really done, and not a warm-up. */
+export const isWorkSet = (set: LoggedSet): boolean => set.type !== 'warmup' && wasDone(set);
+
+export const SHORTEST_ACTIVITY_MINUTES = 10;
 
 /** A workout counts when it has a completed set, or is an activity of ten minutes or more. */
 export function countsAsWorkout(log: WorkoutLog): boolean {

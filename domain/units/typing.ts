@@ -88,3 +88,12 @@ export function typeAmount(metric: number | null, unit: Unit): TypedAmount {
 export function shownLoad(kg: number, unit: Unit): number {
   return round(fromMetric(kg, unit), unit === 'kg' ? 2 : 1);
 }
+
+/** Reads "18:30", "18.30", "1830", "6:30 pm" or "6pm" as `HH:mm`. Anything else comes back as it was typed. */
+export function readClockTime(typed: string): string {
+  const [, hour, minutes = '00', half] =
+    /^(\d{1,2})(?:[:.h ]?(\d\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(typed.trim()) ?? [];
+  if (hour === undefined || (half && Number(hour) > 12)) return typed;
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return `${String(hours).padStart(2, '0')}:${minutes}`;
+}

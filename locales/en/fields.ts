@@ -18,6 +18,8 @@ export const fields = {
   date: 'Date',
   startDate: 'Start date',
   resumeDate: 'First day back',
+  time: 'Start time',
+  body: 'Comment',
   startedAt: 'Start time',
   endedAt: 'End time',
   target: 'Target',

@@ -7,6 +7,7 @@ import { common, tabs } from './common';
 import { fields } from './fields';
 import { figure } from './figure';
 import { fitting } from './fitting';
+import { history, records } from './history';
 import { intake } from './intake';
 import { library } from './library';
 import { mail } from './mail';
@@ -33,6 +34,7 @@ export const en = {
   figure,
   fitting,
   goals,
+  history,
   intake,
   library,
   mail,
@@ -41,6 +43,7 @@ export const en = {
   plans,
   player,
   problems,
+  records,
   sync,
   tabs,
   today,

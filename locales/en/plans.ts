@@ -66,14 +66,12 @@ export const plans = {
   chooseNext: 'Choose the next plan',
 
   start: 'Start',
-  startWorkout: 'Start workout',
   resumeWorkout: 'Resume',
   doItToday: 'Do it today',
   seeLog: 'See what was done',
   move: 'Move',
   moveTitle: 'Move to another day',
   alsoThatDay: 'Also that day: {{title}}',
-  moved: 'Moved to {{date}}.',
   noDayFree: 'There is no day to move it to while the plan is paused.',
   skip: 'Skip',
   skipTitle: 'Skip this workout',
@@ -98,7 +96,6 @@ export const plans = {
   notDone: 'Not done',
   time: 'Time',
   setsDone: 'Sets',
-  exercisesDone: 'Exercises',
   deleteLog: 'Delete workout',
   logDeleted: 'Workout deleted.',
 

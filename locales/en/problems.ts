@@ -12,6 +12,7 @@ export const problems = {
   tooMany: '{{field}}: at most {{max}} are allowed.',
   invalidEmail: 'Enter an e-mail address such as name@example.com.',
   invalidDate: '{{field}} must be a real date.',
+  invalidTime: '{{field}} must be a time, such as 18:30.',
   passwordTooLong: 'Password can have at most {{max}} plain characters. Accents and emoji count for more.',
   futureDate: '{{field}} cannot be in the future.',
   pastDate: '{{field}} cannot be in the past.',

@@ -30,6 +30,7 @@ export const sync = {
     planPause: 'Plan pause',
     workoutChange: 'Change to a workout',
     workoutLog: 'Workout',
+    workoutComment: 'Comment',
     goal: 'Goal',
     userBadge: 'Badge',
   } satisfies Record<RecordType, string>,

@@ -15,5 +15,5 @@ export const today = {
   planned: '{{count}} planned',
   keepMoving: 'Every one counts',
   weight: 'Weight',
-  goals: 'Your goal',
+  fromCoach: 'From your coach',
 };

@@ -2,6 +2,7 @@ import type { Equipment, ExerciseKind, Joint, Level, Muscle, Pattern } from '@/d
 
 /** Words that every training screen shares. */
 export const training = {
+  tab: 'Training',
   muscle: {
     chest: 'Chest',
     shoulders: 'Shoulders',

@@ -2,7 +2,7 @@ import { badgeSchema, type Badge } from '@/domain/badges/badge';
 import { byId } from '@/domain/collections';
 import { refuse } from '@/domain/problem';
 import { exerciseSchema, type Exercise } from '@/domain/training/exercise';
-import type { ExerciseKinds } from '@/domain/training/heaviest-load';
+import type { ExerciseKinds } from '@/domain/training/personal-records';
 import { templateSchema, type Template } from '@/domain/training/template';
 import { codecFor } from '../db/codec';
 import type { Db } from '../db/schema';

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeGrid } from '@/components/badges/badge-grid';
-import { WeighInList } from '@/components/body/weigh-in-list';
-import { GoalPanel } from '@/components/goals/goal-panel';
+import { PROGRESS_VIEWS, ProgressSwitch, type ProgressView } from '@/components/progress-views';
 import { HistoryList } from '@/components/training/history-list';
 import { PlanList } from '@/components/training/plan-list';
 import { WeekView } from '@/components/training/week-view';
@@ -20,7 +18,7 @@ import { facts } from '@/locales/prescription';
 import { HealthFlagNotice, IntakeAnswers } from './intake-answers';
 import { MemberRecords } from './member-records';
 
-const VIEWS = ['plans', 'week', 'history', 'progress', 'body'] as const;
+const VIEWS = ['plans', 'week', 'history', 'progress'] as const;
 
 function MemberViews(): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +27,8 @@ function MemberViews(): ReactNode {
   const units = useUnits();
   const [intake] = useRecords('intake');
   const [view, setView] = useState<(typeof VIEWS)[number]>('plans');
+  const [progressView, setProgressView] = useState<ProgressView>('goals');
+  const { Panel, isList } = PROGRESS_VIEWS[progressView];
   const noPlan = (
     <Card>
       <EmptyState icon="clipboard-outline" title={t('coach.noPlan')} text={t('coach.noPlanText')} />
@@ -43,7 +43,8 @@ function MemberViews(): ReactNode {
         sex !== 'undisclosed' && t(`onboarding.about.${sex}`),
         heightCm !== null && formatAmount(heightCm, 'height', units),
       )}
-      scrolls={view !== 'history' && view !== 'body'}
+      scrolls={view !== 'history' && !(view === 'progress' && isList)}
+      scrollKey={view + progressView}
       actions={
         <Button
           compact
@@ -52,12 +53,15 @@ function MemberViews(): ReactNode {
         />
       }
       pinned={
-        <Segmented
-          label={name}
-          options={VIEWS.map((value) => ({ value, title: t(`coach.view.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+        <>
+          <Segmented
+            label={name}
+            options={VIEWS.map((value) => ({ value, title: t(`coach.view.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          {view === 'progress' && <ProgressSwitch view={progressView} onChange={setProgressView} />}
+        </>
       }
     >
       {view === 'plans' && (
@@ -71,13 +75,7 @@ function MemberViews(): ReactNode {
       )}
       {view === 'week' && <WeekView />}
       {view === 'history' && <HistoryList />}
-      {view === 'progress' && (
-        <>
-          <GoalPanel />
-          <BadgeGrid />
-        </>
-      )}
-      {view === 'body' && <WeighInList />}
+      {view === 'progress' && <Panel />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
 import type { ScreenProps } from '@/constants/routes';
 import { useRecords } from '@/hooks/use-history';
+import { OtherWorkoutButton } from '../history/other-workout-button';
 import { NoPlan, TopSuggestion } from './no-plan';
 
 const VIEWS = ['week', 'plans', 'history'] as const;
@@ -29,13 +30,17 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
       title={t('tabs.Plans')}
       scrolls={view !== 'history'}
       actions={
-        <IconButton
-          outlined
-          icon="search"
-          label={t('plans.library')}
-          onPress={() => navigation.navigate('Library')}
-        />
+        <>
+          <IconButton
+            outlined
+            icon="search"
+            label={t('plans.library')}
+            onPress={() => navigation.navigate('Library')}
+          />
+          <OtherWorkoutButton short />
+        </>
       }
+      scrollKey={view}
       pinned={
         <Segmented
           label={t('tabs.Plans')}

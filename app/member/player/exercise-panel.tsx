@@ -1,99 +1,149 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseMedia } from '@/components/library/exercise-media';
+import { SwapDialog } from '@/components/training/swap-dialog';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Hint } from '@/components/ui/text';
+import { Input } from '@/components/ui/text-field';
+import { space } from '@/constants/theme';
 import { useExercises } from '@/context/catalogues';
-import {
-  addSet,
-  changeSet,
-  lastTime,
-  tickSet,
-  type ActiveExercise,
-  type SetValues,
-} from '@/domain/training/active-workout';
-import { isSurprisingLoad } from '@/domain/training/heaviest-load';
-import { useRecords, useUnits } from '@/hooks/use-history';
-import { formatLoad } from '@/locales/amounts';
-import { haptics } from '@/services/haptics';
-import { fieldsFor } from './set-fields';
-import { SetHeadings, SetRow } from './set-row';
+import { changeExercise, swapExercise } from '@/domain/training/active/flow';
+import { isOpen, toLoggedSet, type ActiveExercise } from '@/domain/training/active/workout';
+import type { Exercise } from '@/domain/training/exercise';
+import { recordsAgainst } from '@/domain/training/personal-records';
+import { MAX_NOTE_LENGTH } from '@/domain/training/workout-log';
+import { useOpen } from '@/hooks/use-open';
+import { useRecordBook } from '@/hooks/use-record-book';
+import { useTrainee } from '@/hooks/use-trainee';
+import { SetTable } from '../sets/set-table';
+import { AdviceLine, PlateLine } from './advice-line';
 import { useChangeWorkout } from './use-change-workout';
+import type { SetLogging } from './use-set-logging';
 
-export function ExercisePanel({
-  entry: { item, sets },
-  index,
-}: {
+/** For each set, the first of the records that it breaks. */
+function useLiveRecords(
+  { item: { exerciseId }, sets }: ActiveExercise,
+  exercise: Exercise | undefined,
+): (string | undefined)[] {
+  const { t } = useTranslation();
+  const bests = useRecordBook().bests.get(exerciseId);
+  const logged = sets.map((set) => (isOpen(set) ? undefined : toLoggedSet(exerciseId, set)));
+  const records = recordsAgainst(
+    bests,
+    logged.filter((set) => set !== undefined),
+    exercise?.kind ?? 'load',
+  );
+  return logged.map((set) => {
+    const record = records.find((broken) => broken.set === set);
+    return record && t('records.new', { kind: t(`records.kind.${record.kind}`).toLowerCase() });
+  });
+}
+
+function Guide({ exercise }: { exercise: Exercise }): ReactNode {
+  return (
+    <Card gap="sm" style={{ padding: space.md }}>
+      <ExerciseMedia exercise={exercise} height={132} />
+      <Hint center>{exercise.cues.join(' ')}</Hint>
+    </Card>
+  );
+}
+
+function NoteBox({ initial, onChange }: { initial: string; onChange(note: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const [note, setNote] = useState(initial);
+  return (
+    <Input
+      icon="create-outline"
+      label={t('player.note')}
+      placeholder={t('player.note')}
+      maxLength={MAX_NOTE_LENGTH}
+      value={note}
+      onChangeText={(text) => {
+        setNote(text);
+        onChange(text);
+      }}
+    />
+  );
+}
+
+interface Props {
   entry: ActiveExercise;
   index: number;
-}): ReactNode {
+  logging: SetLogging;
+}
+
+export function ExercisePanel({ entry, index, logging }: Props): ReactNode {
   const { t } = useTranslation();
-  const units = useUnits();
-  const logs = useRecords('workoutLog');
+  const open = useOpen();
+  const trainee = useTrainee();
   const change = useChangeWorkout();
+  const { key, item, sets, advice, note } = entry;
   const exercise = useExercises().get(item.exerciseId);
-  const [doubted, setDoubted] = useState<{ set: number; values: Partial<SetValues>; weightKg: number }>();
-  const fields = fieldsFor(exercise?.kind ?? 'load', item, units);
-  const last = lastTime(logs, item.exerciseId);
-  const next = sets.findIndex(({ doneAt }) => doneAt === null);
+  const records = useLiveRecords(entry, exercise);
+  const [swapping, setSwapping] = useState(false);
+  const nextLoad = sets.find(isOpen)?.weightKg;
 
-  function tick(set: number, values: Partial<SetValues>): void {
-    setDoubted(undefined);
-    haptics.tick();
-    change((workout, now) => tickSet(workout, { exercise: index, set }, values, now));
+  // Found by its key, since an Undo may come after the workout has been reordered.
+  const changeEntry = useCallback(
+    (edit: (latest: ActiveExercise) => ActiveExercise) =>
+      change((workout) =>
+        changeExercise(
+          workout,
+          workout.exercises.findIndex((other) => other.key === key),
+          edit,
+        ),
+      ),
+    [change, key],
+  );
+  const toggle = useCallback((set: number) => logging.toggle({ exercise: index, set }), [logging, index]);
+  const settle = useCallback((set: number) => logging.settle({ exercise: index, set }), [logging, index]);
+
+  function swap(to?: Exercise): void {
+    setSwapping(!to);
+    if (to) change((workout, now) => swapExercise(workout, index, to, now, trainee()));
   }
 
-  function tickIfPlausible(set: number, values: Partial<SetValues>): void {
-    const { weightKg = null } = { ...sets[set], ...values };
-    const confirmed =
-      weightKg === item.loadKg || sets.some((other) => other.doneAt !== null && other.weightKg === weightKg);
-    if (weightKg && !confirmed && isSurprisingLoad(logs, item.exerciseId, weightKg))
-      setDoubted({ set, values, weightKg });
-    else tick(set, values);
-  }
-
+  const noteBox = (
+    <NoteBox initial={note} onChange={(text) => changeEntry((latest) => ({ ...latest, note: text }))} />
+  );
+  const [noteFromLastTime] = useState(note !== '');
   return (
     <Column>
-      {exercise && (
-        <Card gap="sm">
-          <ExerciseMedia exercise={exercise} height={150} />
-          <Hint center>{exercise.cues.join(' ')}</Hint>
-        </Card>
-      )}
+      {exercise && <Guide exercise={exercise} />}
       {item.note ? <Notice tone="accent" icon="chatbubble-ellipses" text={item.note} /> : null}
-      <Column gap="sm">
-        <SetHeadings fields={fields} />
-        {sets.map((values, set) => (
-          <SetRow
-            key={set}
-            number={set + 1}
-            set={values}
-            last={last[set]}
-            fields={fields}
-            isNext={set === next}
-            onChange={(changes) => change((workout) => changeSet(workout, { exercise: index, set }, changes))}
-            onTick={(typed) => tickIfPlausible(set, typed)}
-          />
-        ))}
+      {exercise && advice && <AdviceLine advice={advice} exercise={exercise} onSwap={swap} />}
+      {noteFromLastTime && noteBox}
+      {exercise?.equipment.includes('barbell') && nextLoad ? <PlateLine weightKg={nextLoad} /> : null}
+      <SetTable entry={entry} records={records} onChange={changeEntry} toggle={toggle} settle={settle} />
+      {!noteFromLastTime && noteBox}
+      <Row gap="sm">
         <Button
+          grow
           compact
-          variant="add"
-          title={t('player.addSet')}
-          onPress={() => change((workout) => addSet(workout, index))}
+          variant="secondary"
+          icon="swap-horizontal"
+          title={t('player.swap')}
+          label={t('player.swapExercise')}
+          onPress={() => swap()}
         />
-      </Column>
-      {doubted && (
-        <ConfirmDialog
-          title={t('common.isThatRight')}
-          text={t('player.surprisingLoad', { load: formatLoad(doubted.weightKg, units) })}
-          confirmTitle={t('player.yesLogIt')}
-          cancelTitle={t('player.changeIt')}
-          onConfirm={() => tick(doubted.set, doubted.values)}
-          onCancel={() => setDoubted(undefined)}
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon="stats-chart-outline"
+          title={t('records.history')}
+          onPress={() => open('ExerciseHistory', { exerciseId: item.exerciseId })}
+        />
+      </Row>
+      {exercise && swapping && (
+        <SwapDialog
+          planned={exercise}
+          takenIds={[exercise.id]}
+          onChoose={swap}
+          onClose={() => setSwapping(false)}
         />
       )}
     </Column>

@@ -1,45 +1,83 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
-import { Column } from '@/components/ui/stack';
 import { EmptyState } from '@/components/ui/states';
 import { Stepper } from '@/components/ui/stepper';
 import { useAccount, useAccountState } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
-import { countSets, toWorkoutLog, type ActiveWorkout } from '@/domain/training/active-workout';
-import { useAction } from '@/hooks/use-action';
+import { isMistyped } from '@/domain/training/active/sets';
+import { countSets, isOpen, toWorkoutLog, type ActiveWorkout } from '@/domain/training/active/workout';
+import { alternatesWith } from '@/domain/training/estimate';
+import { useRun } from '@/hooks/use-action';
 import { useUnits } from '@/hooks/use-history';
 import { facts, prescriptionOf, titleOf } from '@/locales/prescription';
 import { haptics } from '@/services/haptics';
+import { keepAwake } from '@/services/keep-awake';
+import { ExerciseList } from './exercise-list';
 import { ExercisePanel } from './exercise-panel';
-import { RestBar } from './rest-bar';
+import { PlayerFooter } from './player-footer';
 import { useChangeWorkout } from './use-change-workout';
+import { useSetLogging } from './use-set-logging';
+
+function ExerciseStepper({ workout: { exercises: entries, focus } }: { workout: ActiveWorkout }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const change = useChangeWorkout();
+  const item = entries[focus]?.item;
+  const exercise = useExercises().get(item?.exerciseId ?? '');
+  if (!item) return null;
+  const inSuperset = [focus - 1, focus + 1].some((index) => alternatesWith(item, entries[index]?.item));
+  const moveTo = (index: number) => () => change((workout) => ({ ...workout, focus: index }));
+  return (
+    <Stepper
+      title={titleOf(exercise)}
+      detail={facts(
+        item.section !== 'main' && t(`training.section.${item.section}`),
+        inSuperset && t('training.superset'),
+        ...prescriptionOf(item, exercise, units),
+      )}
+      previous={{ label: t('player.previous'), disabled: focus === 0, onPress: moveTo(focus - 1) }}
+      next={{ label: t('player.next'), disabled: focus === entries.length - 1, onPress: moveTo(focus + 1) }}
+    />
+  );
+}
 
 function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useAccount();
-  const { run, busy } = useAction();
+  const run = useRun();
   const change = useChangeWorkout();
-  const units = useUnits();
+  const { logging, question } = useSetLogging();
+  const [listing, setListing] = useState(false);
   const [asking, setAsking] = useState<'finish' | 'discard'>();
-  const { focus, rest, exercises: entries, logId } = workout;
-  const entry = entries[focus];
-  const exercise = useExercises().get(entry?.item.exerciseId ?? '');
+  const { focus, exercises: entries, logId } = workout;
+  const entry = listing ? undefined : entries[focus];
   const { done, total } = countSets(workout);
   const progress = t('player.setsDone', { done, total });
-  const moveTo = (index: number): void => change((current) => ({ ...current, focus: index }));
+
+  useEffect(() => keepAwake(), []);
 
   async function finish(): Promise<void> {
+    setAsking(undefined);
     await store.finishDraft('workout', (draft) => [
       { type: 'workoutLog', id: draft.logId, value: toWorkoutLog(draft, store.now()) },
     ]);
     haptics.success();
-    navigation.dispatch(StackActions.replace('WorkoutSummary', { logId }));
+    navigation.dispatch(StackActions.replace('WorkoutFeedback', { logId }));
+  }
+
+  function askToFinish(): void {
+    const unsound = entries.findIndex(({ sets }) => sets.some((set) => !isOpen(set) && isMistyped(set)));
+    if (unsound >= 0) {
+      setListing(false);
+      change((latest) => ({ ...latest, focus: unsound }));
+    } else if (done === total && done > 0) run(finish);
+    else setAsking(done > 0 ? 'finish' : 'discard');
   }
 
   async function discard(): Promise<void> {
@@ -47,54 +85,55 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
     navigation.goBack();
   }
 
-  const footer = (
-    <Column grow>
-      {rest && <RestBar key={rest.endsAt} rest={rest} />}
-      <Button
-        variant={done === total ? 'primary' : 'secondary'}
-        title={t('player.finish')}
-        busy={busy}
-        onPress={() => (done === total ? run(finish) : setAsking(done > 0 ? 'finish' : 'discard'))}
+  const actions = entries.length > 0 && (
+    <>
+      <IconButton
+        icon={listing ? 'close' : 'list'}
+        label={t(listing ? 'player.closeList' : 'player.allExercises')}
+        onPress={() => setListing(!listing)}
       />
-    </Column>
+      <Button compact variant="secondary" title={t('player.finish')} onPress={askToFinish} />
+    </>
+  );
+  const pinned = (
+    <>
+      <ProgressBar label={progress} percent={total ? (done / total) * 100 : 0} height={4} />
+      {entry && <ExerciseStepper workout={workout} />}
+    </>
   );
   return (
     <Screen
       title={workout.title}
       subtitle={progress}
-      actions={
-        <IconButton
-          icon="trash-outline"
-          color="secondary"
-          label={t('player.discard')}
-          onPress={() => setAsking('discard')}
-        />
-      }
-      pinned={<ProgressBar label={progress} percent={(done / total) * 100} height={4} />}
-      footer={footer}
-    >
-      {entry && (
-        <Column>
-          <Stepper
-            title={titleOf(exercise)}
-            detail={facts(
-              entry.item.section !== 'main' && t(`training.section.${entry.item.section}`),
-              ...prescriptionOf(entry.item, exercise, units),
-            )}
-            previous={{
-              label: t('player.previous'),
-              disabled: focus === 0,
-              onPress: () => moveTo(focus - 1),
-            }}
-            next={{
-              label: t('player.next'),
-              disabled: focus === entries.length - 1,
-              onPress: () => moveTo(focus + 1),
-            }}
+      actions={actions}
+      pinned={pinned}
+      scrollKey={entry?.key}
+      footer={
+        total > 0 && (
+          <PlayerFooter
+            workout={workout}
+            logging={logging}
+            showsSets={Boolean(entry)}
+            onFinish={askToFinish}
           />
-          <ExercisePanel key={focus} entry={entry} index={focus} />
-        </Column>
+        )
+      }
+    >
+      {entry ? (
+        <ExercisePanel key={entry.key} entry={entry} index={focus} logging={logging} />
+      ) : (
+        <>
+          <ExerciseList workout={workout} onChosen={() => setListing(false)} />
+          <Button
+            compact
+            variant="danger"
+            icon="trash-outline"
+            title={t('player.discard')}
+            onPress={() => setAsking('discard')}
+          />
+        </>
       )}
+      {question}
       {asking === 'finish' && (
         <ConfirmDialog
           title={t('player.finishEarlyTitle')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeRows } from '@/components/badges/badge-grid';
-import { LogFigures } from '@/components/training/log-figures';
+import { LogFigures, LogRecords } from '@/components/training/log-figures';
 import { logTitle } from '@/components/training/workout-row';
 import { Button } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
@@ -43,6 +43,7 @@ export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactNo
           <BadgeRows standings={earned} />
         </Section>
       )}
+      <LogRecords log={log} />
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { useAccount } from '@/context/account';
-import type { ActiveWorkout } from '@/domain/training/active-workout';
-import { useAction } from '@/hooks/use-action';
+import type { ActiveWorkout } from '@/domain/training/active/workout';
+import { useRun } from '@/hooks/use-action';
 
-/** Every change is on the device before it shows, so killing the app loses nothing. */
-export function useChangeWorkout(): (change: (workout: ActiveWorkout, now: number) => ActiveWorkout) => void {
+export type ChangeWorkout = (change: (workout: ActiveWorkout, now: number) => ActiveWorkout) => void;
+
+/** Every change is on the device before it shows, so killing the app loses nothing. A full disk says so. */
+export function useChangeWorkout(): ChangeWorkout {
   const { store } = useAccount();
-  const { run } = useAction();
+  const run = useRun();
   return (change) =>
     run(() => store.changeDraft('workout', (workout) => workout && change(workout, store.now())));
 }

@@ -16,8 +16,10 @@ import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
 import { formatWeight } from '@/locales/amounts';
+import { OtherWorkoutButton } from '../history/other-workout-button';
 import { AgendaCards } from './agenda-cards';
 import { Greeting } from './greeting';
+import { RecentComments } from './recent-comments';
 
 const NEW_FOR_DAYS = 7;
 
@@ -70,6 +72,7 @@ export function TodayScreen(): ReactNode {
       <AgendaCards />
       <Tiles />
       {goal && <WeightGoalCard goal={goal} onPress={() => openProgress('goals')} />}
+      <RecentComments since={since} />
       {newBadges.length > 0 && (
         <Section
           title={t('badges.new')}
@@ -78,6 +81,7 @@ export function TodayScreen(): ReactNode {
           <BadgeRows standings={newBadges} />
         </Section>
       )}
+      <OtherWorkoutButton />
     </Screen>
   );
 }

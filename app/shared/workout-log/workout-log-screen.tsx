@@ -3,15 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveMark } from '@/components/sync/save-mark';
 import { ExerciseThumb } from '@/components/training/exercise-thumb';
-import { LogFigures } from '@/components/training/log-figures';
+import { LogFigures, LogRecords } from '@/components/training/log-figures';
+import { SetChips } from '@/components/training/set-chips';
 import { logTitle } from '@/components/training/workout-row';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { MissingScreen } from '@/components/ui/missing-screen';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { Row } from '@/components/ui/stack';
+import { Hint } from '@/components/ui/text';
 import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
@@ -19,76 +20,128 @@ import { useExercises } from '@/context/catalogues';
 import { useSubject } from '@/context/subject';
 import { useToast } from '@/context/toast';
 import type { Stored } from '@/domain/records/history';
-import { useAction } from '@/hooks/use-action';
+import { itemsOfLog } from '@/domain/training/active/workout';
+import { EFFORTS } from '@/domain/training/workout-log';
+import { useRun } from '@/hooks/use-action';
 import { useRecords, useUnits } from '@/hooks/use-history';
+import { useOpen } from '@/hooks/use-open';
+import { useRecordBook } from '@/hooks/use-record-book';
+import { useStartWorkout } from '@/hooks/use-start-workout';
 import { formatDate } from '@/locales/dates';
-import { facts, formatSet, prescriptionOf, titleOf } from '@/locales/prescription';
+import { listed } from '@/locales/fitting';
+import { facts, prescriptionOf, titleOf } from '@/locales/prescription';
+import { CoachComment } from './coach-comment';
 
-function ExerciseRow({ log, exerciseId }: { log: Stored<'workoutLog'>; exerciseId: string }): ReactNode {
+type Log = Stored<'workoutLog'>;
+
+function ExerciseRow({ log, exerciseId }: { log: Log; exerciseId: string }): ReactNode {
   const { t } = useTranslation();
+  const open = useOpen();
   const units = useUnits();
   const exercise = useExercises().get(exerciseId);
-  const planned = log.prescribed
-    .filter((item) => item.exerciseId === exerciseId)
-    .flatMap((item) => prescriptionOf(item, exercise, units));
-  const sets = log.sets.filter((set) => set.exerciseId === exerciseId);
+  const records = useRecordBook().records.filter((record) => record.log.id === log.id);
+  const isThis = (part: { exerciseId: string }): boolean => part.exerciseId === exerciseId;
+  const planned = log.prescribed.filter(isThis).flatMap((item) => prescriptionOf(item, exercise, units));
+  const unplanned = log.prescribed.length > 0 ? t('history.notInPlan') : undefined;
+  const note = log.notes.find(isThis)?.text;
   return (
     <ListRow
       leading={<ExerciseThumb exercise={exercise} />}
       title={titleOf(exercise)}
-      detail={planned.length > 0 ? t('plans.planned', { prescription: facts(...planned) }) : undefined}
+      detail={planned.length > 0 ? t('plans.planned', { prescription: facts(...planned) }) : unplanned}
+      onPress={() => open('ExerciseHistory', { exerciseId })}
     >
-      <Row wrap gap="xs" style={{ marginTop: space.xs }}>
-        {sets.map((set, index) => (
-          <Chip key={index} tone="success" text={formatSet(set, units)} />
-        ))}
-        {sets.length === 0 && <Chip text={t('plans.notDone')} />}
-      </Row>
+      <SetChips sets={log.sets.filter(isThis)} records={records} />
+      {note ? <Hint style={{ marginTop: space.xs }}>{t('history.quoted', { text: note })}</Hint> : null}
     </ListRow>
   );
 }
 
-export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNode {
+function OwnActions({ log }: { log: Log }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const run = useRun();
+  const start = useStartWorkout();
   const { store } = useAccount();
-  const { isOwn } = useSubject();
-  const { run } = useAction();
-  const { logId } = route.params;
-  const log = useRecords('workoutLog').find(({ id }) => id === logId);
-  if (!log) return <MissingScreen />;
+  const items = itemsOfLog(log);
+  const put = (value: Log | null): Promise<void> => store.save({ type: 'workoutLog', id: log.id, value });
 
-  const exerciseIds = [...new Set([...log.prescribed, ...log.sets].map(({ exerciseId }) => exerciseId))];
-  const put = (value: Stored<'workoutLog'> | null): Promise<void> =>
-    store.save({ type: 'workoutLog', id: logId, value });
-  const remove = async (): Promise<void> => {
+  async function remove(): Promise<void> {
     await put(null);
     navigation.goBack();
     toast({
       text: t('plans.logDeleted'),
       action: { title: t('common.undo'), onPress: () => run(() => put(log)) },
     });
-  };
+  }
 
   return (
-    <Screen title={logTitle(log)} subtitle={formatDate(log.date, 'full')} actions={<SaveMark id={log.id} />}>
+    <>
+      <IconButton
+        outlined
+        icon="trash-outline"
+        color="danger"
+        label={t('plans.deleteLog')}
+        onPress={() => run(remove)}
+        style={{ width: 52 }}
+      />
+      <Button
+        grow
+        variant="secondary"
+        icon="create-outline"
+        title={t('common.edit')}
+        onPress={() => navigation.navigate('EditWorkout', { logId: log.id })}
+      />
+      {items.length > 0 && (
+        <Button
+          grow
+          variant="secondary"
+          icon="repeat"
+          title={t('history.repeat')}
+          onPress={() => start({ title: logTitle(log), items })}
+        />
+      )}
+    </>
+  );
+}
+
+export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNode {
+  const { t } = useTranslation();
+  const { isOwn } = useSubject();
+  const exercises = useExercises();
+  const log = useRecords('workoutLog').find(({ id }) => id === route.params.logId);
+  if (!log) return <MissingScreen />;
+
+  const exerciseIds = [...new Set([...log.prescribed, ...log.sets].map(({ exerciseId }) => exerciseId))];
+  const effort = EFFORTS.find((level) => level === log.effort);
+  return (
+    <Screen
+      title={logTitle(log)}
+      subtitle={facts(
+        formatDate(log.date, 'full'),
+        effort && t('history.felt', { effort: t(`player.effort.${effort}`).toLowerCase() }),
+      )}
+      actions={<SaveMark id={log.id} />}
+      footer={isOwn && <OwnActions log={log} />}
+    >
+      {log.painIn.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="bandage"
+          title={t('history.hurt')}
+          text={listed(log.painIn.map((id) => titleOf(exercises.get(id))))}
+        />
+      )}
+      <CoachComment logId={log.id} />
       <LogFigures log={log} />
+      <LogRecords log={log} />
       {exerciseIds.length > 0 && (
         <ListCard>
           {exerciseIds.map((exerciseId) => (
             <ExerciseRow key={exerciseId} log={log} exerciseId={exerciseId} />
           ))}
         </ListCard>
-      )}
-      {isOwn && (
-        <Button
-          compact
-          variant="danger"
-          icon="trash-outline"
-          title={t('plans.deleteLog')}
-          onPress={() => run(remove)}
-        />
       )}
     </Screen>
   );

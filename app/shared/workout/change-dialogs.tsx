@@ -1,24 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExerciseThumb } from '@/components/training/exercise-thumb';
 import { ListCard } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Dialog } from '@/components/ui/dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { Hint, Text } from '@/components/ui/text';
-import { useExercises } from '@/context/catalogues';
 import { addDays, type IsoDate } from '@/domain/calendar';
 import { SKIP_REASONS, type SkipReason } from '@/domain/training/adjustments';
 import { datesToMoveTo } from '@/domain/training/agenda';
-import type { Exercise } from '@/domain/training/exercise';
 import type { ScheduledPlan, ScheduledWorkout } from '@/domain/training/schedule';
-import { equivalentsOf } from '@/domain/training/suitability';
-import { useRecords } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
 import { formatDate } from '@/locales/dates';
-import { listed } from '@/locales/fitting';
-import { facts } from '@/locales/prescription';
 
 interface ChoiceProps<Choice> {
   onChoose(choice: Choice): void;
@@ -77,45 +70,6 @@ export function SkipDialog({ onChoose, onClose }: ChoiceProps<SkipReason>): Reac
         ))}
       </ListCard>
       <Hint>{t('plans.skipHint')}</Hint>
-    </Dialog>
-  );
-}
-
-const MOST_SWAPS = 8;
-
-/** `takenIds` are the exercises in the workout as it stands, which are not offered again. */
-export function SwapDialog({
-  planned,
-  takenIds,
-  onChoose,
-  onClose,
-}: ChoiceProps<Exercise> & { planned: Exercise; takenIds: string[] }): ReactNode {
-  const { t } = useTranslation();
-  const [intake] = useRecords('intake');
-  const choices = [planned, ...equivalentsOf(planned, intake, useExercises())]
-    .filter(({ id }) => !takenIds.includes(id))
-    .slice(0, MOST_SWAPS);
-  return (
-    <Dialog title={t('plans.swapNamed', { title: planned.title })} onClose={onClose}>
-      <Hint>{t(choices.length > 0 ? 'plans.swapHint' : 'plans.noEquivalents')}</Hint>
-      {choices.length > 0 && (
-        <ListCard>
-          {choices.map((exercise) => (
-            <ListRow
-              key={exercise.id}
-              leading={<ExerciseThumb exercise={exercise} />}
-              title={exercise.title}
-              detail={facts(
-                t(`training.level.${exercise.level}`),
-                listed(exercise.equipment.map((piece) => t(`training.equipment.${piece}`))) ||
-                  t('training.noEquipment'),
-              )}
-              trailing={exercise === planned && <Chip text={t('plans.swapBack')} />}
-              onPress={() => onChoose(exercise)}
-            />
-          ))}
-        </ListCard>
-      )}
     </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import { SaveMark } from '@/components/sync/save-mark';
 import { ItemList } from '@/components/training/item-list';
 import { StartButton } from '@/components/training/start-button';
 import { WorkoutStatusChip } from '@/components/training/status-chip';
+import { SwapDialog } from '@/components/training/swap-dialog';
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip, Chips } from '@/components/ui/chip';
 import { MissingScreen } from '@/components/ui/missing-screen';
@@ -24,7 +25,7 @@ import { useOpen } from '@/hooks/use-open';
 import { useScheduledWorkout } from '@/hooks/use-schedule';
 import { formatDate } from '@/locales/dates';
 import { facts } from '@/locales/prescription';
-import { MoveDialog, SkipDialog, SwapDialog } from './change-dialogs';
+import { MoveDialog, SkipDialog } from './change-dialogs';
 
 function WorkoutDetail({
   scheduled,

@@ -116,10 +116,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       title: text,
       sets: text,
       prescribed: text,
+      easier: integer,
+      effort: maybeInteger,
+      painIn: text,
+      notes: text,
       caloriesKcal: maybeReal,
       externalId: maybeText,
     },
     ['planWorkoutId'],
+  );
+  await createRecordTable(
+    db,
+    'workoutComment',
+    { workoutLogId: childOf('ledger'), body: text, authorName: text, date: text },
+    ['workoutLogId'],
   );
   await createRecordTable(
     db,

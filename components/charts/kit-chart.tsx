@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { LineChart as KitChart } from 'react-native-chart-kit/v2';
+import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { fonts } from '@/constants/fonts';
 import { useTheme } from '@/context/theme';
 import type { IsoDate } from '@/domain/calendar';
 import { formatDate } from '@/locales/dates';
 
-export interface LineChartProps {
-  /** Oldest first. They are placed by date, so a gap stays a gap. */
+export interface ChartProps {
+  /** Oldest first. A line places them by date, so a gap stays a gap. */
   points: { date: IsoDate; value: number }[];
+  /** Bars rise from zero, and need evenly spaced dates. */
+  bars?: boolean;
   name: string;
   height: number;
   formatValue(value: number): string;
@@ -19,7 +21,7 @@ const MOST_POINTS = 180;
 const MOST_DOTS = 40;
 
 /** The only module that imports chart-kit. Reach it through `./chart`, which keeps it out of the first bundle. */
-export function LineChart({ points, name, height, formatValue }: LineChartProps): ReactNode {
+export function KitChart({ points, bars, name, height, formatValue }: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const stride = Math.ceil(points.length / MOST_POINTS);
@@ -43,25 +45,40 @@ export function LineChart({ points, name, height, formatValue }: LineChartProps)
     },
     typography: { fontFamily: fonts.regular.fontFamily, axisLabelSize: 12 },
   };
+  const common = {
+    ...{ data, width, height, theme },
+    xKey: 'at',
+    formatXLabel: (at: string | number | Date) =>
+      formatDate(new Date(at).toISOString().slice(0, 10), 'short'),
+    formatYLabel: formatValue,
+    showHorizontalGridLines: true,
+    legend: false,
+    interaction: 'tap',
+    tooltip: true,
+  } as const;
 
   return (
     <View aria-hidden style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && (
-        <KitChart
-          {...{ data, width, height, theme }}
-          xKey="at"
+      {width > 0 && bars && (
+        <BarChart
+          {...common}
+          series={[{ yKey: 'value', label: name }]}
+          barRadius={3}
+          yDomain={{ min: 0, max: Math.max(1, ...values) }}
+        />
+      )}
+      {width > 0 && !bars && (
+        <LineChart
+          {...common}
           series={[
             { yKey: 'value', label: name, strokeWidth: 2.5, area: true, dot: data.length <= MOST_DOTS },
           ]}
-          yDomain={{ min: Math.floor(Math.min(...values) - 0.5), max: Math.ceil(Math.max(...values) + 0.5) }}
-          formatXLabel={(at) => formatDate(new Date(at).toISOString().slice(0, 10), 'short')}
-          formatYLabel={formatValue}
+          yDomain={{
+            min: Math.max(0, Math.floor(Math.min(...values) - 0.5)),
+            max: Math.ceil(Math.max(...values) + 0.5),
+          }}
           labelStrategy="skip"
           labelMinGap={24}
-          showHorizontalGridLines
-          legend={false}
-          interaction="tap"
-          tooltip
         />
       )}
     </View>

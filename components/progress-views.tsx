@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeGrid } from './badges/badge-grid';
+import { WeighInList } from './body/weigh-in-list';
+import { GoalPanel } from './goals/goal-panel';
+import { TrainingPanel } from './training/training-panel';
+import { Segmented } from './ui/segmented';
+
+/** The same four views serve the member and her coach. Those that are lists scroll by themselves. */
+export const PROGRESS_VIEWS = {
+  goals: { Panel: GoalPanel, isList: false },
+  body: { Panel: WeighInList, isList: true },
+  training: { Panel: TrainingPanel, isList: true },
+  badges: { Panel: BadgeGrid, isList: false },
+};
+export type ProgressView = keyof typeof PROGRESS_VIEWS;
+
+export function ProgressSwitch({
+  view,
+  onChange,
+}: {
+  view: ProgressView;
+  onChange(view: ProgressView): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const options = (Object.keys(PROGRESS_VIEWS) as ProgressView[]).map((value) => ({
+    value,
+    title: t(`${value}.tab`),
+  }));
+  return <Segmented label={t('tabs.Progress')} options={options} value={view} onChange={onChange} />;
+}

@@ -1,0 +1,18 @@
+import { estimatedSingle, type RecordKind } from '@/domain/training/personal-records';
+import type { LoggedSet } from '@/domain/training/workout-log';
+import { fromMetric, round, type Units } from '@/domain/units/convert';
+import { formatAmount, formatLoad, withUnit } from './amounts';
+import { formatSet } from './prescription';
+
+/** The figure that makes a set a record of that kind. */
+export function formatRecord(kind: RecordKind, set: LoggedSet, units: Units): string {
+  if (kind === 'single') return formatAmount(estimatedSingle(set) ?? 0, 'load', units, 'nearest');
+  return kind === 'load' || kind === 'assistance'
+    ? formatLoad(set.weightKg ?? 0, units)
+    : formatSet(set, units);
+}
+
+const grouped = new Intl.NumberFormat('en-GB');
+
+export const formatVolume = (kg: number, units: Units): string =>
+  withUnit(grouped.format(round(fromMetric(kg, units.load), 0)), units.load);

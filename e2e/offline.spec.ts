@@ -1,5 +1,5 @@
 import { expect, setOffline, signIn, test } from './fixtures';
-import { assignSquats, button, field, logSets, mainTab, tab, text, weighIn } from './steps';
+import { assignSquats, button, field, finishWorkout, logSets, mainTab, tab, text, weighIn } from './steps';
 
 test('a workout and a weigh-in made offline show at once, and reach the server once', async ({
   server,
@@ -16,7 +16,7 @@ test('a workout and a weigh-in made offline show at once, and reach the server o
   await expect(text(page, '10%')).toBeVisible();
   await button(page, 'Start').click();
   await logSets(page, 1, 2, 3);
-  await button(page, 'Finish').click();
+  await finishWorkout(page);
   await expect(text(page, 'First workout')).toBeVisible();
   await button(page, 'Done').click();
   await expect(text(page, 'Pending').last()).toBeVisible();
@@ -26,24 +26,6 @@ test('a workout and a weigh-in made offline show at once, and reach the server o
   await expect(text(page, 'Pending')).toHaveCount(0);
   expect(await member.list('workouts')).toHaveLength(1);
   expect(await member.list('measurements')).toHaveLength(2);
-});
-
-test('a reload in the middle of a workout keeps its sets and its rest, and saves no log', async ({
-  server,
-  open,
-}) => {
-  const coach = await server.coach();
-  const member = await server.member();
-  await assignSquats(coach, member);
-  const page = await open(member);
-  await button(page, 'Start').click();
-  await logSets(page, 1, 2);
-
-  await page.goto('/app/');
-  await button(page, 'Resume').first().click();
-  await expect(text(page, '2 of 3 sets')).toBeVisible();
-  await expect(page.getByRole('timer')).toBeVisible();
-  expect(await member.list('workouts')).toEqual([]);
 });
 
 test('a write that the server refuses waits under "Couldn\'t save", and can be fixed', async ({

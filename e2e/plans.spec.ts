@@ -1,6 +1,17 @@
 import { DateTime } from 'luxon';
 import { expect, setOffline, test } from './fixtures';
-import { assignSquats, button, field, logSets, londonDate, mainTab, tab, templateId, text } from './steps';
+import {
+  assignSquats,
+  button,
+  field,
+  finishWorkout,
+  logSets,
+  londonDate,
+  mainTab,
+  tab,
+  templateId,
+  text,
+} from './steps';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
 const longDate = (days) => DateTime.fromISO(londonDate(days)).toFormat('cccc d MMMM');
@@ -66,7 +77,7 @@ test('a yes on the health screen advises a doctor, limits her suggestions and fl
   const page = await open(member);
   await button(page, 'Answer').click();
   for (const name of ['Mon', 'Thu', 'Dumbbells', 'A heart condition or high blood pressure'])
-    await page.getByRole('checkbox', { name }).click();
+    await page.getByRole('checkbox', { name, exact: true }).click();
   await field(page, 'Which weights do you own?').fill('2, 3 and 5 kg');
   await expect(text(page, 'Please see a doctor before you start')).toBeVisible();
   await button(page, 'Save').click();
@@ -137,7 +148,7 @@ test('yesterday’s missed workout is offered today, and finishing the plan give
   await expect(text(page, /if you feel like it/)).toBeVisible();
   await button(page, 'Do it today').click();
   await logSets(page, 1, 2, 3);
-  await button(page, 'Finish').click();
+  await finishWorkout(page);
   await button(page, 'Done').click();
   await tab(page, 'History').click();
   await expect(button(page, /Legs 1/)).toContainText('3 sets');

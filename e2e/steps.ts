@@ -24,14 +24,19 @@ export async function templateId(person, title) {
   return (await person.get('/plan-templates')).items.find((template) => template.title === title).id;
 }
 
-/** Assigns a plan of three sets of goblet squats, on each of `days` counted from its start. */
-export async function assignSquats(coach, member, { days = [0], startDate = londonDate() } = {}) {
-  const { id: exerciseId } = (await coach.get('/exercises')).items.find(
-    ({ slug }) => slug === 'goblet-squat',
-  );
+/** Assigns a plan of the same `items`, named by slug, on each of `days` counted from its start. */
+export async function assignItems(coach, member, items, { days = [0], startDate = londonDate() } = {}) {
+  const library = (await coach.get('/exercises')).items;
+  const prescribed = items.map(({ slug, ...item }) => ({
+    ...item,
+    exerciseId: library.find((exercise) => exercise.slug === slug).id,
+  }));
   const id = randomUUID();
-  const items = [{ exerciseId, sets: 3, reps: 10, loadKg: 8, restSec: 60 }];
-  const workouts = days.map((dayIndex, index) => ({ dayIndex, title: `Legs ${index + 1}`, items }));
+  const workouts = days.map((dayIndex, index) => ({
+    dayIndex,
+    title: `Legs ${index + 1}`,
+    items: prescribed,
+  }));
   await coach.put(`/plan-templates/${id}`, { title: 'Squat starter', weeks: 2, workouts });
   await coach.post('/plan-assignments', {
     requestId: randomUUID(),
@@ -39,6 +44,15 @@ export async function assignSquats(coach, member, { days = [0], startDate = lond
     memberIds: [member.id],
     startDate,
   });
+  return prescribed.map(({ exerciseId }) => exerciseId);
+}
+
+export const assignSquats = (coach, member, when) =>
+  assignItems(coach, member, [{ slug: 'goblet-squat', sets: 3, reps: 10, loadKg: 8 }], when);
+
+export async function finishWorkout(page) {
+  await button(page, 'Finish workout').click();
+  await button(page, 'Skip this').click();
 }
 
 export async function logSets(page, ...numbers) {

@@ -26,7 +26,8 @@ export function keepSocket(
     if (closed) return;
     const opened = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`);
     socket = opened;
-    opened.onopen = () => opened.send(JSON.stringify({ type: 'auth', token }));
+    opened.onopen = () =>
+      opened.readyState === opened.OPEN && opened.send(JSON.stringify({ type: 'auth', token }));
     opened.onclose = ({ code }) => reconnect(code === SOCKET_UNAUTHORIZED ? token : undefined);
     opened.onmessage = ({ data }) => {
       // A newer server may send frames that this version does not know.

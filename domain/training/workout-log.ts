@@ -29,7 +29,7 @@ export const loggedSetSchema = z.object({
 export type LoggedSet = z.output<typeof loggedSetSchema>;
 
 export const MAX_NOTE_LENGTH = 300;
-export const EFFORTS = [1, 2, 3, 4, 5] as const;
+export const EFFORTS = ['veryEasy', 'easy', 'right', 'hard', 'tooHard'] as const;
 
 export const workoutLogSchema = z.object({
   planWorkoutId: orNull(id),
@@ -47,7 +47,7 @@ export const workoutLogSchema = z.object({
     .default([])
     .describe('What the plan asked for that day.'),
   easier: z.boolean().default(false).describe('Part of an easier week, so progression passes over it.'),
-  effort: orNull(whole(1, EFFORTS.length)).describe('From 1, very easy, to 5, all out.'),
+  effort: orNull(whole(1, EFFORTS.length)).describe('From 1, very easy, to 5, too hard.'),
   painIn: z.array(id).max(100).default([]).describe('The exercises that hurt.'),
   notes: z
     .array(z.object({ exerciseId: id, text: text(MAX_NOTE_LENGTH) }))

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import { BODY_WEIGHT_KG, isWithin } from '../fields';
 import { unitsOf } from './convert';
-import { readAmount, readMetric, readNumber, typeAmount, unclearPart } from './typing';
+import {
+  readAmount,
+  readMetric,
+  readClockTime,
+  readMetricList,
+  readNumber,
+  typeAmount,
+  unclearPart,
+} from './typing';
 
 test('198 lb and 14 st 2 lb are both 89.81 kg', () => {
   expect(readMetric('198', 'lb')).toBeCloseTo(89.81, 2);
@@ -58,4 +66,21 @@ test('imperial means pounds and inches, and body weight and load can each be cha
     load: 'kg',
     length: 'in',
   });
+});
+
+test.each([
+  ['2 3 5', [2, 3, 5]],
+  ['2, 3 and 5 kg', [2, 3, 5]],
+  ['2,3,5', [2, 3, 5]],
+  ['2,5 4kg', [2.5, 4]],
+  ['7.5', [7.5]],
+  ['', []],
+  ['2,5', [NaN]],
+])('the list of weights "%s" reads as %j', (typed, weights) => {
+  expect(readMetricList(typed, 'kg')).toEqual(weights);
+});
+
+test('a time of day reads the same however it is typed', () => {
+  expect(['18:30', '18.30', '1830', '6:30 pm', ' 6.30PM'].map(readClockTime)).toEqual(Array(5).fill('18:30'));
+  expect(['7', '12am', '12 pm', 'noon'].map(readClockTime)).toEqual(['07:00', '00:00', '12:00', 'noon']);
 });

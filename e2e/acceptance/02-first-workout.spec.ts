@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { assignSquats, button, field, logSets, mainTab, tab, text } from '../steps';
+import { assignSquats, button, field, finishWorkout, logSets, mainTab, tab, text } from '../steps';
 
 test('2. a member logs 3 sets of her assigned plan, a log exists, and the first-workout badge appears', async ({
   server,
@@ -16,7 +16,7 @@ test('2. a member logs 3 sets of her assigned plan, a log exists, and the first-
   await logSets(page, 1, 2);
   await field(page, 'Reps, set 3').fill('8');
   await logSets(page, 3);
-  await button(page, 'Finish').click();
+  await finishWorkout(page);
 
   await expect(text(page, 'First workout')).toBeVisible();
   await button(page, 'Done').click();

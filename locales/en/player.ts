@@ -107,7 +107,7 @@ export const player = {
   feedbackText: 'Your workout is saved. This part is optional.',
   skipFeedback: 'Skip this',
   effortLabel: 'How hard did it feel?',
-  effort: { 1: 'Very easy', 2: 'Easy', 3: 'About right', 4: 'Hard', 5: 'Too hard' },
+  effort: { veryEasy: 'Very easy', easy: 'Easy', right: 'About right', hard: 'Hard', tooHard: 'Too hard' },
   painLabel: 'Did anything hurt?',
   painHint: 'Tired muscles are normal. Sharp or joint pain is not.',
   painText:

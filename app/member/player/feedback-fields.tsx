@@ -24,7 +24,7 @@ export function FeedbackFields({
       <ChooseOne<number>
         look="pills"
         label={t('player.effortLabel')}
-        options={EFFORTS.map((effort) => ({ value: effort, title: t(`player.effort.${effort}`) }))}
+        options={EFFORTS.map((effort, index) => ({ value: index + 1, title: t(`player.effort.${effort}`) }))}
         value={value.effort ?? undefined}
         onChange={(effort) => onChange({ ...value, effort: effort === value.effort ? null : effort })}
       />

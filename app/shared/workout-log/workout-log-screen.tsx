@@ -114,7 +114,7 @@ export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNod
   if (!log) return <MissingScreen />;
 
   const exerciseIds = [...new Set([...log.prescribed, ...log.sets].map(({ exerciseId }) => exerciseId))];
-  const effort = EFFORTS.find((level) => level === log.effort);
+  const effort = EFFORTS[(log.effort ?? 0) - 1];
   return (
     <Screen
       title={logTitle(log)}

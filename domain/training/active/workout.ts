@@ -7,7 +7,7 @@ import type { Exercise, ExerciseLookup } from '../exercise';
 import type { Intake } from '../intake';
 import { ladderFor } from '../loads';
 import { planItemSchema, type PlanItem } from '../plan';
-import { withinLimits } from '../prescription';
+import { revise } from '../prescription';
 import { advise, type Advice, type SetValues } from '../progression';
 import { fullSessions, sessionsOf } from '../sessions';
 import { wasDone, type LoggedSet, type WorkoutLog } from '../workout-log';
@@ -151,15 +151,8 @@ export function itemsOfLog(log: WorkoutLog): PlanItem[] {
     if (planned) return { ...planned, loadKg: null };
     const work = sets.filter(({ type }) => type !== 'warmup');
     const { reps, durationSec, distanceM } = work[0] ?? (sets[0] as LoggedSet);
-    const blank = planItemSchema.parse({ exerciseId, sets: 1 });
-    return withinLimits({
-      ...blank,
-      sets: work.length || sets.length,
-      reps,
-      durationSec,
-      distanceM,
-      section: work.length > 0 ? 'main' : 'warmup',
-    });
+    const blank = planItemSchema.parse({ exerciseId, sets: 1, section: work.length > 0 ? 'main' : 'warmup' });
+    return revise(blank, { sets: work.length || sets.length, reps, durationSec, distanceM });
   });
 }
 

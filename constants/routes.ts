@@ -71,6 +71,7 @@ export type BuilderRoutes = {
 
 export type AdminTabs = {
   People: { selected?: string } | undefined;
+  Exercises: { selected?: string } | undefined;
   More: undefined;
 };
 

@@ -1,5 +1,6 @@
 import type { AdminRoutes, AdminTabs } from '@/constants/routes';
 import { SettingsScreen } from '../account/settings-screen';
+import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { PeopleScreen } from './people/people-screen';
@@ -7,6 +8,7 @@ import { PersonScreen } from './people/person-screen';
 
 const tabs: TabTable<keyof AdminTabs> = {
   People: { path: '', component: PeopleScreen, icon: 'people-outline', selectedIcon: 'people' },
+  ...libraryTab,
   More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
 };
 
@@ -14,4 +16,4 @@ const screens: ScreenTable<keyof AdminRoutes> = {
   Person: { path: 'people/:personId', component: PersonScreen },
 };
 
-export const AdminNavigator = createRoleNavigator({ tabs, screens });
+export const AdminNavigator = createRoleNavigator({ tabs, screens: { ...screens, ...libraryScreens } });

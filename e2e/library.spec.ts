@@ -57,7 +57,7 @@ test('a coach adds an exercise and gives it a video, which plays and seeks', asy
   await page.getByLabel('Title').fill('Tin-can press');
   await button(page, 'Save').click();
   await expect(page.getByText('Main muscle is needed.', { exact: true })).toBeVisible();
-  await choose(page, 'Logged as', 'Reps');
+  await choose(page, 'Type of set', 'Reps');
   await choose(page, 'Movement', 'Overhead push');
   await choose(page, 'Main muscle', 'Shoulders');
   await page.getByLabel('Steps').fill('Hold a tin in each hand.\n\nPress up.');

@@ -7,6 +7,9 @@ import { Column, Row } from '../ui/stack';
 import { Input } from '../ui/text-field';
 import type { LibrarySearch } from './use-exercise-search';
 
+// Its words are longer than the muscle filter's, and would wrap on a phone.
+const EQUIPMENT_SHARE = 1.15;
+
 interface Props {
   search: LibrarySearch;
   autoFocus?: boolean;
@@ -61,20 +64,21 @@ export function ExerciseFilters({ search, autoFocus, onEnter }: Props): ReactNod
             title: value === 'any' ? t('library.anyMuscle') : t(`training.muscle.${value}`),
           }))}
         />
-        <Select<Equipment | 'none' | 'any'>
-          grow
-          hideLabel
-          label={t('fields.equipment')}
-          value={filter.equipment ?? 'any'}
-          onChange={(equipment) =>
-            setFilter({ ...filter, equipment: equipment === 'any' ? undefined : equipment })
-          }
-          options={[
-            { value: 'any', title: t('library.anyEquipment') },
-            { value: 'none', title: t('training.noEquipment') },
-            ...EQUIPMENT.map((value) => ({ value, title: t(`training.equipment.${value}`) })),
-          ]}
-        />
+        <Column style={{ flex: EQUIPMENT_SHARE }}>
+          <Select<Equipment | 'none' | 'any'>
+            hideLabel
+            label={t('fields.equipment')}
+            value={filter.equipment ?? 'any'}
+            onChange={(equipment) =>
+              setFilter({ ...filter, equipment: equipment === 'any' ? undefined : equipment })
+            }
+            options={[
+              { value: 'any', title: t('library.anyEquipment') },
+              { value: 'none', title: t('training.noEquipment') },
+              ...EQUIPMENT.map((value) => ({ value, title: t(`training.equipment.${value}`) })),
+            ]}
+          />
+        </Column>
       </Row>
     </Column>
   );

@@ -31,7 +31,9 @@ export function VideoPlayer({ uri, label, height, onError }: Props): ReactNode {
     if (!ready) return;
     if (!isFocused) return player.pause();
     let wanted = true;
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => wanted && !still && player.play());
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (still) => wanted && !still && player.muted && player.play(),
+    );
     return () => void (wanted = false);
   }, [player, ready, isFocused]);
 

@@ -27,7 +27,7 @@ export const fields = {
   kcal: 'Calories',
   title: 'Title',
   description: 'Description',
-  kind: 'Logged as',
+  kind: 'Type of set',
   perSide: 'Sides',
   pattern: 'Movement',
   muscleGroup: 'Main muscle',

@@ -29,7 +29,7 @@ export const problems = {
   oneWorkoutADay: 'A plan can have only one workout a day.',
   exerciseTitleTaken: 'The library already has an exercise with that title, perhaps a retired one.',
   ownVariation: '{{field}} must be a different exercise.',
-  kindFixed: 'How an exercise is logged cannot change once it is saved.',
+  kindFixed: 'Type of set cannot be changed once it is saved.',
   videoTooLarge: 'That video is larger than {{max}} MB. Trim it, or export it at 720p.',
   videoTooLong: 'That video is longer than {{max}} minutes. Trim it, then try again.',
   notAVideo: 'That file is not a video that will play here. Use an MP4 or MOV with H.264 video.',

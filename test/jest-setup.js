@@ -12,3 +12,8 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
+// expo-video has no stand-in of its own, and throws when imported without its native half.
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: () => ({ status: 'loading', addListener: () => ({ remove() {} }) }),
+}));

@@ -1,4 +1,5 @@
 import { SettingsScreen } from '../account/settings-screen';
+import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import { AssignScreen } from './assign/assign-screen';
 import { MemberScreen } from './members/member-page';
@@ -8,9 +9,11 @@ import { MembersScreen } from './members/members-screen';
 export const CoachNavigator = createRoleNavigator({
   tabs: {
     Members: { path: '', component: MembersScreen, icon: 'people-outline', selectedIcon: 'people' },
+    ...libraryTab,
     More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
   },
   screens: {
+    ...libraryScreens,
     Member: { path: 'members/:memberId', component: MemberScreen },
     Assign: { path: 'assign', component: AssignScreen },
     ...MEMBER_SCREENS,

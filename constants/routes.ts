@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BuilderTarget } from '@/domain/training/building/packing';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -65,8 +66,8 @@ export type CoachRoutes = {
 };
 
 export type BuilderRoutes = {
-  /** A new plan, a template, or a member's live plan. */
-  Builder: { templateId?: string; memberId?: string; planId?: string } | undefined;
+  Builder: BuilderTarget | undefined;
+  Template: { templateId: string };
 };
 
 export type AdminTabs = {

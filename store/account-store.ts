@@ -66,7 +66,8 @@ export async function openAccountStore(
     now: () => correctedNow(context),
     save: (...edits) => commitPlain(() => toOutbox(context, edits)),
     discard: (writeId) => commitPlain(() => ({ dropped: [writeId] })),
-    changeDraft: (name, change) => commitDraft(name, (draft) => ({ drafts: { [name]: change(draft) } })),
+    changeDraft: (name, change) =>
+      commitDraft(name, (draft) => ({ drafts: { [name]: change(draft) } as Partial<Drafts> })),
     finishDraft: (name, toEdits) =>
       commitDraft(name, (draft) => ({
         ...toOutbox(context, draft ? toEdits(draft) : []),

@@ -1,8 +1,10 @@
 import type { Onboarding } from '@/domain/people/onboarding';
 import type { ActiveWorkout } from '@/domain/training/active/workout';
+import type { KeptDraft } from '@/domain/training/building/packing';
 
 /** Unfinished work that stays on this device, and survives a restart. */
 export interface Drafts {
   onboarding: Partial<Onboarding>;
   workout: ActiveWorkout;
+  [plan: `builder/${string}`]: KeptDraft;
 }

@@ -2,13 +2,22 @@ import { SettingsScreen } from '../account/settings-screen';
 import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import { AssignScreen } from './assign/assign-screen';
+import { BuilderScreen } from './builder/builder-screen';
 import { MemberScreen } from './members/member-page';
 import { MEMBER_SCREENS } from './members/member-screens';
 import { MembersScreen } from './members/members-screen';
+import { TemplateScreen } from './templates/template-screen';
+import { TemplatesScreen } from './templates/templates-screen';
 
 export const CoachNavigator = createRoleNavigator({
   tabs: {
     Members: { path: '', component: MembersScreen, icon: 'people-outline', selectedIcon: 'people' },
+    Templates: {
+      path: 'plans',
+      component: TemplatesScreen,
+      icon: 'clipboard-outline',
+      selectedIcon: 'clipboard',
+    },
     ...libraryTab,
     More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
   },
@@ -16,6 +25,8 @@ export const CoachNavigator = createRoleNavigator({
     ...libraryScreens,
     Member: { path: 'members/:memberId', component: MemberScreen },
     Assign: { path: 'assign', component: AssignScreen },
+    Template: { path: 'templates/:templateId', component: TemplateScreen },
+    Builder: { path: 'builder', component: BuilderScreen },
     ...MEMBER_SCREENS,
   },
 });

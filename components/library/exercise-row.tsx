@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import type { Exercise } from '@/domain/training/exercise';
 import type { Intake } from '@/domain/training/intake';
-import { clashesOf, type Clash } from '@/domain/training/suitability';
-import { equipmentOf } from '@/locales/library';
+import { clashesOf } from '@/domain/training/suitability';
+import { describeClash, equipmentOf } from '@/locales/library';
 import { facts } from '@/locales/prescription';
 import { ExerciseThumb } from '../training/exercise-thumb';
 import { Chip } from '../ui/chip';
@@ -23,11 +23,7 @@ interface Props {
 
 export function ExerciseRow({ exercise, intake, detail, selected, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const describe = (clash: Clash): string =>
-    clash.type === 'joint'
-      ? t('library.loadsJoint', { joint: t(`training.joint.${clash.joint}`).toLowerCase() })
-      : t('library.needs', { equipment: t(`training.equipment.${clash.equipment}`).toLowerCase() });
-  const clashes = intake ? clashesOf(exercise, intake).map(describe) : [];
+  const clashes = intake ? clashesOf(exercise, intake).map(describeClash) : [];
 
   return (
     <ListRow

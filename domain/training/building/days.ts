@@ -35,6 +35,12 @@ export const workoutOn = ({ workouts }: PlanDraft, day: number): DraftWorkout | 
 export const isEasierWeek = (draft: PlanDraft, week: number): boolean =>
   workoutsIn(draft, week).some(({ easier }) => easier);
 
+/** For naming a new workout: the first letter that no title in the week ends with. */
+export const freeLetter = (draft: PlanDraft, week: number): string =>
+  [...'ABCDEFG'].find(
+    (letter) => !workoutsIn(draft, week).some(({ title }) => title.endsWith(` ${letter}`)),
+  ) ?? '';
+
 /** A rest day starts as an empty workout called `title`, and a workout left empty becomes a rest day. */
 export function changeDay(
   draft: PlanDraft,

@@ -1,8 +1,8 @@
 import { check, problemIn, type Checked, type Problem } from '../../problem';
 import type { ExerciseLookup } from '../exercise';
-import type { PlanItem, WorkoutOutline } from '../plan';
+import { planItemSchema, type PlanItem, type WorkoutOutline } from '../plan';
 import { templateDetailsSchema, type TemplateDetails } from '../template';
-import { checkOutline } from './check';
+import { checkOutline, itemProblem } from './check';
 
 export const ITEM_NUMBERS = [
   'sets',
@@ -66,6 +66,18 @@ function unreadProblems(unread: Partial<Record<string, Unread>> = {}, path = '')
   return Object.entries(unread).flatMap(([field, entry]) =>
     entry ? [{ ...entry.problem, field: path + field }] : [],
   );
+}
+
+/** Everything to show beside one item. */
+export function problemsOf(item: DraftItem, exercises: ExerciseLookup): Problem[] {
+  const shape = check(planItemSchema, item);
+  const rule = itemProblem(item, exercises);
+  const isUnread = Object.keys(item.unread ?? {}).some((field) => field === rule?.field);
+  return [
+    ...unreadProblems(item.unread),
+    ...(shape.ok ? [] : shape.problems),
+    ...(rule && !isUnread ? [rule] : []),
+  ];
 }
 
 /** As the server would judge it. A problem's path counts within `keptWorkouts`. */

@@ -140,14 +140,12 @@ describe('packing', () => {
   });
 
   test('keeps the longest plan well under 2 MB', () => {
-    const items = builtInExercises
-      .slice(0, MAX_ITEMS)
-      .map((exercise, at) => ({
-        ...newItem(exercise),
-        loadKg: 10 / 2.2046,
-        note: String(at).padEnd(300, '.'),
-      }));
+    const items = builtInExercises.slice(0, MAX_ITEMS).map((exercise, at) => ({
+      ...newItem(exercise),
+      loadKg: 10 / 2.2046,
+      note: String(at).padEnd(300, '.'),
+    }));
     const longest = plan(52, ...Array.from({ length: 364 }, (_, dayIndex) => day(dayIndex, 'A', { items })));
-    expect(JSON.stringify(pack(longest)).length).toBeLessThan(700_000);
+    expect(JSON.stringify(pack(longest)).length).toBeLessThan(650_000);
   });
 });

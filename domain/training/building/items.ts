@@ -12,8 +12,7 @@ type Block = DraftItem[];
 function blocksOf(items: Items): Block[] {
   const blocks: Block[] = [];
   items.forEach((item, index) => {
-    const previous = items[index - 1];
-    if (alternatesWith(item, previous) && item.section === previous?.section) blocks.at(-1)?.push(item);
+    if (neighbourOf(items, index, -1) === 'partner') blocks.at(-1)?.push(item);
     else blocks.push([item]);
   });
   return blocks;
@@ -76,15 +75,19 @@ export function removeItem(items: Items, index: number): DraftItem[] {
   return itemsOf(blocks);
 }
 
-export function canMove(items: Items, index: number, step: -1 | 1): boolean {
-  return items[index + step]?.section === items[index]?.section;
+export type Neighbour = 'partner' | 'other' | 'edge';
+
+export function neighbourOf(items: Items, index: number, step: -1 | 1): Neighbour {
+  const [item, neighbour] = [items[index], items[index + step]];
+  if (!item || neighbour?.section !== item.section) return 'edge';
+  return alternatesWith(item, neighbour) ? 'partner' : 'other';
 }
 
 /** Within a superset it changes places. At the edge of one, the whole superset moves, so none is split. */
 export function moveItem(items: Items, index: number, step: -1 | 1): DraftItem[] {
   const { blocks, at, block, place } = locate(items, index);
   if (block[place + step]) swap(block, place, place + step);
-  else if (canMove(items, index, step)) swap(blocks, at, at + step);
+  else if (neighbourOf(items, index, step) !== 'edge') swap(blocks, at, at + step);
   return itemsOf(blocks);
 }
 
@@ -99,6 +102,7 @@ export function setSection(items: Items, index: number, section: PlanItem['secti
 export function toggleSuperset(items: Items, index: number): DraftItem[] {
   const { blocks, at, block, place } = locate(items, index);
   if (place > 0) blocks.splice(at, 1, block.slice(0, place), block.slice(place));
-  else if (canMove(items, index, -1)) blocks.splice(at - 1, 2, [...(blocks[at - 1] ?? []), ...block]);
+  else if (neighbourOf(items, index, -1) !== 'edge')
+    blocks.splice(at - 1, 2, [...(blocks[at - 1] ?? []), ...block]);
   return itemsOf(blocks);
 }

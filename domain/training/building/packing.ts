@@ -49,3 +49,19 @@ export function unpack({ texts, workouts, ...details }: PackedDraft): PlanDraft 
     workouts: workouts.map((workout) => ({ ...workout, items: workout.items.map(unpackItem) })),
   };
 }
+
+/** What is being edited: a new plan (perhaps for a member), a template, or a member's live plan. */
+export interface BuilderTarget {
+  templateId?: string;
+  memberId?: string;
+  planId?: string;
+  /** Tells one new plan from another. With a `templateId`, the plan starts as a copy of it. */
+  draftId?: string;
+}
+
+export interface KeptDraft {
+  target: BuilderTarget;
+  /** The id that it will have as a template, chosen early so that a repeated save makes only one. */
+  saveAs: string;
+  plan: PackedDraft;
+}

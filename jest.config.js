@@ -23,6 +23,13 @@ module.exports = {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/jest-setup.js'],
+    // With the React Compiler on, as in the app, so that tests see the same renders.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -17,3 +17,9 @@ jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
   useVideoPlayer: () => ({ status: 'loading', addListener: () => ({ remove() {} }) }),
 }));
+// A build embeds the app's config, which deep links read.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'weightlosscoaching' } },
+}));

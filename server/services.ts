@@ -4,6 +4,7 @@ import { pino, type Logger } from 'pino';
 import { createPasswords, type Passwords } from './auth/passwords';
 import { seedCatalogues } from './catalogue/seed';
 import { openPostgres, openSqlite } from './db/connect';
+import { groupCommits } from './db/group-commit';
 import { migrate } from './db/migrate';
 import type { Db } from './db/schema';
 import { createLocalBus, type EventBus, type ServerEvent } from './events/bus';
@@ -80,10 +81,14 @@ export async function openServices(settings: Settings, options: ServiceOptions =
   const events = DATABASE_URL ? await createPostgresBus(db, DATABASE_URL, reportError) : createLocalBus();
   const passwords = createPasswords();
 
+  const commit = DATABASE_URL
+    ? <T>(work: (trx: Db) => Promise<T>) => db.transaction().execute(work)
+    : groupCommits(db);
+
   async function transact<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     const pending: ServerEvent[] = [];
     const publish = (event: ServerEvent): void => void pending.push(event);
-    const result = await db.transaction().execute((trx) => work({ db: trx, now: now(), publish }));
+    const result = await commit((trx) => work({ db: trx, now: now(), publish }));
     for (const event of pending) events.publish(event);
     return result;
   }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { typeScale, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/context/theme';
+import { themedStyles } from '@/context/theme';
+import { fromKeys } from '@/domain/collections';
 
 type Variant = keyof typeof typeScale;
 const BOLD_VARIANTS: Variant[] = ['display', 'title', 'figure', 'heading'];
@@ -28,24 +29,27 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <NativeText
-      {...rest}
-      style={[
-        typeScale[variant],
-        (bold ?? BOLD_VARIANTS.includes(variant)) ? fonts.bold : fonts.regular,
-        { color: colors[color], flexShrink: 1 },
-        center && { textAlign: 'center' },
-        grow && { flex: 1 },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
-    />
-  );
+  const inks = useInks();
+  const weight = (bold ?? BOLD_VARIANTS.includes(variant)) ? styles.bold : styles.regular;
+  const extras = [center && styles.center, grow ? styles.grow : styles.shrink, tabular && styles.tabular];
+  return <NativeText {...rest} style={[styles[variant], weight, inks[color], extras, style]} />;
 }
 
 /** Supporting text. */
 export function Hint(props: Props): ReactNode {
   return <Text variant="small" color="secondary" {...props} />;
 }
+
+// Sheets rather than inline objects, which the web would convert again on every render.
+const styles = StyleSheet.create({
+  ...typeScale,
+  ...fonts,
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const useInks = themedStyles((colors) =>
+  fromKeys(Object.keys(colors) as ColorName[], (name) => ({ color: colors[name] })),
+);

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { layout } from '@/constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -35,12 +42,13 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        { minHeight: layout.touchTarget, minWidth: layout.touchTarget },
-        style,
-        pressed && { opacity: 0.65 },
-        disabled && { opacity: 0.45 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: layout.touchTarget, minWidth: layout.touchTarget },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

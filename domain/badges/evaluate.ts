@@ -4,7 +4,7 @@ import { compareText, type IsoDate } from '../calendar';
 import { fromKeys, groupBy } from '../collections';
 import { streakDays } from '../habits/streak';
 import type { History } from '../records/history';
-import { replayRecords, type ExerciseKinds } from '../training/personal-records';
+import type { RecordBook } from '../training/personal-records';
 import { countsAsWorkout, oldestFirst } from '../training/workout-log';
 import { EPSILON } from '../units/convert';
 import { MEASURES, type Badge, type Measure, type UserBadge } from './badge';
@@ -38,16 +38,16 @@ function weightLostSteps({ profile: [profile], measurement }: BadgeEvidence): St
 }
 
 /** Each measure's steps, oldest first. */
-const STEPS: Record<Measure, (evidence: BadgeEvidence, exercises: ExerciseKinds) => Step[]> = {
+const STEPS: Record<Measure, (evidence: BadgeEvidence, book: RecordBook) => Step[]> = {
   workouts: ({ workoutLog }) =>
     oldestFirst(workoutLog.filter(countsAsWorkout)).map((log, index) => ({
       value: index + 1,
       log,
       at: log.endedAt,
     })),
-  loadRecords: ({ workoutLog }, exercises) =>
-    replayRecords(workoutLog, exercises)
-      .records.filter(({ kind }) => kind === 'load')
+  loadRecords: (_evidence, { records }) =>
+    records
+      .filter(({ kind }) => kind === 'load')
       .map(({ log }, index) => ({ value: index + 1, log, at: log.endedAt })),
   habitStreak: ({ habitLog }) =>
     [...groupBy(habitLog, ({ habitId }) => habitId).values()]
@@ -68,9 +68,9 @@ export interface BadgeStanding {
 export function evaluateBadges(
   badges: readonly Badge[],
   evidence: BadgeEvidence,
-  exercises: ExerciseKinds,
+  book: RecordBook,
 ): BadgeStanding[] {
-  const stepsOf = fromKeys(MEASURES, (measure) => STEPS[measure](evidence, exercises));
+  const stepsOf = fromKeys(MEASURES, (measure) => STEPS[measure](evidence, book));
   return badges.map((badge) => {
     const steps = stepsOf[badge.rule.measure];
     const step = steps.find(({ value }) => value >= badge.rule.atLeast - EPSILON);

@@ -93,6 +93,24 @@ export function recordsAgainst(
   return mostReps ? [...records, { kind: 'reps', set: mostReps }] : records;
 }
 
+function isOutdone({ frontier }: Bests, set: LoggedSet, kind: ExerciseKind): boolean {
+  const load = heaviness(set, kind);
+  const reps = set.reps ?? 0;
+  for (const other of frontier) if ((other.reps ?? 0) >= reps && heaviness(other, kind) >= load) return true;
+  return false;
+}
+
+/** Whether a set could change her bests. In a long history few can, and this is quick to rule out the rest. */
+function mayMatter(bests: Bests | undefined, set: LoggedSet, kind: ExerciseKind): boolean {
+  if (!bests || set.durationSec !== null || set.distanceM !== null || !isOutdone(bests, set, kind))
+    return true;
+  const { load, assistance, single } = bests.scores;
+  // What outdid it may have had no load, or too many reps to estimate from.
+  return (
+    (set.weightKg !== null && !load && !assistance) || (estimatedSingle(set) ?? 0) > (single?.value ?? 0)
+  );
+}
+
 function absorb(bests: Bests, set: LoggedSet, kind: ExerciseKind): void {
   for (const { name, of } of SCORES) {
     const value = of(set, kind);
@@ -100,11 +118,7 @@ function absorb(bests: Bests, set: LoggedSet, kind: ExerciseKind): void {
       bests.scores[name] = { value, set };
   }
   const [load, reps] = [heaviness(set, kind), set.reps ?? 0];
-  if (
-    reps === 0 ||
-    bests.frontier.some((other) => heaviness(other, kind) >= load && (other.reps ?? 0) >= reps)
-  )
-    return;
+  if (reps === 0 || isOutdone(bests, set, kind)) return;
   bests.frontier = [
     ...bests.frontier.filter((other) => heaviness(other, kind) > load || (other.reps ?? 0) > reps),
     set,
@@ -126,9 +140,13 @@ export interface RecordBook {
 /** Replays her history, so that an edit, a deletion or a late arrival can never leave a record stale. */
 export function replayRecords(logs: readonly WithId<WorkoutLog>[], exercises: ExerciseKinds): RecordBook {
   const book: RecordBook = { records: [], bests: new Map() };
+  const kindOf = (exerciseId: string): ExerciseKind => exercises.get(exerciseId)?.kind ?? 'load';
   for (const log of oldestFirst(logs)) {
-    for (const [exerciseId, sets] of groupBy(log.sets.filter(isWorkSet), (set) => set.exerciseId)) {
-      const kind = exercises.get(exerciseId)?.kind ?? 'load';
+    const candidates = log.sets.filter(
+      (set) => isWorkSet(set) && mayMatter(book.bests.get(set.exerciseId), set, kindOf(set.exerciseId)),
+    );
+    for (const [exerciseId, sets] of groupBy(candidates, (set) => set.exerciseId)) {
+      const kind = kindOf(exerciseId);
       const earlier = book.bests.get(exerciseId);
       for (const record of recordsAgainst(earlier, sets, kind)) book.records.push({ ...record, log });
       const bests = earlier ?? { scores: {}, frontier: [] };

@@ -39,6 +39,7 @@ export const player = {
   setMark: { warmup: 'W', drop: 'D', failure: 'L' },
   lastTime: 'Last time',
   fieldOfSet: '{{field}}, set {{number}}',
+  nextSet: 'Next set',
   stepUp: '{{field}} up',
   stepDown: '{{field}} down',
   logSet: 'Log set {{number}}',

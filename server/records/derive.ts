@@ -5,6 +5,7 @@ import { byId } from '@/domain/collections';
 import { GOAL_EVIDENCE, goalProgress } from '@/domain/goals/progress';
 import { keyedId } from '@/domain/records/admit';
 import type { History, RecordType } from '@/domain/records/history';
+import { replayRecords } from '@/domain/training/personal-records';
 import { readBadges, readExerciseKinds } from '../catalogue/queries';
 import { enqueue, type Job } from '../jobs/queue';
 import type { Tx } from '../services';
@@ -19,7 +20,11 @@ const SETTLE_MS = 250;
 
 async function badgeChanges({ db }: Tx, userId: string, history: Evidence): Promise<Change[]> {
   const held = byId(history.userBadge);
-  const standings = evaluateBadges(await readBadges(db), history, await readExerciseKinds(db));
+  const standings = evaluateBadges(
+    await readBadges(db),
+    history,
+    replayRecords(history.workoutLog, await readExerciseKinds(db)),
+  );
   return standings.flatMap(({ badge, award }): Change[] => {
     const id = keyedId('userBadge', userId, { badgeId: badge.id }) ?? '';
     const unchanged = award ? isDeepStrictEqual({ ...award, id }, held.get(id)) : !held.has(id);

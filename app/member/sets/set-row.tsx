@@ -1,7 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
@@ -60,42 +59,6 @@ export function SetHeadings({ fields, live }: { fields: SetField[]; live: boolea
         </Text>
       ))}
       {live && <View style={styles.tickSpace} />}
-    </Row>
-  );
-}
-
-function Steppers({
-  index,
-  set,
-  fields,
-  actions,
-}: Pick<Props, 'index' | 'set' | 'fields' | 'actions'>): ReactNode {
-  const { t } = useTranslation();
-  const step = (field: SetField, direction: 1 | -1): ReactNode => (
-    <IconButton
-      outlined
-      icon={direction > 0 ? 'add' : 'remove'}
-      label={t(direction > 0 ? 'player.stepUp' : 'player.stepDown', { field: t(`fields.${field.name}`) })}
-      disabled={field.step(set[field.name], direction) === undefined}
-      onPress={() =>
-        actions.change(index, (latest) => ({
-          [field.name]: field.step(latest[field.name], direction) ?? latest[field.name],
-          mistyped: { ...latest.mistyped, [field.name]: undefined },
-        }))
-      }
-    />
-  );
-  return (
-    <Row gap="lg" justify="center">
-      {fields.map((field) => (
-        <Row key={field.name} grow gap="xs" style={{ maxWidth: 220 }}>
-          {step(field, -1)}
-          <Hint grow center numberOfLines={1}>
-            {t(`fields.${field.name}`)}
-          </Hint>
-          {step(field, 1)}
-        </Row>
-      ))}
     </Row>
   );
 }
@@ -183,11 +146,6 @@ export const SetRow = memo(function SetRow({
           <Chip tone="accent" icon="trophy" text={record} />
         </Row>
       ) : null}
-      {isNext && (
-        <View onTouchStart={() => setTyping(undefined)}>
-          <Steppers {...{ index, set, fields, actions }} />
-        </View>
-      )}
     </Column>
   );
 });

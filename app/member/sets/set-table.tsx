@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ChooseOne } from '@/components/ui/choices';
 import { Dialog } from '@/components/ui/dialog';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { useExercises } from '@/context/catalogues';
 import { useToast } from '@/context/toast';
 import { addSet, changeSet, insertSet, removeSet, workIndexOf } from '@/domain/training/active/sets';
-import { isOpen, type ActiveExercise } from '@/domain/training/active/workout';
+import { isOpen, type ActiveExercise, type ActiveSet } from '@/domain/training/active/workout';
 import { SET_TYPES } from '@/domain/training/workout-log';
 import { useRecords, useUnits } from '@/hooks/use-history';
+import { FieldStepper } from './field-stepper';
 import { fieldsFor } from './set-fields';
 import { SetHeadings, SetRow, type SetActions } from './set-row';
 
@@ -19,6 +20,15 @@ interface Props extends Pick<SetActions, 'toggle' | 'settle'> {
   records?: (string | undefined)[];
   /** Keep it the same between renders, or every row is drawn again. */
   onChange(change: (entry: ActiveExercise) => ActiveExercise): void;
+}
+
+function changeWith(
+  entry: ActiveExercise,
+  index: number,
+  change: (set: ActiveSet) => Partial<ActiveSet>,
+): ActiveExercise {
+  const set = entry.sets[index];
+  return set ? changeSet(entry, index, change(set)) : entry;
 }
 
 /** One exercise's sets, in the player or in a past workout. */
@@ -38,13 +48,12 @@ export function SetTable({ entry, records, onChange, toggle, settle }: Props): R
       toggle,
       settle,
       openMenu: setMenuAt,
-      change: (index, change) =>
-        onChange((latest) =>
-          latest.sets[index] ? changeSet(latest, index, change(latest.sets[index])) : latest,
-        ),
+      change: (index, change) => onChange((latest) => changeWith(latest, index, change)),
     }),
     [onChange, toggle, settle],
   );
+  const changeNext = (change: (set: ActiveSet) => Partial<ActiveSet>): void =>
+    onChange((latest) => changeWith(latest, latest.sets.findIndex(isOpen), change));
   const next = toggle ? sets.findIndex(isOpen) : -1;
   const inMenu = menuAt === undefined ? undefined : sets[menuAt];
   const closeMenu = (): void => setMenuAt(undefined);
@@ -68,6 +77,18 @@ export function SetTable({ entry, records, onChange, toggle, settle }: Props): R
           />
         );
       })}
+      {next >= 0 && (
+        <Row gap="xl" role="group" aria-label={t('player.nextSet')}>
+          {fields.map((field) => (
+            <FieldStepper
+              key={field.name}
+              field={field}
+              value={sets[next]?.[field.name] ?? null}
+              onChange={changeNext}
+            />
+          ))}
+        </Row>
+      )}
       <Button
         compact
         variant="add"

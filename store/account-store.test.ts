@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '@/domain/calendar';
-import { startWorkout, toWorkoutLog } from '@/domain/training/active-workout';
+import { startWorkout, toWorkoutLog } from '@/domain/training/active/workout';
 import { memoryStorage, NETWORKS, openDevice } from '@/test/device';
 import { upTo } from '@/test/records';
 import { SAMPLES } from '@/test/samples';
@@ -130,8 +130,6 @@ test('a draft survives a restart, and finishing it twice saves one log', async (
   const draft = startWorkout({
     ...identity,
     items: [],
-    logs: [],
-    exercises: new Map(),
     now: NOW,
     timeZone: 'UTC',
   });

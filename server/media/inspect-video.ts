@@ -1,7 +1,7 @@
 import type { Input } from 'mediabunny';
 import { MAX_VIDEO_MINUTES } from '@/domain/media';
 import { ProblemError, refuse } from '@/domain/problem';
-import { isCutShort } from './cut-short';
+import { blankMetadata, isCutShort } from './mp4-boxes';
 
 // H.264's Baseline, Main and High profiles. The others are 10-bit or 4:2:2 and up, which most phones cannot decode.
 const PLAYABLE_PICTURE = /^avc[13]\.(42|4d|64)/i;
@@ -24,7 +24,7 @@ async function checkTracks(input: Input, isMp4: boolean): Promise<void> {
   if (!plays) refuse('videoFormat', 'file');
 }
 
-/** Refuses a file unless every phone and browser can play it. Nothing is decoded: only its structure is read. */
+/** Refuses a file unless every phone and browser can play it, and strips its metadata. Nothing is decoded. */
 export async function inspectVideo(path: string): Promise<Inspected> {
   // Loaded on first use, since it would add to every start.
   const bunny = await import('mediabunny');
@@ -41,6 +41,7 @@ export async function inspectVideo(path: string): Promise<Inspected> {
     const seconds = await input.computeDuration();
     if (!(seconds > 0)) refuse('videoDamaged', 'file');
     if (seconds > MAX_VIDEO_MINUTES * 60) refuse('videoTooLong', 'file', { max: MAX_VIDEO_MINUTES });
+    await blankMetadata(path);
     // A MOV is the same inside, and more browsers accept it under this type than under its own.
     return { contentType: 'video/mp4', durationSec: Math.max(1, Math.round(seconds)) };
   } catch (error) {

@@ -55,6 +55,18 @@ describe('uploading', () => {
     expect(files()).toEqual([body.key]);
   });
 
+  test('the place where it was filmed is not in what is served', async () => {
+    const { server, coach } = await setUp();
+    const filmed = videoFile('located.mov');
+    const { url } = (await upload(server, coach, filmed)).body;
+    const served = await fetch(server.url + url, {
+      headers: { Authorization: `Bearer ${coach.accessToken}` },
+    });
+    const bytes = Buffer.from(await served.arrayBuffer());
+    expect([filmed, bytes].map((file) => file.includes('+51.5007'))).toEqual([true, false]);
+    expect((await upload(server, coach, bytes)).body.durationSec).toBe(3);
+  });
+
   test.each([
     ['text', Buffer.from('These are my notes.\n'.repeat(50)), 'notAVideo'],
     ['an empty file', Buffer.alloc(0), 'notAVideo'],

@@ -81,7 +81,7 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\.|(zod|luxon|fuse\\.js)$)', message: 'The domain has no platform.' }] },
+        { patterns: [{ regex: '^(?!\\.|(zod|luxon)$)', message: 'The domain has no platform.' }] },
       ],
       'no-restricted-syntax': [
         'error',

@@ -23,6 +23,14 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes your progress photos, which only you and your coach can see.',
+        photosPermission: 'Choose progress photos, which only you and your coach can see.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     'expo-notifications',
     'expo-secure-store',

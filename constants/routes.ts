@@ -28,6 +28,7 @@ export type SharedRoutes = {
   Workout: { workoutId: string; memberId?: string };
   WorkoutLog: { logId: string; memberId?: string };
   ExerciseHistory: { exerciseId: string; memberId?: string };
+  Photos: { memberId?: string };
 };
 
 export type LibraryRoutes = {

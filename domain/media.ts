@@ -5,9 +5,13 @@ import { refuse } from './problem';
 export const MEGABYTE = 2 ** 20;
 export const MAX_VIDEO_MB = 100;
 export const MAX_VIDEO_MINUTES = 20;
+export const MAX_PHOTO_MB = 10;
+export const MAX_PHOTO_MEGAPIXELS = 50;
+/** A photo's longer side, in pixels, as it is kept. */
+export const PHOTO_SIDE = 1600;
 
 /** What an upload is for decides how it is checked, and who may see it once it is in use. */
-export const MEDIA_PURPOSES = ['exerciseVideo'] as const;
+export const MEDIA_PURPOSES = ['exerciseVideo', 'progressPhoto'] as const;
 export type MediaPurpose = (typeof MEDIA_PURPOSES)[number];
 
 export const mediaSchema = z.object({
@@ -28,10 +32,14 @@ export type MediaLink = z.output<typeof mediaLinkSchema>;
 export const mediaUrl = (key: string): string => `/media/${key}`;
 export const mediaKeyOf = (url: string): string => url.slice(mediaUrl('').length);
 
-export function refuseLargeVideo(): never {
-  return refuse('videoTooLarge', 'file', { max: MAX_VIDEO_MB });
-}
+const SIZE_LIMITS = {
+  exerciseVideo: { max: MAX_VIDEO_MB, code: 'videoTooLarge' },
+  progressPhoto: { max: MAX_PHOTO_MB, code: 'photoTooLarge' },
+} as const;
 
-export function checkVideoSize(bytes: number): void {
-  if (bytes > MAX_VIDEO_MB * MEGABYTE) refuseLargeVideo();
+export const maxBytesOf = (purpose: MediaPurpose): number => SIZE_LIMITS[purpose].max * MEGABYTE;
+
+export function checkSize(purpose: MediaPurpose, bytes: number): void {
+  const { max, code } = SIZE_LIMITS[purpose];
+  if (bytes > maxBytesOf(purpose)) refuse(code, 'file', { max });
 }

@@ -74,7 +74,7 @@ const ROUTE_ACCESS = {
   'PUT /exercises/:exerciseId': herExercise(NEW_EXERCISE),
   'PUT /exercises/:exerciseId/retired': herExercise({ retired: true }),
   'PUT /exercises/:exerciseId/video': only([...COACHES, 'admin'], 403, filmedExercise),
-  'POST /media': only([...COACHES, 'admin']),
+  'POST /media': signedIn,
   'GET /media/:key': only(SIGNED_IN, 403, filmedExercise),
   'GET /media/:key/link': only(SIGNED_IN, 403, filmedExercise),
 };
@@ -86,6 +86,7 @@ const RECORD_ACCESS = {
   profile: { ...hers, deleters: [] },
   intake: hers,
   measurement: hers,
+  progressPhoto: hers,
   mealEntry: hers,
   habit: hers,
   habitLog: hers,

@@ -18,6 +18,8 @@ function problemOf(error: unknown): Problem {
   if (!isAxiosError<{ error?: Problem }>(error)) throw error;
   // A proxy in between has errors of its own, in other shapes.
   const problem = error.response?.data?.error;
+  // A call for bytes gets its refusal as bytes too.
+  if (error.response?.status === 401 && error.config?.responseType) return { code: 'unauthorized' };
   if (error.response) return problem?.code && problem.code in en.problems ? problem : { code: 'serverError' };
   return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'offline' };
 }

@@ -1,6 +1,7 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { refuse } from '@/domain/problem';
 import { http } from './api';
+import { refuseStorage } from './refuse-storage';
 import type { VideoFiles } from './video-files-types';
 
 // Bytes rather than Blobs, which Safari refuses to store in a private window.
@@ -23,11 +24,7 @@ export function openVideoFiles(userId: string): VideoFiles {
       });
       // A Wi-Fi sign-in page answers 200 to anything.
       if (content.byteLength !== bytes) refuse('offline');
-      await set(prefix + name, content, store).catch((error: unknown) =>
-        refuse(
-          error instanceof Error && error.name === 'QuotaExceededError' ? 'deviceFull' : 'storageFailed',
-        ),
-      );
+      await set(prefix + name, content, store).catch(refuseStorage);
     },
 
     async open(name) {

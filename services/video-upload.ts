@@ -1,7 +1,8 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
-import { checkVideoSize, type Media } from '@/domain/media';
+import { checkSize, type Media } from '@/domain/media';
 import type { AccountApi } from './account-api';
-import { whileMoving, type Transfer } from './transfer';
+import type { Transfer } from './transfer';
+import { upload } from './upload';
 
 export type PickedVideo = DocumentPickerAsset;
 
@@ -11,17 +12,6 @@ export async function pickVideo(): Promise<PickedVideo | undefined> {
 
 export async function uploadVideo(api: AccountApi, video: PickedVideo, transfer: Transfer): Promise<Media> {
   const { file, uri, name, mimeType, size = 0 } = video;
-  checkVideoSize(size);
-  const form = new FormData();
-  // A browser gives the file itself. React Native streams one from its address, which the DOM's types do not know.
-  form.append('file', file ?? ({ uri, name, type: mimeType ?? 'video/mp4' } as unknown as Blob));
-  // Renews an expired token now, rather than after sending the whole file.
-  await api.request('GET', '/me', undefined, { signal: transfer.signal });
-  return whileMoving(transfer, ({ signal, onProgress }) =>
-    api.request<Media>('POST', '/media', form, {
-      timeout: 0,
-      signal,
-      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-    }),
-  );
+  checkSize('exerciseVideo', size);
+  return upload(api, file ?? { uri, name, type: mimeType ?? 'video/mp4' }, transfer);
 }

@@ -4,11 +4,13 @@ import { createAccountApi, type AccountApi } from '@/services/account-api';
 import { http } from '@/services/api';
 import { newId } from '@/services/ids';
 import { removeUnder } from '@/services/key-value-store';
+import { openPhotoFiles } from '@/services/photo-files';
 import { serverUrl } from '@/services/server-url';
 import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
 import { openVideoFiles } from '@/services/video-files';
 import { openAccountStore, type AccountStore } from './account-store';
+import { openPhotos, type Photos } from './photos';
 import { cachePrefix, openQueryCache } from './query-cache';
 import { openVideos, type Videos } from './videos';
 
@@ -19,6 +21,7 @@ export interface Account {
   store: AccountStore;
   queries: QueryClient;
   videos: Videos;
+  photos: Photos;
   close(options: { wipe: boolean }): Promise<void>;
 }
 
@@ -36,15 +39,18 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
     openQueryCache(storage, userId),
     openVideos(openVideoFiles(userId), linkTo),
   ]);
+  const photos = openPhotos(store, openPhotoFiles(userId), api);
   return {
     userId,
     api,
     store,
     queries,
     videos,
+    photos,
     async close({ wipe }) {
       queries.clear();
       await store.close({ wipe });
+      await photos.close({ wipe });
       if (wipe) await removeUnder(storage, cachePrefix(userId));
       await videos.close({ wipe });
     },

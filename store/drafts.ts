@@ -1,4 +1,6 @@
+import type { PhotoDetails } from '@/domain/body/photo';
 import type { Onboarding } from '@/domain/people/onboarding';
+import type { Problem } from '@/domain/problem';
 import type { ActiveWorkout } from '@/domain/training/active/workout';
 import type { KeptDraft } from '@/domain/training/building/packing';
 
@@ -7,4 +9,6 @@ export interface Drafts {
   onboarding: Partial<Onboarding>;
   workout: ActiveWorkout;
   [plan: `builder/${string}`]: KeptDraft;
+  /** A photo whose file has yet to be uploaded. With a `problem`, it was refused. */
+  [photo: `photo/${string}`]: PhotoDetails & { problem?: Problem };
 }

@@ -56,6 +56,7 @@ export async function openDevice(
     async restart() {
       await device.store?.close();
       const api = createAccountApi({ userId, http, vault, onExpired: () => (device.expired = true) });
+      device.api = api;
       device.store = await openAccountStore(storage, {
         userId,
         send: (request) => api.request('POST', '/sync', request),

@@ -1,6 +1,7 @@
 import type { SharedRoutes } from '@/constants/routes';
 import type { ScreenTable } from '../navigation/route-table';
 import { ExerciseHistoryScreen } from './exercise-history/exercise-history-screen';
+import { PhotosScreen } from './photos/photos-screen';
 import { PlanScreen } from './plan/plan-screen';
 import { WorkoutLogScreen } from './workout-log/workout-log-screen';
 import { WorkoutScreen } from './workout/workout-screen';
@@ -11,4 +12,5 @@ export const SHARED_SCREENS: ScreenTable<keyof SharedRoutes> = {
   Workout: { path: 'workouts/:workoutId', component: WorkoutScreen },
   WorkoutLog: { path: 'history/:logId', component: WorkoutLogScreen },
   ExerciseHistory: { path: 'records/:exerciseId', component: ExerciseHistoryScreen },
+  Photos: { path: 'photos', component: PhotosScreen },
 };

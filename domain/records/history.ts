@@ -1,5 +1,6 @@
 import type { UserBadge } from '../badges/badge';
 import type { Measurement } from '../body/measurement';
+import type { ProgressPhoto } from '../body/photo';
 import type { Goal } from '../goals/goal';
 import type { Habit, HabitLog } from '../habits/habit';
 import type { MealEntry } from '../nutrition/meal-entry';
@@ -15,6 +16,7 @@ export interface RecordValues {
   profile: Profile;
   intake: Intake;
   measurement: Measurement;
+  progressPhoto: ProgressPhoto;
   mealEntry: MealEntry;
   habit: Habit;
   habitLog: HabitLog;

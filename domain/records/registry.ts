@@ -1,5 +1,6 @@
 import { userBadge } from '../badges/badge';
 import { measurement } from '../body/measurement';
+import { progressPhoto } from '../body/photo';
 import { goal } from '../goals/record';
 import { habit, habitLog } from '../habits/habit';
 import { mealEntry } from '../nutrition/meal-entry';
@@ -20,6 +21,7 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   profile,
   intake,
   measurement,
+  progressPhoto,
   mealEntry,
   habit,
   habitLog,

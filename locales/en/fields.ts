@@ -40,6 +40,7 @@ export const fields = {
   easierId: 'Easier variation',
   harderId: 'Harder variation',
   file: 'File',
+  pose: 'Pose',
   weeks: 'Weeks',
   workouts: 'Workouts',
   items: 'Exercises',

@@ -12,6 +12,7 @@ import { intake } from './intake';
 import { library } from './library';
 import { mail } from './mail';
 import { onboarding } from './onboarding';
+import { photos } from './photos';
 import { plans } from './plans';
 import { player } from './player';
 import { problems } from './problems';
@@ -40,6 +41,7 @@ export const en = {
   mail,
   onboarding,
   people,
+  photos,
   plans,
   player,
   problems,

@@ -39,6 +39,9 @@ export const problems = {
     'That kind of video does not play on every phone and browser. Export it as an MP4 with H.264 video and AAC sound.',
   videoIsHevc:
     'That video is HEVC, which some phones and browsers cannot play. Export it as H.264, or on an iPhone film it with Settings, Camera, Formats set to Most Compatible.',
+  photoTooLarge: 'That photo is larger than {{max}} MB. Choose a smaller one.',
+  photoTooManyPixels: 'That photo has more than {{max}} megapixels. Choose a smaller one.',
+  notAPhoto: 'We could not read that as a photo. Choose a JPEG, PNG or WebP picture.',
   deviceFull: 'There is not enough space on this device. Free some, then try again.',
   planRunning: 'A plan is already running then. Choose whether to replace it or keep both.',
   nothingFits: 'None of the workouts in this plan can be fitted to the equipment and joints given.',

@@ -22,6 +22,7 @@ export const sync = {
     profile: 'Profile',
     intake: 'Training answers',
     measurement: 'Measurement',
+    progressPhoto: 'Photo',
     mealEntry: 'Meal',
     habit: 'Habit',
     habitLog: 'Habit entry',

@@ -3,6 +3,7 @@ import * as accounts from './migrations/001-accounts';
 import * as catalogues from './migrations/002-catalogues';
 import * as records from './migrations/003-records';
 import * as media from './migrations/004-media';
+import * as photos from './migrations/005-photos';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-catalogues': catalogues,
   '003-records': records,
   '004-media': media,
+  '005-photos': photos,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -66,6 +66,8 @@ export function createApp(services: Services, routes: readonly Route[], webFolde
         directives: {
           upgradeInsecureRequests: secure ? [] : null,
           imgSrc: ["'self'", 'data:', 'blob:'],
+          // The photo picker hands over its result as a blob.
+          connectSrc: ["'self'", 'blob:'],
           mediaSrc: ["'self'", 'blob:'],
           fontSrc: ["'self'"],
           styleSrc: ["'self'", "'unsafe-inline'"],

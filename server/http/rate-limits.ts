@@ -12,6 +12,8 @@ const LIMITS = {
   password: { points: 15, duration: 900 },
   /** Links mailed to one address. */
   mail: { points: 5, duration: 900 },
+  /** Files sent by one user. */
+  upload: { points: 200, duration: 3600 },
 };
 type LimitName = keyof typeof LIMITS;
 

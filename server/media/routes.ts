@@ -1,5 +1,6 @@
-import { MAX_VIDEO_MB, mediaLinkSchema, mediaSchema } from '@/domain/media';
+import { MAX_PHOTO_MB, MAX_VIDEO_MB, mediaLinkSchema, mediaSchema } from '@/domain/media';
 import { refuse } from '@/domain/problem';
+import { coaches } from '../access';
 import type { Db, Tables } from '../db/schema';
 import { route } from '../http/route';
 import { isLiveLink, LINK_MS, linkQuery, linkTo } from './links';
@@ -20,15 +21,26 @@ const findMedia = (db: Db, key: string): Promise<MediaRow | undefined> =>
 const isOpenToAll = ({ purpose, status }: MediaRow): boolean =>
   purpose === 'exerciseVideo' && status === 'attached';
 
+async function mayRead(db: Db, media: MediaRow, readerId: string | undefined): Promise<boolean> {
+  const { purpose, status, uploadedBy } = media;
+  if (isOpenToAll(media)) return true;
+  if (!readerId || !uploadedBy) return false;
+  if (readerId === uploadedBy) return true;
+  return purpose === 'progressPhoto' && status === 'attached' && coaches(db, readerId, uploadedBy);
+}
+
 export const mediaRoutes = [
   route('POST /media', {
-    summary: `Upload a video of up to ${MAX_VIDEO_MB} MB, as the multipart field "file". It is private until attached`,
-    access: 'staff',
+    summary: `Upload a member's photo (up to ${MAX_PHOTO_MB} MB) or a staff video (up to ${MAX_VIDEO_MB} MB), as the multipart field "file". It is private until attached`,
+    access: 'signedIn',
     reply: mediaSchema,
-    handle: ({ services, caller, request, response }) =>
-      storeUpload(services, { uploadedBy: caller.id, purpose: 'exerciseVideo' }, (path) =>
-        receiveFile(request, response, path),
-      ),
+    async handle({ services, caller, request, response, limit }) {
+      await limit('upload', caller.id);
+      const purpose = caller.role === 'member' ? 'progressPhoto' : 'exerciseVideo';
+      return storeUpload(services, { uploadedBy: caller.id, purpose }, (path) =>
+        receiveFile(request, response, purpose, path),
+      );
+    },
   }),
 
   route('GET /media/:key/link', {
@@ -49,7 +61,7 @@ export const mediaRoutes = [
       const media = await findMedia(services.db, params.key);
       const linked = media && isOpenToAll(media) && isLiveLink(media, query, services.now());
       if (!caller && !linked) refuse('unauthorized');
-      if (!media || !(isOpenToAll(media) || media.uploadedBy === caller?.id)) refuse('notFound');
+      if (!media || !(await mayRead(services.db, media, caller?.id))) refuse('notFound');
       await services.media.send(media.id, response, {
         'Content-Type': media.contentType,
         // A looping player would otherwise fetch the file on every turn.

@@ -6,10 +6,12 @@ import { refuse } from '@/domain/problem';
 import { newSecret } from '../auth/secrets';
 import { enqueue, type Job } from '../jobs/queue';
 import type { Services, Tx } from '../services';
+import { inspectPhoto } from './inspect-photo';
 import { inspectVideo, type Inspected } from './inspect-video';
 
 const INSPECTORS: Record<MediaPurpose, (path: string) => Promise<Inspected>> = {
   exerciseVideo: inspectVideo,
+  progressPhoto: inspectPhoto,
 };
 
 /** Deletes an upload, unless it is in use. */

@@ -6,6 +6,7 @@ import type { Profile } from '@/domain/people/profile';
 import type { Row, Write } from '@/domain/sync';
 import { requireExercises } from '../catalogue/queries';
 import type { Db } from '../db/schema';
+import { followPhotoFile } from '../media/photo-files';
 import { readHistory } from '../records/read';
 import type { Change } from '../records/write';
 import type { Tx } from '../services';
@@ -27,11 +28,12 @@ export interface Owner {
 
 /** Gives the change to store, or undefined when a later edit has already won. A refusal is a ProblemError. */
 export async function judge(
-  { db, now }: Tx,
+  tx: Tx,
   { userId, profile }: Owner,
   { type, id, value: input, editedAt: stamp }: Write,
   current: Row | undefined,
 ): Promise<Change | undefined> {
+  const { db, now } = tx;
   if (!isRecordType(type)) refuse('invalid', 'type');
   if (!current && (await isTaken(db, id))) refuse('notFound', 'id');
 
@@ -56,5 +58,7 @@ export async function judge(
     related,
   });
   if (value) await requireExercises(db, definition.exerciseIds?.(value as never) ?? []);
+  // Last, since a refusal after it would not undo it.
+  await followPhotoFile(tx, userId, current?.value, value);
   return { type, id, value, editedAt } as Change;
 }

@@ -99,7 +99,6 @@ export interface ScreenProps<Name extends keyof (Routes & TabRoutes)> {
 }
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges with the library's own declaration.
     interface RootParamList extends Routes {}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeGrid } from './badges/badge-grid';
-import { WeighInList } from './body/weigh-in-list';
+import { BodyPanel } from './body/body-panel';
 import { GoalPanel } from './goals/goal-panel';
 import { TrainingPanel } from './training/training-panel';
 import { Segmented } from './ui/segmented';
@@ -9,7 +9,7 @@ import { Segmented } from './ui/segmented';
 /** The same four views serve the member and her coach. Those that are lists scroll by themselves. */
 export const PROGRESS_VIEWS = {
   goals: { Panel: GoalPanel, isList: false },
-  body: { Panel: WeighInList, isList: true },
+  body: { Panel: BodyPanel, isList: true },
   training: { Panel: TrainingPanel, isList: true },
   badges: { Panel: BadgeGrid, isList: false },
 };

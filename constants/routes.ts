@@ -27,6 +27,10 @@ export type SharedRoutes = {
   Plan: { planId: string; memberId?: string };
   Workout: { workoutId: string; memberId?: string };
   WorkoutLog: { logId: string; memberId?: string };
+  Goal: { goalId: string; memberId?: string };
+  /** `week` is any date in it. */
+  Review: { week?: string; memberId?: string };
+  Habits: { memberId?: string } | undefined;
   ExerciseHistory: { exerciseId: string; memberId?: string };
   Photos: { memberId?: string };
 };
@@ -48,6 +52,9 @@ export type MemberRoutes = {
   /** Without a `logId`, it enters a past workout or activity. */
   EditWorkout: { logId?: string } | undefined;
   WorkoutSummary: { logId: string };
+  NewGoal: undefined;
+  /** Either a goal to change, or the kind of goal to start. */
+  EditGoal: { goalId?: string; kind?: string };
   Intake: undefined;
   Suggestions: undefined;
   Suggestion: { templateId: string };

@@ -4,7 +4,7 @@ import { useSubject } from '@/context/subject';
 
 type Open = <Name extends keyof SharedRoutes>(
   name: Name,
-  params: Omit<SharedRoutes[Name], 'memberId'>,
+  params: Omit<NonNullable<SharedRoutes[Name]>, 'memberId'>,
 ) => void;
 
 /** Opens a screen that member and coach share, about whoever is on show. */

@@ -68,3 +68,12 @@ export function distanceUnit(units: Units): { unit: 'km' | 'mi'; metresEach: num
 
 export const formatPercent = (value: number | null): string =>
   value === null ? t('common.none') : t('units.percent', { value });
+
+const grouped = new Intl.NumberFormat('en-GB');
+export const formatCount = (value: number): string => grouped.format(value);
+
+/** A difference with its sign. One too small to show has none. */
+export function formatChange(change: number, format: (size: number) => string): string {
+  const amount = format(Math.abs(change));
+  return amount === format(0) ? t('history.same') : t(change > 0 ? 'history.up' : 'history.down', { amount });
+}

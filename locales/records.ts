@@ -1,7 +1,7 @@
 import { estimatedSingle, type RecordKind } from '@/domain/training/personal-records';
 import type { LoggedSet } from '@/domain/training/workout-log';
 import { fromMetric, round, type Units } from '@/domain/units/convert';
-import { formatAmount, formatLoad, withUnit } from './amounts';
+import { formatAmount, formatCount, formatLoad, withUnit } from './amounts';
 import { formatSet } from './prescription';
 
 /** The figure that makes a set a record of that kind. */
@@ -12,7 +12,5 @@ export function formatRecord(kind: RecordKind, set: LoggedSet, units: Units): st
     : formatSet(set, units);
 }
 
-const grouped = new Intl.NumberFormat('en-GB');
-
 export const formatVolume = (kg: number, units: Units): string =>
-  withUnit(grouped.format(round(fromMetric(kg, units.load), 0)), units.load);
+  withUnit(formatCount(round(fromMetric(kg, units.load), 0)), units.load);

@@ -87,6 +87,7 @@ const RECORD_ACCESS = {
   intake: hers,
   measurement: hers,
   progressPhoto: hers,
+  stepCount: hers,
   mealEntry: hers,
   habit: hers,
   habitLog: hers,
@@ -97,6 +98,7 @@ const RECORD_ACCESS = {
   workoutLog: hers,
   workoutComment: givenToHer,
   goal: hers,
+  goalEntry: hers,
   userBadge: givenToHer,
 };
 

@@ -5,7 +5,7 @@ import { correctedNow, type StoreContext, type Surroundings } from './context';
 import { openDeviceCopy } from './device-copy';
 import type { Drafts } from './drafts';
 import { toOutbox, type Edit } from './outbox';
-import { createReduxStore, loaded, updated, type ReduxStore, type Update } from './state';
+import { createReduxStore, loaded, updated, type AccountState, type ReduxStore, type Update } from './state';
 import { createSyncLoop } from './sync-loop';
 
 export interface AccountStore {
@@ -14,6 +14,8 @@ export interface AccountStore {
   now(): number;
   /** Resolves once the edits are safe on this device; sending follows. Rejects with a ProblemError, saving none. */
   save(...edits: Edit[]): Promise<void>;
+  /** For edits made from the latest records, such as adding one to a count, so that two quick taps both count. */
+  saveFrom(build: (state: AccountState) => Edit[]): Promise<void>;
   /** Gives up a write that the server refused. */
   discard(writeId: string): Promise<void>;
   /** Returning undefined removes the draft. */
@@ -65,6 +67,7 @@ export async function openAccountStore(
     redux,
     now: () => correctedNow(context),
     save: (...edits) => commitPlain(() => toOutbox(context, edits)),
+    saveFrom: (build) => commitPlain(() => toOutbox(context, build(redux.getState()))),
     discard: (writeId) => commitPlain(() => ({ dropped: [writeId] })),
     changeDraft: (name, change) =>
       commitDraft(name, (draft) => ({ drafts: { [name]: change(draft) } as Partial<Drafts> })),

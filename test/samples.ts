@@ -15,6 +15,7 @@ export const SAMPLES = {
   intake: () => ({ experience: 'beginner', weekdays: [1, 4], minutes: 30 }),
   measurement: () => ({ date, kind: 'weight', valueMetric: 89.81, takenAt: startedAt }),
   progressPhoto: () => ({ date, pose: 'front', storageKey: '7d0c1f0e-5b1a-4c56-9a53-0d6f2b8e4a11' }),
+  stepCount: () => ({ date, source: 'manual', steps: 6000 }),
   mealEntry: () => ({ date, slot: 'lunch', name: 'Crème de tomate 🍅', kcal: 320.5 }),
   habit: () => ({ name: 'Water', targetPerDay: 8 }),
   habitLog: (ids) => ({ habitId: ids.habit, date, count: 8, target: 8 }),
@@ -38,6 +39,7 @@ export const SAMPLES = {
     startValue: 0,
     startDate: date,
   }),
+  goalEntry: (ids) => ({ goalId: ids.goal, date, value: 3 }),
   userBadge: (ids) => ({ badgeId: builtInBadges[0].id, earnedAt: endedAt, date, evidenceId: ids.workoutLog }),
 };
 

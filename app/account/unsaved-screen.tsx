@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WeighInDialog } from '@/components/body/weigh-in-dialog';
+import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -14,9 +14,9 @@ import type { Units } from '@/domain/units/convert';
 import { useAction } from '@/hooks/use-action';
 import { useUnits } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
-import { formatWeight } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { describeProblem } from '@/locales/describe-problem';
+import { formatMeasurement } from '@/locales/goals';
 import { mendedEdit } from '@/store/mend';
 import { selectRejected } from '@/store/selectors';
 import type { QueuedWrite } from '@/store/state';
@@ -25,7 +25,7 @@ function summarise({ value }: QueuedWrite, units: Units): string {
   if (!value) return '';
   const parts = [
     'title' in value && value.title,
-    'valueMetric' in value && value.kind === 'weight' && formatWeight(value.valueMetric, units),
+    'valueMetric' in value && formatMeasurement(value.valueMetric, value.kind, units),
     'date' in value && formatDate(value.date, 'withYear'),
   ];
   return parts.filter(Boolean).join(' · ');
@@ -39,7 +39,7 @@ function RejectedCard({ write }: { write: QueuedWrite }): ReactNode {
   const today = useToday();
   const [open, setOpen] = useState<'fix' | 'discard'>();
   const { id, type, value, problem } = write;
-  const weighIn = value && 'valueMetric' in value && value.kind === 'weight' ? { ...value, id } : undefined;
+  const measured = value && 'valueMetric' in value ? { ...value, id } : undefined;
   const { edit, mend } = mendedEdit(write, today);
   const close = (): void => setOpen(undefined);
 
@@ -58,7 +58,7 @@ function RejectedCard({ write }: { write: QueuedWrite }): ReactNode {
           title={t('sync.discard')}
           onPress={() => setOpen('discard')}
         />
-        {weighIn ? (
+        {measured ? (
           <Button grow compact title={t('sync.fix')} onPress={() => setOpen('fix')} />
         ) : (
           <Button
@@ -70,7 +70,9 @@ function RejectedCard({ write }: { write: QueuedWrite }): ReactNode {
           />
         )}
       </Row>
-      {open === 'fix' && <WeighInDialog entry={weighIn} onClose={close} />}
+      {open === 'fix' && measured && (
+        <MeasurementDialog kind={measured.kind} entry={measured} onClose={close} />
+      )}
       {open === 'discard' && (
         <ConfirmDialog
           destructive

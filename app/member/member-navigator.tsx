@@ -5,6 +5,8 @@ import { LibraryScreen } from '../library/library-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { SHARED_SCREENS } from '../shared/shared-screens';
+import { EditGoalScreen } from './goals/edit-goal-screen';
+import { NewGoalScreen } from './goals/new-goal-screen';
 import { EditWorkoutScreen } from './history/edit-workout-screen';
 import { IntakeScreen } from './intake/intake-screen';
 import { PlansScreen } from './plans/plans-screen';
@@ -34,6 +36,8 @@ const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
   WorkoutFeedback: { path: 'how-was-it/:logId', component: FeedbackScreen },
   EditWorkout: { path: 'log-workout', component: EditWorkoutScreen },
   WorkoutSummary: { path: 'well-done/:logId', component: SummaryScreen },
+  NewGoal: { path: 'new-goal', component: NewGoalScreen },
+  EditGoal: { path: 'edit-goal', component: EditGoalScreen },
   Intake: { path: 'your-training', component: IntakeScreen },
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
   Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },

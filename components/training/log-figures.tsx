@@ -4,11 +4,12 @@ import { useExercises } from '@/context/catalogues';
 import { groupBy } from '@/domain/collections';
 import type { Stored } from '@/domain/records/history';
 import { previousLike, volumeKg } from '@/domain/training/overview';
+import type { PersonalRecord } from '@/domain/training/personal-records';
 import { wasDone, workoutMinutes, type WorkoutLog } from '@/domain/training/workout-log';
 import { useRecords, useUnits } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
-import { formatMinutes } from '@/locales/amounts';
+import { formatChange, formatMinutes } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { facts, titleOf } from '@/locales/prescription';
 import { formatRecord, formatVolume } from '@/locales/records';
@@ -33,13 +34,7 @@ export function LogFigures({ log }: { log: WorkoutLog }): ReactNode {
   ): { value: string; detail?: string } {
     const value = format(measure(log));
     if (!previous) return { value };
-    const change = Math.round(measure(log) - measure(previous));
-    return {
-      value,
-      detail: t(change > 0 ? 'history.up' : change < 0 ? 'history.down' : 'history.same', {
-        amount: format(Math.abs(change)),
-      }),
-    };
+    return { value, detail: formatChange(Math.round(measure(log) - measure(previous)), format) };
   }
 
   return (
@@ -71,11 +66,14 @@ export function LogFigures({ log }: { log: WorkoutLog }): ReactNode {
 
 /** The personal records that one workout set. */
 export function LogRecords({ log }: { log: Stored<'workoutLog'> }): ReactNode {
+  return <RecordRows records={useRecordBook().records.filter((record) => record.log.id === log.id)} />;
+}
+
+export function RecordRows({ records }: { records: PersonalRecord[] }): ReactNode {
   const { t } = useTranslation();
   const open = useOpen();
   const units = useUnits();
   const exercises = useExercises();
-  const records = useRecordBook().records.filter((record) => record.log.id === log.id);
   if (records.length === 0) return null;
   return (
     <Section title={t('records.count', { count: records.length })}>
@@ -86,7 +84,7 @@ export function LogRecords({ log }: { log: Stored<'workoutLog'> }): ReactNode {
             leading={<IconDisc name="trophy" />}
             title={titleOf(exercises.get(exerciseId))}
             detail={facts(
-              ...broken.map(({ kind, set }) =>
+              ...[...new Map(broken.map(({ kind, set }) => [kind, set]))].map(([kind, set]) =>
                 t('common.labelled', {
                   label: t(`records.kind.${kind}`),
                   value: formatRecord(kind, set, units),

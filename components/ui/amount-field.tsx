@@ -12,6 +12,8 @@ interface Props extends FieldProps {
   value: TypedAmount;
   onChange(value: TypedAmount): void;
   placeholder?: TypedAmount;
+  /** One box even in inches, as for a waist. */
+  single?: boolean;
   autoFocus?: boolean;
   onSubmitEditing?(): void;
 }
@@ -22,12 +24,13 @@ export function AmountField({
   value,
   onChange,
   placeholder,
+  single,
   autoFocus,
   onSubmitEditing,
   ...field
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const parts = TWO_PART_UNITS[unit];
+  const parts = single ? undefined : TWO_PART_UNITS[unit];
 
   const box = (part: keyof TypedAmount, symbol: UnitSymbol, label: string): ReactNode => (
     <Input

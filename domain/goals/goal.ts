@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { GIRTHS } from '../body/measurement';
 import { amount, id, isoDate, optionalText, orNull } from '../fields';
 
-const goalValue = amount({ min: -1e9, max: 1e9 });
+export const goalValue = amount({ min: -1e9, max: 1e9 });
 
 export const goalSchema = z.object({
   type: z.enum(['weight', 'workoutsPerWeek', 'habitStreak', 'steps', 'custom']),
@@ -16,6 +17,13 @@ export const goalSchema = z.object({
   startDate: isoDate.optional().describe('Defaults to today.'),
   title: optionalText(80).default(''),
   habitId: orNull(id),
+  repeats: z
+    .boolean()
+    .default(false)
+    .describe('A weekly-workout or steps goal that starts afresh each period.'),
+  maintains: z.boolean().default(false).describe('A weight goal of staying within 2 kg of `target`.'),
+  girth: orNull(z.enum(GIRTHS)).describe('Feeds a custom goal from her measurements, in centimetres.'),
+  celebratedOn: orNull(isoDate).describe('The date of achievement that she has been congratulated on.'),
   startMeasurementId: orNull(id).describe('Correcting this weigh-in corrects the start.'),
 });
 export type GoalInput = z.output<typeof goalSchema>;

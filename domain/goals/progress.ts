@@ -1,108 +1,75 @@
-import { weighInsOf } from '../body/measurement';
-import { compareText, startOfWeek, type IsoDate } from '../calendar';
-import { groupBy } from '../collections';
-import { currentStreak, streakDays } from '../habits/streak';
-import type { History } from '../records/history';
-import { countsAsWorkout } from '../training/workout-log';
+import { addDays, daysBetween, startOfWeek, type IsoDate } from '../calendar';
+import { groupBy, sum } from '../collections';
 import { EPSILON } from '../units/convert';
 import type { Goal } from './goal';
+import { readingsFor, type AnyGoal, type GoalEvidence } from './readings';
 
-export const GOAL_EVIDENCE = ['profile', 'measurement', 'workoutLog', 'habitLog'] as const;
-export type GoalEvidence = Pick<History, (typeof GOAL_EVIDENCE)[number]>;
-
-interface Readings {
-  start: number;
-  current: number;
-  /** Every value that the goal has had. Those since its start come oldest first. */
-  past: { date: IsoDate; value: number }[];
-}
-
-function weightReadings(goal: Goal, measurements: History['measurement']): Readings {
-  const weighIns = weighInsOf(measurements);
-  const start = weighIns.find(({ id }) => id === goal.startMeasurementId)?.valueMetric ?? goal.startValue;
-  return {
-    start,
-    current: weighIns.at(-1)?.valueMetric ?? start,
-    past: weighIns.map(({ date, valueMetric }) => ({ date, value: valueMetric })),
-  };
-}
-
-/** A count can already stand at its target on the goal's first day, with nothing logged that day. */
-function openingReading(
-  { startDate }: Goal,
-  today: IsoDate,
-  valueOn: (day: IsoDate) => number,
-): Readings['past'] {
-  return startDate <= today ? [{ date: startDate, value: valueOn(startDate) }] : [];
-}
-
-function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence, today: IsoDate): Readings {
-  const weekStart = profile[0]?.weekStart ?? 1;
-  const dates = workoutLog.filter(countsAsWorkout).map(({ date }) => date);
-  const weeks = groupBy(dates.sort(compareText), (date) => startOfWeek(date, weekStart));
-  const past = [...weeks.values()].flatMap((week) => week.map((date, index) => ({ date, value: index + 1 })));
-  const countOn = (day: IsoDate): number =>
-    weeks.get(startOfWeek(day, weekStart))?.filter((date) => date <= day).length ?? 0;
-  return {
-    start: 0,
-    current: weeks.get(startOfWeek(today, weekStart))?.length ?? 0,
-    past: [...openingReading(goal, today, countOn), ...past],
-  };
-}
-
-function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
-  const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
-  const past = streakDays(logs).map(({ log, streak }) => ({ date: log.date, value: streak }));
-  const streakOn = (day: IsoDate): number =>
-    currentStreak(
-      logs.filter(({ date }) => date <= day),
-      day,
-    );
-  return {
-    start: 0,
-    current: currentStreak(logs, today),
-    past: [...openingReading(goal, today, streakOn), ...past],
-  };
-}
-
-function readingsFor(goal: Goal, evidence: GoalEvidence, today: IsoDate): Readings {
-  switch (goal.type) {
-    case 'weight':
-      return weightReadings(goal, evidence.measurement);
-    case 'workoutsPerWeek':
-      return weeklyWorkoutReadings(goal, evidence, today);
-    case 'habitStreak':
-      return streakReadings(goal, evidence, today);
-    // No record type feeds these two, so they stand at their start.
-    case 'steps':
-      return { start: 0, current: 0, past: [] };
-    case 'custom':
-      return { start: goal.startValue, current: goal.startValue, past: [] };
-  }
-}
+export const MAINTENANCE_BAND_KG = 2;
 
 export interface GoalProgress {
   start: number;
   current: number;
-  /** 0 to 100, and 100 only when the goal is met. */
+  /** 0 to 100, and 100 only when the goal is met. For an ongoing goal, that is in the present period. */
   progress: number;
   status: Goal['status'];
   achievedOn: IsoDate | null;
 }
 
-export function goalProgress(goal: Goal, evidence: GoalEvidence, today: IsoDate): GoalProgress {
+/** Such a goal is met or not in each period, and is never achieved for good. */
+export const isOngoing = ({ repeats, maintains }: Goal): boolean => repeats || maintains;
+
+const isInBand = ({ target }: Goal, kg: number): boolean =>
+  Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
+
+export function goalProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): GoalProgress {
   const { start, current, past } = readingsFor(goal, evidence, today);
   const span = goal.target - start;
-  const share = (value: number): number => (Math.abs(span) < EPSILON ? 0 : (value - start) / span);
-  const achievedOn = past.find(
-    ({ date, value }) => date >= goal.startDate && share(value) >= 1 - EPSILON,
-  )?.date;
+  const share = (value: number): number => {
+    if (goal.maintains) return Number(isInBand(goal, value));
+    return Math.abs(span) < EPSILON ? 0 : (value - start) / span;
+  };
+  const isMet = (value: number): boolean => share(value) >= 1 - EPSILON;
+  const achievedOn = isOngoing(goal)
+    ? undefined
+    : past.find(({ date, value }) => date >= goal.startDate && isMet(value))?.date;
   const reached = achievedOn ? 'achieved' : 'active';
   return {
     start,
     current,
-    progress: achievedOn ? 100 : Math.min(99, Math.max(0, Math.round(share(current) * 100))),
+    progress:
+      achievedOn || (isOngoing(goal) && isMet(current))
+        ? 100
+        : Math.min(99, Math.max(0, Math.round(share(current) * 100))),
     status: goal.status === 'archived' ? 'archived' : reached,
     achievedOn: achievedOn ?? null,
   };
+}
+
+export interface Period {
+  date: IsoDate;
+  value: number;
+  met: boolean;
+}
+
+/**
+ * Each day of a steps goal, or each week of a workout or maintenance goal, from its start to today. A week of
+ * maintenance is judged on its mean weight, and is left out if she did not weigh in.
+ */
+export function periodsOf(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): Period[] {
+  const weekStart = evidence.profile[0]?.weekStart ?? 1;
+  const days = goal.type === 'steps' ? 1 : 7;
+  const periodOf = (date: IsoDate): IsoDate => (days === 1 ? date : startOfWeek(date, weekStart));
+  const first = periodOf(goal.startDate);
+  const readings = readingsFor(goal, evidence, today).past.filter(
+    ({ date }) => date >= (goal.maintains ? goal.startDate : first),
+  );
+  const inPeriod = groupBy(readings, ({ date }) => periodOf(date));
+  const count = Math.max(0, Math.floor(daysBetween(first, today) / days) + 1);
+
+  return Array.from({ length: count }, (_, index) => addDays(first, index * days)).flatMap((date) => {
+    const values = inPeriod.get(date)?.map(({ value }) => value) ?? [];
+    if (goal.maintains && values.length === 0) return [];
+    const value = goal.maintains ? sum(values) / values.length : Math.max(0, ...values);
+    return { date, value, met: goal.maintains ? isInBand(goal, value) : value >= goal.target };
+  });
 }

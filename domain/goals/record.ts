@@ -1,27 +1,44 @@
+import { MAX_STEPS } from '../body/steps';
 import type { IsoDate } from '../calendar';
-import { BODY_WEIGHT_KG, isWithin } from '../fields';
+import { BODY_WEIGHT_KG, GIRTH_CM, isWithin, type Limits } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, type WithId } from '../records/definition';
 import { goalSchema, type Goal, type GoalInput } from './goal';
-import { GOAL_EVIDENCE, goalProgress, type GoalEvidence } from './progress';
+import { goalProgress } from './progress';
+import { GOAL_EVIDENCE, type GoalEvidence } from './readings';
 import { checkTargetWeight, judgeDeadline } from './safety';
 
 type Related = GoalEvidence & { goal: readonly WithId<Goal>[] };
 
-const EDITABLE = ['target', 'deadline', 'title', 'habitId'] as const;
+const EDITABLE = ['target', 'deadline', 'title', 'habitId', 'repeats'] as const;
 
-function checkWeightGoal(
-  goal: Goal,
-  from: { date: IsoDate; weightKg: number },
-  heightCm: number | null,
-): void {
+const COUNT_LIMITS: Partial<Record<Goal['type'], Limits>> = {
+  workoutsPerWeek: { min: 1, max: 21 },
+  habitStreak: { min: 1, max: 1000 },
+  steps: { min: 1, max: MAX_STEPS },
+};
+
+function checkTarget(goal: Goal, heightCm: number | null): void {
+  const { type, target, startValue, girth, maintains } = goal;
+  const counted = COUNT_LIMITS[type];
+  if (counted && !isWithin(target, counted)) refuse('outOfRange', 'target', counted);
+  if (counted && !Number.isInteger(target)) refuse('notWhole', 'target');
+  const measured = type === 'weight' ? BODY_WEIGHT_KG : girth && GIRTH_CM;
   for (const field of ['startValue', 'target'] as const) {
-    if (!isWithin(goal[field], BODY_WEIGHT_KG)) refuse('outOfRange', field, BODY_WEIGHT_KG);
+    if (measured && !isWithin(goal[field], measured)) refuse('outOfRange', field, measured);
   }
-  checkTargetWeight({ startKg: goal.startValue, targetKg: goal.target, heightCm }, 'target');
-  if (!goal.deadline) return;
-  const { pace, nearestSafeDate } = judgeDeadline(goal.target - from.weightKg, from.date, goal.deadline);
-  if (pace === 'unsafe') refuse('deadlineTooSoon', 'deadline', { date: nearestSafeDate });
+  // Staying put is the point of maintenance, so it has no start to differ from.
+  if (type === 'weight')
+    checkTargetWeight({ startKg: maintains ? NaN : startValue, targetKg: target, heightCm }, 'target');
+  else if (target === startValue) refuse('targetEqualsStart', 'target');
+}
+
+function checkDeadline({ type, target, deadline }: Goal, from: { date: IsoDate; value: number }): void {
+  if (!deadline) return;
+  const { pace, nearestSafeDate } = judgeDeadline(target - from.value, from.date, deadline);
+  if (type === 'weight' && pace === 'unsafe')
+    refuse('deadlineTooSoon', 'deadline', { date: nearestSafeDate });
+  if (deadline < from.date) refuse('pastDate', 'deadline');
 }
 
 export const goal = defineRecord<GoalInput, Goal, Related>({
@@ -32,22 +49,27 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
   reads: ['goal', ...GOAL_EVIDENCE],
   shard: () => 'all',
   settle(input, { id, current, related, today, heightCm }) {
-    const { type, startValue, startMeasurementId, startDate = today } = current ?? input;
-    const value: Goal = { ...input, type, startValue, startMeasurementId, startDate };
-    const before = current && goalProgress(current, related, today);
+    const { type, startValue, startMeasurementId, startDate = today, maintains, girth } = current ?? input;
+    const value: Goal = {
+      ...{ ...input, type, startValue, startMeasurementId, startDate },
+      repeats: input.repeats && (type === 'workoutsPerWeek' || type === 'steps'),
+      maintains: maintains && type === 'weight',
+      girth: type === 'custom' ? girth : null,
+    };
+    const before = current && goalProgress({ ...current, id }, related, today);
 
     const edited = EDITABLE.find((field) => value[field] !== current?.[field]);
     if (before?.achievedOn && edited) refuse('goalAchieved', edited);
 
     if (value.target !== current?.target || value.deadline !== current.deadline) {
-      const from = before
-        ? { date: today, weightKg: before.current }
-        : { date: startDate, weightKg: startValue };
-      if (type === 'weight') checkWeightGoal(value, from, heightCm);
-      else if (value.target === startValue) refuse('targetEqualsStart', 'target');
+      checkTarget(value, heightCm);
+      checkDeadline(
+        value,
+        before ? { date: today, value: before.current } : { date: startDate, value: startValue },
+      );
     }
 
-    const { status } = goalProgress(value, related, today);
+    const { status } = goalProgress({ ...value, id }, related, today);
     const isRival = (other: WithId<Goal>): boolean =>
       other.id !== id && other.type === 'weight' && goalProgress(other, related, today).status === 'active';
     if (

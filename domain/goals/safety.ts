@@ -4,7 +4,7 @@ import { refuse } from '../problem';
 import { EPSILON } from '../units/convert';
 
 const BRISK_KG_A_WEEK = 1;
-const UNSAFE_KG_A_WEEK = 1.5;
+export const UNSAFE_KG_A_WEEK = 1.5;
 
 export function checkTargetWeight(
   { startKg, targetKg, heightCm }: { startKg: number; targetKg: number; heightCm: number | null },

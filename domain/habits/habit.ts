@@ -3,6 +3,7 @@ import { id, isoDate, optionalText, text, whole } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, refuseFuture, type WithId } from '../records/definition';
 
+export const MAX_DAILY_COUNT = 1000;
 const dailyTarget = whole(1, 50);
 
 export const habitSchema = z.object({
@@ -24,7 +25,7 @@ export const habit = defineRecord<Habit>({
 export const habitLogSchema = z.object({
   habitId: id,
   date: isoDate,
-  count: whole(0, 1000),
+  count: whole(0, MAX_DAILY_COUNT),
   target: dailyTarget.optional().describe("That day's target. Defaults to the habit's."),
 });
 type HabitLogInput = z.output<typeof habitLogSchema>;

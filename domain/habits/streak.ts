@@ -21,3 +21,6 @@ export function currentStreak(logs: readonly HabitLog[], today: IsoDate): number
   const last = streakDays(logs).at(-1);
   return last && daysBetween(last.log.date, today) <= 1 ? last.streak : 0;
 }
+
+export const bestStreak = (logs: readonly HabitLog[]): number =>
+  streakDays(logs).reduce((best, { streak }) => Math.max(best, streak), 0);

@@ -1,6 +1,8 @@
 import type { UserBadge } from '../badges/badge';
 import type { Measurement } from '../body/measurement';
 import type { ProgressPhoto } from '../body/photo';
+import type { StepCount } from '../body/steps';
+import type { GoalEntry } from '../goals/entry';
 import type { Goal } from '../goals/goal';
 import type { Habit, HabitLog } from '../habits/habit';
 import type { MealEntry } from '../nutrition/meal-entry';
@@ -17,6 +19,7 @@ export interface RecordValues {
   intake: Intake;
   measurement: Measurement;
   progressPhoto: ProgressPhoto;
+  stepCount: StepCount;
   mealEntry: MealEntry;
   habit: Habit;
   habitLog: HabitLog;
@@ -27,6 +30,7 @@ export interface RecordValues {
   workoutLog: WorkoutLog;
   workoutComment: WorkoutComment;
   goal: Goal;
+  goalEntry: GoalEntry;
   userBadge: UserBadge;
 }
 

@@ -1,6 +1,8 @@
 import { userBadge } from '../badges/badge';
 import { measurement } from '../body/measurement';
 import { progressPhoto } from '../body/photo';
+import { stepCount } from '../body/steps';
+import { goalEntry } from '../goals/entry';
 import { goal } from '../goals/record';
 import { habit, habitLog } from '../habits/habit';
 import { mealEntry } from '../nutrition/meal-entry';
@@ -15,13 +17,14 @@ import type { History, RecordType, RecordValues } from './history';
 
 /**
  * Every kind of record that a person owns. Sync, storage, access checks and their tests all walk this list.
- * A type comes after those that it refers to or reads.
+ * A type comes after those that it refers to.
  */
 export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValues[T], History> } = {
   profile,
   intake,
   measurement,
   progressPhoto,
+  stepCount,
   mealEntry,
   habit,
   habitLog,
@@ -32,6 +35,7 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   workoutLog,
   workoutComment,
   goal,
+  goalEntry,
   userBadge,
 };
 

@@ -75,11 +75,11 @@ export function unclearPart(typed: TypedAmount, unit: Unit): keyof TypedAmount |
   return small < 0 || (large > 0 && small >= parts.ratio) ? 'small' : undefined;
 }
 
-export function typeAmount(metric: number | null, unit: Unit): TypedAmount {
+export function typeAmount(metric: number | null, unit: Unit, { single = false } = {}): TypedAmount {
   if (metric === null) return BLANK_AMOUNT;
   const rounded = round(fromMetric(metric, unit), 1);
   const parts = TWO_PART_UNITS[unit];
-  if (!parts) return { large: String(rounded), small: '' };
+  if (!parts || single) return { large: String(rounded), small: '' };
   const { large, small } = split(rounded, parts.ratio);
   return { large: String(large), small: String(small) };
 }

@@ -7,6 +7,7 @@ import { common, tabs } from './common';
 import { fields } from './fields';
 import { figure } from './figure';
 import { fitting } from './fitting';
+import { goals, habits, review } from './goals';
 import { history, records } from './history';
 import { intake } from './intake';
 import { library } from './library';
@@ -16,7 +17,7 @@ import { photos } from './photos';
 import { plans } from './plans';
 import { player } from './player';
 import { problems } from './problems';
-import { badges, body, goals } from './progress';
+import { badges, body } from './progress';
 import { sync } from './sync';
 import { today } from './today';
 import { training } from './training';
@@ -35,6 +36,7 @@ export const en = {
   figure,
   fitting,
   goals,
+  habits,
   history,
   intake,
   library,
@@ -46,6 +48,7 @@ export const en = {
   player,
   problems,
   records,
+  review,
   sync,
   tabs,
   today,

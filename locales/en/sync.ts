@@ -23,6 +23,7 @@ export const sync = {
     intake: 'Training answers',
     measurement: 'Measurement',
     progressPhoto: 'Photo',
+    stepCount: 'Steps',
     mealEntry: 'Meal',
     habit: 'Habit',
     habitLog: 'Habit entry',
@@ -33,6 +34,7 @@ export const sync = {
     workoutLog: 'Workout',
     workoutComment: 'Comment',
     goal: 'Goal',
+    goalEntry: 'Goal entry',
     userBadge: 'Badge',
   } satisfies Record<RecordType, string>,
 };

@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { BADGE_EVIDENCE, evaluateBadges } from '@/domain/badges/evaluate';
 import { localDate } from '@/domain/calendar';
 import { byId } from '@/domain/collections';
-import { GOAL_EVIDENCE, goalProgress } from '@/domain/goals/progress';
+import { goalProgress } from '@/domain/goals/progress';
+import { GOAL_EVIDENCE } from '@/domain/goals/readings';
 import { keyedId } from '@/domain/records/admit';
 import type { History, RecordType } from '@/domain/records/history';
 import { replayRecords } from '@/domain/training/personal-records';
@@ -36,7 +37,7 @@ async function goalChanges({ db, now }: Tx, userId: string, history: Evidence): 
   const today = localDate(now, history.profile[0]?.timeZone ?? 'UTC');
   const changes: Change[] = [];
   for (const { id, ...goal } of history.goal) {
-    const { status } = goalProgress(goal, history, today);
+    const { status } = goalProgress({ ...goal, id }, history, today);
     if (status === goal.status) continue;
     // The stamp stays, so that this never beats an edit that is still on its way from a device.
     const editedAt = (await readRow(db, userId, 'goal', id))?.editedAt;

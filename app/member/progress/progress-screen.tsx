@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WeighInDialog } from '@/components/body/weigh-in-dialog';
+import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { PROGRESS_VIEWS, ProgressSwitch } from '@/components/progress-views';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -28,7 +28,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
       }
     >
       <Panel />
-      {weighing && <WeighInDialog onClose={() => setWeighing(false)} />}
+      {weighing && <MeasurementDialog kind="weight" onClose={() => setWeighing(false)} />}
     </Screen>
   );
 }

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeRows } from '@/components/badges/badge-grid';
-import { WeighInDialog } from '@/components/body/weigh-in-dialog';
+import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { loadCharts } from '@/components/charts/chart';
-import { useWeightGoal, WeightGoalCard } from '@/components/goals/weight-goal-card';
+import { CelebrationCard } from '@/components/goals/celebration-card';
+import { ActiveGoals } from '@/components/goals/goal-panel';
+import { WeightNotes } from '@/components/goals/weight-notes';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
@@ -19,6 +21,7 @@ import { formatWeight } from '@/locales/amounts';
 import { OtherWorkoutButton } from '../history/other-workout-button';
 import { AgendaCards } from './agenda-cards';
 import { Greeting } from './greeting';
+import { HabitChecklist } from './habit-checklist';
 import { RecentComments } from './recent-comments';
 
 const NEW_FOR_DAYS = 7;
@@ -51,7 +54,7 @@ function Tiles(): ReactNode {
         detail={t('body.weighIn')}
         onPress={() => setWeighing(true)}
       />
-      {weighing && <WeighInDialog onClose={() => setWeighing(false)} />}
+      {weighing && <MeasurementDialog kind="weight" onClose={() => setWeighing(false)} />}
     </StatTiles>
   );
 }
@@ -59,25 +62,24 @@ function Tiles(): ReactNode {
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const goal = useWeightGoal();
   const since = addDays(useToday(), -NEW_FOR_DAYS);
   const newBadges = useBadgeStandings().filter(({ award }) => award && award.date > since);
-  const openProgress = (view: 'goals' | 'badges'): void =>
-    navigation.navigate('Tabs', { screen: 'Progress', params: { view } });
+  const openBadges = (): void =>
+    navigation.navigate('Tabs', { screen: 'Progress', params: { view: 'badges' } });
 
   useEffect(() => void loadCharts(), []);
 
   return (
     <Screen hero={<Greeting />}>
+      <CelebrationCard />
       <AgendaCards />
       <Tiles />
-      {goal && <WeightGoalCard goal={goal} onPress={() => openProgress('goals')} />}
+      <WeightNotes />
+      <HabitChecklist />
+      <ActiveGoals />
       <RecentComments since={since} />
       {newBadges.length > 0 && (
-        <Section
-          title={t('badges.new')}
-          action={{ title: t('common.seeAll'), onPress: () => openProgress('badges') }}
-        >
+        <Section title={t('badges.new')} action={{ title: t('common.seeAll'), onPress: openBadges }}>
           <BadgeRows standings={newBadges} />
         </Section>
       )}

@@ -58,6 +58,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     source: text,
     takenAt: text,
   });
+  await createRecordTable(db, 'stepCount', { date: text, source: text, steps: integer });
   await createRecordTable(db, 'mealEntry', {
     date: text,
     slot: text,
@@ -143,11 +144,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       startDate: text,
       deadline: maybeText,
       status: text,
+      repeats: integer,
+      maintains: integer,
+      girth: maybeText,
+      celebratedOn: maybeText,
       habitId: linkTo('ledger'),
       startMeasurementId: linkTo('ledger'),
     },
     ['habitId', 'startMeasurementId'],
   );
+  await createRecordTable(db, 'goalEntry', { goalId: childOf('ledger'), date: text, value: real }, [
+    'goalId',
+  ]);
   await createRecordTable(
     db,
     'userBadge',

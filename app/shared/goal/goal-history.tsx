@@ -1,0 +1,152 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryRow } from '@/components/body/entry-row';
+import { MeasurementDialog } from '@/components/body/measurement-dialog';
+import { Chart } from '@/components/charts/chart';
+import { Card, ListCard } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Hint } from '@/components/ui/text';
+import { measurementsOf } from '@/domain/body/measurement';
+import { compareText } from '@/domain/calendar';
+import { periodsOf } from '@/domain/goals/progress';
+import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
+import type { Stored } from '@/domain/records/history';
+import type { TrackedGoal } from '@/hooks/use-goals';
+import { useHistory, useUnits } from '@/hooks/use-history';
+import { useToday } from '@/hooks/use-today';
+import { formatCount } from '@/locales/amounts';
+import { formatDate } from '@/locales/dates';
+import { formatGoalValue } from '@/locales/goals';
+import { CountDialog } from './count-dialog';
+
+const MOST_ROWS = 14;
+const MOST_BARS = 28;
+
+/** The chart of a goal that is not about her body. */
+export function GoalChart({ goal }: { goal: TrackedGoal }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const today = useToday();
+  const evidence = useHistory(GOAL_EVIDENCE);
+  const bars = goal.type === 'steps' || goal.type === 'workoutsPerWeek';
+  const readings = readingsFor(goal, evidence, today).past.filter(({ date }) => date >= goal.startDate);
+  const daily = [
+    ...new Map(
+      [{ date: goal.startDate, value: goal.start }, ...readings].map(({ date, value }) => [
+        date,
+        { date, value },
+      ]),
+    ).values(),
+  ];
+  const points = bars ? periodsOf(goal, evidence, today).slice(-MOST_BARS) : daily;
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || first === last) return <Hint center>{t('goals.chartLater')}</Hint>;
+
+  const format = (value: number): string => formatGoalValue(goal, value, units);
+  return (
+    <Card>
+      <Chart
+        bars={bars}
+        name={t('goals.current')}
+        height={180}
+        points={points}
+        target={goal.target}
+        formatValue={(value) => (goal.type === 'custom' || Number.isInteger(value) ? formatCount(value) : '')}
+      />
+      <Hint>
+        {t('body.chartSummary', {
+          from: format(first.value),
+          fromDate: formatDate(first.date, 'short'),
+          to: format(last.value),
+          toDate: formatDate(last.date, 'short'),
+        })}
+      </Hint>
+    </Card>
+  );
+}
+
+/** Each week or day of an ongoing goal, met or not. */
+export function PeriodList({ goal }: { goal: TrackedGoal }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const periods = periodsOf(goal, useHistory(GOAL_EVIDENCE), useToday()).slice(-MOST_ROWS).reverse();
+  if (periods.length === 0) return null;
+  const isDaily = goal.type === 'steps';
+  return (
+    <Section title={t(isDaily ? 'goals.dayByDay' : 'history.weekByWeek')}>
+      <ListCard>
+        {periods.map(({ date, value, met }, index) => {
+          const unmet = goal.maintains
+            ? 'goals.outOfRange'
+            : index === 0
+              ? 'goals.stillOpen'
+              : 'goals.notMet';
+          return (
+            <ListRow
+              key={date}
+              title={formatGoalValue(goal, value, units)}
+              detail={
+                isDaily ? formatDate(date, 'medium') : t('goals.weekOf', { date: formatDate(date, 'short') })
+              }
+              trailing={
+                <Chip
+                  tone={met ? 'success' : 'neutral'}
+                  text={t(met ? (goal.maintains ? 'goals.inRange' : 'goals.met') : unmet)}
+                />
+              }
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** The latest of what she has entered towards a goal, each of which she can correct. */
+export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { measurement, stepCount, goalEntry } = useHistory(GOAL_EVIDENCE);
+  const [editing, setEditing] = useState<Stored<'measurement' | 'stepCount' | 'goalEntry'>>();
+  const kind = goal.type === 'weight' ? 'weight' : goal.girth;
+  const type = kind ? 'measurement' : goal.type === 'steps' ? 'stepCount' : 'goalEntry';
+  const all = kind
+    ? measurementsOf(measurement, kind)
+    : type === 'stepCount'
+      ? stepCount.filter(({ source }) => source === 'manual')
+      : goalEntry.filter(({ goalId }) => goalId === goal.id);
+  const entries = [...all]
+    .sort((a, b) => compareText(a.date, b.date))
+    .slice(-MOST_ROWS)
+    .reverse();
+  const close = (): void => setEditing(undefined);
+  if (entries.length === 0) return null;
+
+  return (
+    <Section title={t('goals.latestEntries')}>
+      <ListCard>
+        {entries.map((entry) => {
+          const value =
+            'valueMetric' in entry ? entry.valueMetric : 'steps' in entry ? entry.steps : entry.value;
+          return (
+            <EntryRow
+              key={entry.id}
+              type={type}
+              entry={entry}
+              value={formatGoalValue(goal, value, units)}
+              onEdit={() => setEditing(entry)}
+            />
+          );
+        })}
+      </ListCard>
+      {editing &&
+        ('valueMetric' in editing ? (
+          <MeasurementDialog kind={editing.kind} entry={editing} onClose={close} />
+        ) : (
+          <CountDialog goal={type === 'goalEntry' ? goal : undefined} entry={editing} onClose={close} />
+        ))}
+    </Section>
+  );
+}

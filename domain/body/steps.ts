@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { compareText, type IsoDate } from '../calendar';
+import { groupBy } from '../collections';
+import { isoDate, whole } from '../fields';
+import { defineRecord, refuseFuture } from '../records/definition';
+
+export const MAX_STEPS = 200_000;
+
+export const stepCountSchema = z.object({
+  date: isoDate,
+  source: z.enum(['manual', 'watch', 'healthPlatform', 'file']).default('manual'),
+  steps: whole(0, MAX_STEPS),
+});
+export type StepCount = z.output<typeof stepCountSchema>;
+
+export const stepCount = defineRecord<StepCount>({
+  schema: stepCountSchema,
+  writer: 'owner',
+  sharedWithCoach: true,
+  key: ['userId', 'date', 'source'],
+  settle(input, context) {
+    refuseFuture(input.date, context);
+    return input;
+  },
+});
+
+/** Oldest first. Her own count wins, and otherwise the highest: a watch and a phone count the same steps. */
+export function dailySteps(counts: readonly StepCount[]): { date: IsoDate; value: number }[] {
+  return [...groupBy(counts, ({ date }) => date)]
+    .map(([date, day]) => ({
+      date,
+      value:
+        day.find(({ source }) => source === 'manual')?.steps ?? Math.max(...day.map(({ steps }) => steps)),
+    }))
+    .sort((a, b) => compareText(a.date, b.date));
+}

@@ -1,0 +1,97 @@
+import { measurementsOf, weighInsOf } from '../body/measurement';
+import { dailySteps } from '../body/steps';
+import { compareText, startOfWeek, type IsoDate } from '../calendar';
+import { groupBy } from '../collections';
+import { currentStreak, streakDays } from '../habits/streak';
+import type { History } from '../records/history';
+import { countsAsWorkout } from '../training/workout-log';
+import type { Goal } from './goal';
+
+export const GOAL_EVIDENCE = [
+  'profile',
+  'measurement',
+  'workoutLog',
+  'habitLog',
+  'stepCount',
+  'goalEntry',
+] as const;
+export type GoalEvidence = Pick<History, (typeof GOAL_EVIDENCE)[number]>;
+
+/** A goal that is not yet saved has no id, and so no entries. */
+export type AnyGoal = Goal & { id?: string };
+
+export interface Readings {
+  start: number;
+  current: number;
+  /** Every value that the goal has had. Those since its start come oldest first. */
+  past: { date: IsoDate; value: number }[];
+}
+
+function measuredReadings(goal: Goal, oldestFirst: History['measurement']): Readings {
+  const start = oldestFirst.find(({ id }) => id === goal.startMeasurementId)?.valueMetric ?? goal.startValue;
+  return {
+    start,
+    current: oldestFirst.at(-1)?.valueMetric ?? start,
+    past: oldestFirst.map(({ date, valueMetric }) => ({ date, value: valueMetric })),
+  };
+}
+
+/** A count can already stand at its target on the goal's first day, with nothing logged that day. */
+function openingReading(
+  { startDate }: Goal,
+  today: IsoDate,
+  valueOn: (day: IsoDate) => number,
+): Readings['past'] {
+  return startDate <= today ? [{ date: startDate, value: valueOn(startDate) }] : [];
+}
+
+function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence, today: IsoDate): Readings {
+  const weekStart = profile[0]?.weekStart ?? 1;
+  const dates = workoutLog.filter(countsAsWorkout).map(({ date }) => date);
+  const weeks = groupBy(dates.sort(compareText), (date) => startOfWeek(date, weekStart));
+  const past = [...weeks.values()].flatMap((week) => week.map((date, index) => ({ date, value: index + 1 })));
+  const countOn = (day: IsoDate): number =>
+    weeks.get(startOfWeek(day, weekStart))?.filter((date) => date <= day).length ?? 0;
+  return {
+    start: 0,
+    current: weeks.get(startOfWeek(today, weekStart))?.length ?? 0,
+    past: [...openingReading(goal, today, countOn), ...past],
+  };
+}
+
+function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
+  const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
+  const past = streakDays(logs).map(({ log, streak }) => ({ date: log.date, value: streak }));
+  const streakOn = (day: IsoDate): number =>
+    currentStreak(
+      logs.filter(({ date }) => date <= day),
+      day,
+    );
+  return {
+    start: 0,
+    current: currentStreak(logs, today),
+    past: [...openingReading(goal, today, streakOn), ...past],
+  };
+}
+
+export function readingsFor(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): Readings {
+  switch (goal.type) {
+    case 'weight':
+      return measuredReadings(goal, weighInsOf(evidence.measurement));
+    case 'workoutsPerWeek':
+      return weeklyWorkoutReadings(goal, evidence, today);
+    case 'habitStreak':
+      return streakReadings(goal, evidence, today);
+    case 'steps': {
+      const past = dailySteps(evidence.stepCount);
+      return { start: 0, current: past.find(({ date }) => date === today)?.value ?? 0, past };
+    }
+    case 'custom': {
+      if (goal.girth) return measuredReadings(goal, measurementsOf(evidence.measurement, goal.girth));
+      const past = evidence.goalEntry
+        .filter(({ goalId }) => goalId === goal.id)
+        .sort((a, b) => compareText(a.date, b.date));
+      return { start: goal.startValue, current: past.at(-1)?.value ?? goal.startValue, past };
+    }
+  }
+}

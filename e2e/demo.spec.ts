@@ -26,7 +26,13 @@ for (const theme of ['Dark', 'Light']) {
     await mainTab(page, 'Plans').click();
     await expectAccessible(page);
     await mainTab(page, 'Progress').click();
-    await expect(text(page, /^From 1\d st/)).toBeVisible();
+    await button(page, /^Weight goal/)
+      .last()
+      .click();
+    await expect(text(page, /^In about \d+ to \d+ weeks/)).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await tab(page, 'Training').click();
     await expectAccessible(page);
     await tab(page, 'Badges').click();
     await expect(button(page, /^10 workouts, earned/)).toBeVisible();
@@ -45,4 +51,16 @@ test('the demo’s coach sees her members', async ({ page }) => {
   await expect(button(page, /Aisha Khan/)).toContainText('Finished');
   await expect(button(page, /Wei Chen/)).toContainText('Paused');
   await expectAccessible(page);
+});
+
+test('the demo has a plateau and a maintainer', async ({ open }) => {
+  for (const [name, words] of [
+    [/Daniel/, /held level for three weeks/],
+    [/Ruth/, /\d+ of \d+ weeks in range/],
+  ]) {
+    const page = await open();
+    await page.goto('/');
+    await button(page, name).click();
+    await expect(text(page, words)).toBeVisible();
+  }
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { habitDays, historyOf, stored, upTo, weighIn, workout } from '@/test/records';
-import { goalProgress } from './progress';
+import { goalProgress, periodsOf } from './progress';
 
 const TODAY = '2027-06-15';
 const goalOf = (fields) =>
@@ -78,4 +79,85 @@ test('a count that stands at its target on the goal’s first day is achieved, a
     expect(begun(TODAY), type).toMatchObject({ progress: 100, achievedOn: TODAY });
     expect(begun('2027-06-21'), type).toMatchObject({ progress: 0, status: 'active' });
   }
+});
+
+test('a custom goal follows its latest dated entry, or her waist', () => {
+  const swim = goalOf({ type: 'custom', startValue: 2, target: 10 });
+  const goalEntry = [
+    { goalId: swim.id, date: '2027-06-10', value: 6 },
+    { goalId: swim.id, date: '2027-06-05', value: 8 },
+    { goalId: randomUUID(), date: '2027-06-11', value: 10 },
+  ];
+  expect(goalProgress(swim, historyOf({ goalEntry }), TODAY).progress).toBe(50);
+  const measurement = [weighIn('2027-06-03', 95, { kind: 'waist' }), weighIn('2027-06-04', 80)];
+  expect(
+    goalProgress(
+      goalOf({ type: 'custom', girth: 'waist', startValue: 100, target: 90 }),
+      historyOf({ measurement }),
+      TODAY,
+    ).progress,
+  ).toBe(50);
+});
+
+test('a repeating goal shows each period as met or not, and stays active', () => {
+  const history = historyOf({
+    stepCount: [13, 15].map((day) => ({ date: `2027-06-${day}`, source: 'manual', steps: 6000 })),
+  });
+  const steps = goalOf({ type: 'steps', startValue: 0, target: 6000, startDate: '2027-06-13' });
+  expect(goalProgress(steps, history, TODAY)).toMatchObject({ status: 'achieved', achievedOn: '2027-06-13' });
+  expect(goalProgress({ ...steps, repeats: true }, history, TODAY)).toMatchObject({
+    status: 'active',
+    progress: 100,
+  });
+  expect(goalProgress({ ...steps, repeats: true }, history, '2027-06-16').progress).toBe(0);
+  expect(periodsOf({ ...steps, repeats: true }, history, TODAY).map(({ met }) => met)).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});
+
+test('maintenance is reported as weeks within 2 kg, and a week without a weigh-in is left out', () => {
+  const goal = goalOf({ startValue: 80, maintains: true, startDate: '2027-05-24' });
+  const history = historyOf({
+    measurement: [weighIn('2027-05-25', 82), weighIn('2027-06-08', 82.1), weighIn('2027-06-14', 78)],
+  });
+  expect(periodsOf(goal, history, TODAY).map(({ met }) => met)).toEqual([true, false, true]);
+  expect(goalProgress(goal, history, TODAY).status).toBe('active');
+});
+
+test('progress is always from 0 to 100, and does not depend on the order in which entries arrived', () => {
+  const date = fc.integer({ min: 1, max: 15 }).map((day) => `2027-06-${String(day).padStart(2, '0')}`);
+  const amount = fc.integer({ min: 25, max: 40 });
+  const habitId = randomUUID();
+  const goals = fc.record({
+    type: fc.constantFrom('weight', 'workoutsPerWeek', 'habitStreak', 'steps', 'custom'),
+    startValue: amount,
+    target: fc.integer({ min: 1, max: 40 }),
+    startDate: date,
+    repeats: fc.boolean(),
+  });
+  const entries = fc.array(fc.tuple(date, amount), { maxLength: 12 });
+  const property = fc.property(goals, entries, fc.infiniteStream(fc.integer()), (fields, values, ranks) => {
+    const goal = goalOf({ ...fields, habitId });
+    const oneADay = [...new Map(values)];
+    const records = {
+      measurement: values.map(([day, kg]) => weighIn(day, kg)),
+      workoutLog: values.map(([day]) => workout(day)),
+      habitLog: oneADay.map(([day, count]) => ({ habitId, date: day, count, target: 30 })),
+      stepCount: oneADay.map(([day, steps]) => ({ date: day, source: 'manual', steps })),
+      goalEntry: oneADay.map(([day, value]) => ({ goalId: goal.id, date: day, value })),
+    };
+    const shuffle = (list) =>
+      list
+        .map((item) => [ranks.next().value, item])
+        .sort(([a], [b]) => a - b)
+        .map(([, item]) => item);
+    const shuffled = Object.fromEntries(Object.entries(records).map(([type, list]) => [type, shuffle(list)]));
+
+    const result = goalProgress(goal, historyOf(records), TODAY);
+    expect(result.progress >= 0 && result.progress <= 100).toBe(true);
+    expect(goalProgress(goal, historyOf(shuffled), TODAY)).toEqual(result);
+  });
+  fc.assert(property, { seed: 5, numRuns: 300 });
 });

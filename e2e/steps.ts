@@ -5,7 +5,8 @@ import { expect } from './fixtures';
 // Screens that are stacked or tabbed away stay in the page, so everything here looks only at what is in view.
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true }).last();
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).filter({ visible: true });
 export const text = (page, words) =>
   page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
 export const mainTab = (page, name) =>

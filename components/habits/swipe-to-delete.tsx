@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,8 +9,16 @@ import { Icon } from '../ui/icon';
 const REVEAL = 110;
 
 /** The only module that imports gesture-handler and reanimated. Load it lazily: together they are large. */
-export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }): ReactNode {
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: {
+  onDelete(): void;
+  /** A browser ends a drag with a click, which the row should ignore. */
+  children(isDragged: boolean): ReactNode;
+}): ReactNode {
   const { colors } = useTheme();
+  const [isDragged, setDragged] = useState(false);
   const behind = (): ReactNode => (
     <View
       style={{
@@ -31,9 +39,11 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
         rightThreshold={REVEAL * 0.7}
         overshootRight={false}
         onSwipeableWillOpen={onDelete}
+        onSwipeableOpenStartDrag={() => setDragged(true)}
+        onSwipeableClose={() => setDragged(false)}
         childrenContainerStyle={{ backgroundColor: colors.card }}
       >
-        {children}
+        {children(isDragged)}
       </Swipeable>
     </GestureHandlerRootView>
   );

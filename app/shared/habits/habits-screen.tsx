@@ -45,16 +45,16 @@ export function HabitsScreen(): ReactNode {
   }
 
   function row(habit: Stored<'habit'>): ReactNode {
-    const plain = (
+    const plain = (isDragged = false): ReactNode => (
       <HabitRow
         key={habit.id}
         showsBest
         habit={habit}
         date={date}
-        onPress={isOwn ? () => setEditing({ habit }) : undefined}
+        onPress={isOwn ? () => !isDragged && setEditing({ habit }) : undefined}
       />
     );
-    if (!isOwn || !swipe) return plain;
+    if (!isOwn || !swipe) return plain();
     return (
       <swipe.SwipeToDelete key={habit.id} onDelete={() => remove(habit)}>
         {plain}

@@ -18,14 +18,18 @@ export type ProgressView = keyof typeof PROGRESS_VIEWS;
 export function ProgressSwitch({
   view,
   onChange,
+  quiet,
 }: {
   view: ProgressView;
   onChange(view: ProgressView): void;
+  quiet?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const options = (Object.keys(PROGRESS_VIEWS) as ProgressView[]).map((value) => ({
     value,
     title: t(`${value}.tab`),
   }));
-  return <Segmented label={t('tabs.Progress')} options={options} value={view} onChange={onChange} />;
+  return (
+    <Segmented quiet={quiet} label={t('tabs.Progress')} options={options} value={view} onChange={onChange} />
+  );
 }

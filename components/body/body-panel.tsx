@@ -12,10 +12,10 @@ import { formatChange } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { formatMeasurement } from '@/locales/goals';
 import { Button } from '../ui/button';
-import { ChooseOne } from '../ui/choices';
 import { LongList } from '../ui/long-list';
 import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
+import { Segmented } from '../ui/segmented';
 import { StatTile, StatTiles } from '../ui/stat-tile';
 import { EmptyState } from '../ui/states';
 import { BodyChartCard } from './body-chart-card';
@@ -84,9 +84,8 @@ export function BodyPanel(): ReactNode {
 
   const header = (
     <>
-      <ChooseOne
-        hideLabel
-        look="pills"
+      <Segmented
+        quiet
         label={t('body.tab')}
         options={MEASUREMENT_KINDS.map((value) => ({ value, title: t(`body.kind.${value}`) }))}
         value={kind}

@@ -18,6 +18,7 @@ export function PeriodSwitch({
   const options = PERIODS.map((count) => ({ value: count, title: t('training.weeks', { count }) as string }));
   return (
     <Segmented
+      quiet
       label={t('body.period')}
       value={weeks}
       onChange={onChange}

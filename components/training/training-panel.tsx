@@ -57,6 +57,7 @@ function WeeklyCards({ overview: { weeks, average } }: { overview: TrainingOverv
       <Card>
         <Text variant="heading">{t('history.weekByWeek')}</Text>
         <Segmented
+          quiet
           label={t('history.weekByWeek')}
           options={MEASURES.map((value) => ({ value, title: t(`history.measure.${value}`) }))}
           value={measure}

@@ -11,9 +11,11 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** For a choice within a view, so that only the view's own switch is amber. */
+  quiet?: boolean;
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function Segmented<Value>({ label, options, value, onChange, quiet }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Row wrap gap="none" align="stretch" role="tablist" aria-label={label} style={styles.track}>
@@ -25,9 +27,9 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, selected && (quiet ? styles.quietlySelected : styles.selected)]}
           >
-            <Text bold center variant="small" color={selected ? 'onAccent' : 'secondary'}>
+            <Text bold center variant="small" color={selected ? (quiet ? 'text' : 'onAccent') : 'secondary'}>
               {option.title}
             </Text>
           </Touchable>
@@ -52,4 +54,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.input + 1,
   },
   selected: { backgroundColor: colors.accent },
+  quietlySelected: { backgroundColor: colors.raised, boxShadow: `inset 0 0 0 1px ${colors.outline}` },
 }));

@@ -60,7 +60,7 @@ function MemberViews(): ReactNode {
             value={view}
             onChange={setView}
           />
-          {view === 'progress' && <ProgressSwitch view={progressView} onChange={setProgressView} />}
+          {view === 'progress' && <ProgressSwitch quiet view={progressView} onChange={setProgressView} />}
         </>
       }
     >

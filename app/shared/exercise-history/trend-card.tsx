@@ -41,6 +41,7 @@ export function TrendCard({ sessions, kind }: { sessions: Session[]; kind: Exerc
       <Text variant="heading">{name}</Text>
       {measures.length > 1 && (
         <Segmented
+          quiet
           label={t('records.chart')}
           options={measures.map((value) => ({ value, title: t(`records.short.${value}`) }))}
           value={measure}

@@ -40,6 +40,7 @@ export const goals = {
   weekOf: 'Week of {{date}}',
   dayByDay: 'Day by day',
   latestEntries: 'Latest entries',
+  barsSummary: 'Since {{fromDate}}, the most was {{best}} ({{bestDate}}).',
   chartLater: 'A chart appears once there is more to compare.',
   status: { achieved: 'Achieved', archived: 'Archived' },
   none: 'No goal at the moment',

@@ -30,7 +30,7 @@ export const history = {
   lifted: 'Total lifted',
   up: '+{{amount}}',
   down: '−{{amount}}',
-  same: 'No change',
+  same: 'Same',
   comparedWith: 'Changes are from last time, on {{date}}.',
   felt: 'felt {{effort}}',
   hurt: 'Pain reported',

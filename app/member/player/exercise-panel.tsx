@@ -42,11 +42,17 @@ function useLiveRecords(
   });
 }
 
+/** A drawing sits beside its cues, so that the sets stay in view. A video needs the full width. */
 function Guide({ exercise }: { exercise: Exercise }): ReactNode {
+  const isFilmed = exercise.videoUrl !== null;
   return (
-    <Card gap="sm" style={{ padding: space.md }}>
-      <ExerciseMedia exercise={exercise} height={132} />
-      <Hint center>{exercise.cues.join(' ')}</Hint>
+    <Card style={{ padding: space.md, flexDirection: isFilmed ? 'column' : 'row' }}>
+      <Column justify="center" style={!isFilmed && { width: '44%' }}>
+        <ExerciseMedia exercise={exercise} height={isFilmed ? 160 : 116} />
+      </Column>
+      <Column grow={!isFilmed} justify="center">
+        <Hint>{exercise.cues.join(' ')}</Hint>
+      </Column>
     </Card>
   );
 }

@@ -60,6 +60,18 @@ export function SetTable({ entry, records, onChange, toggle, settle }: Props): R
 
   return (
     <Column gap="sm">
+      {next >= 0 && (
+        <Row gap="xl" role="group" aria-label={t('player.nextSet')}>
+          {fields.map((field) => (
+            <FieldStepper
+              key={field.name}
+              field={field}
+              value={sets[next]?.[field.name] ?? null}
+              onChange={changeNext}
+            />
+          ))}
+        </Row>
+      )}
       <SetHeadings fields={fields} live={Boolean(toggle)} />
       {sets.map((set, index) => {
         const workIndex = workIndexOf(entry, index);
@@ -77,18 +89,6 @@ export function SetTable({ entry, records, onChange, toggle, settle }: Props): R
           />
         );
       })}
-      {next >= 0 && (
-        <Row gap="xl" role="group" aria-label={t('player.nextSet')}>
-          {fields.map((field) => (
-            <FieldStepper
-              key={field.name}
-              field={field}
-              value={sets[next]?.[field.name] ?? null}
-              onChange={changeNext}
-            />
-          ))}
-        </Row>
-      )}
       <Button
         compact
         variant="add"

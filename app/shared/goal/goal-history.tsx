@@ -44,6 +44,7 @@ export function GoalChart({ goal }: { goal: TrackedGoal }): ReactNode {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || first === last) return <Hint center>{t('goals.chartLater')}</Hint>;
 
+  const most = points.reduce((best, point) => (point.value > best.value ? point : best));
   const format = (value: number): string => formatGoalValue(goal, value, units);
   return (
     <Card>
@@ -56,7 +57,9 @@ export function GoalChart({ goal }: { goal: TrackedGoal }): ReactNode {
         formatValue={(value) => (goal.type === 'custom' || Number.isInteger(value) ? formatCount(value) : '')}
       />
       <Hint>
-        {t('body.chartSummary', {
+        {t(bars ? 'goals.barsSummary' : 'body.chartSummary', {
+          best: format(most.value),
+          bestDate: formatDate(most.date, 'short'),
           from: format(first.value),
           fromDate: formatDate(first.date, 'short'),
           to: format(last.value),

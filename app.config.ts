@@ -18,6 +18,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A restored backup would bring back old health data without the tokens that go with it.
     allowBackup: false,
+    // Without it, the end of a rest may be announced minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE },
   },
   web: { output: 'single', favicon: './assets/icon.png' },

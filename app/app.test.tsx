@@ -15,6 +15,7 @@ jest.mock('@/services/network', () => ({
 jest.mock('@/services/device-zone', () => ({ deviceTimeZone: () => 'UTC' }));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: () => undefined,
   getPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(async () => undefined),

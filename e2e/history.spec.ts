@@ -1,6 +1,11 @@
 import { DateTime } from 'luxon';
 import { expect, test } from './fixtures';
-import { button, field, londonDate, tab, text } from './steps';
+import { assignSquats, button, field, londonDate, tab, text } from './steps';
+
+async function plannedWorkout(coach, member) {
+  await assignSquats(coach, member);
+  return (await member.list('records')).find(({ type }) => type === 'planWorkout').id;
+}
 
 async function withLifts(server, loads, more) {
   const coach = await server.coach();
@@ -8,6 +13,7 @@ async function withLifts(server, loads, more) {
   const { id: exerciseId } = (await member.get('/exercises')).items.find(
     ({ slug }) => slug === 'goblet-squat',
   );
+  const planned = more && (await plannedWorkout(coach, member));
   const writes = loads.map((weightKg, index) => {
     const day = londonDate(index - loads.length);
     const value = {
@@ -16,7 +22,7 @@ async function withLifts(server, loads, more) {
       endedAt: `${day}T10:30:00Z`,
       sets: [{ exerciseId, weightKg, reps: 8 }],
     };
-    return { type: 'workoutLog', value: { ...value, ...more?.(exerciseId) } };
+    return { type: 'workoutLog', value: { ...value, planWorkoutId: planned, ...more?.(exerciseId) } };
   });
   for (let start = 0; start < writes.length; start += 500)
     await member.sync(writes.slice(start, start + 500));

@@ -46,7 +46,7 @@ export function useStartWorkout(): (workout: Workout) => void {
     if (active && active.logId !== logId && active.planWorkoutId !== planWorkoutId) {
       toast({ failed: true, text: t('player.finishFirst', { title: active.title }) });
     }
-    navigation.navigate('Player');
+    navigation.navigate('Player', undefined, { pop: true });
   }
 
   return (workout) => run(() => start(workout));

@@ -43,6 +43,7 @@ export function stayFresh(account: Account): () => void {
     // If the zone cannot be saved, days are judged in the old one until the next try.
     const follow = (): Promise<void> => followDeviceZone(account).catch(() => undefined);
     void follow().then(store.sync).then(follow);
+    void account.queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   }
 
   const stopWatching = watchConnection((connected) => {

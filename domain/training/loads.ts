@@ -33,11 +33,14 @@ export function ladderFor(
   // A gym's weights run in even steps of her own unit.
   const step = STEPS[inHand ? 'hand' : 'other'][unit];
   const rung = (kg: number): number => round(fromMetric(kg, unit), 1) / step;
+  const bar = equipment.includes('barbell') ? toMetric(BARS[unit], unit) : null;
   return {
-    first: equipment.includes('barbell') ? toMetric(BARS[unit], unit) : null,
+    first: bar,
     heavier: (kg) => toMetric((Math.floor(rung(kg) + EPSILON) + 1) * step, unit),
     lighter: (kg) =>
-      kg > SMALLEST_GAIN_KG ? toMetric((Math.ceil(rung(kg) - EPSILON) - 1) * step, unit) : undefined,
+      kg > (bar ?? 0) + SMALLEST_GAIN_KG
+        ? toMetric((Math.ceil(rung(kg) - EPSILON) - 1) * step, unit)
+        : undefined,
   };
 }
 

@@ -6,7 +6,7 @@ import { fromMetric, toMetric } from '../units/convert';
 import { ladderFor, platesFor } from './loads';
 import { planItemSchema } from './plan';
 import { advise } from './progression';
-import { sessionsOf } from './sessions';
+import { lastMention, sessionsOf } from './sessions';
 
 const TODAY = '2027-06-30';
 const exerciseId = randomUUID();
@@ -26,6 +26,7 @@ function adviceAfter(past, { item, exercise, owned = [], unit = 'kg', easier = f
     item: planItemSchema.parse({ exerciseId, sets: 3, reps: 8, repsMax: 12, ...item }),
     exercise: moved,
     sessions: sessionsOf(logs, exerciseId),
+    hurt: lastMention(logs, exerciseId)?.painIn.includes(exerciseId),
     ladder: ladderFor(moved, { weightsKg: owned }, unit),
     today: TODAY,
     easier,
@@ -51,6 +52,21 @@ test.each([
   ['nothing', [], ['firstTime', null, [8, 8, 8]]],
 ])('after %s at 10 kg', (_, past, expected) => {
   expect(adviceAfter(past)).toEqual(expected);
+});
+
+test('pain holds the load, even when it stopped her doing a set, or the coach has since raised it', () => {
+  const past = [{ sets: [], painIn: [exerciseId] }, allTwelves];
+  expect([undefined, 12, 8].map((loadKg) => adviceAfter(past, { item: { loadKg } }).slice(0, 2))).toEqual(
+    [10, 10, 8].map((kg) => ['pain', kg]),
+  );
+});
+
+test('a warm-up takes its own last load and never her working one, and a barbell never goes below the bar', () => {
+  const barbell = { exercise: { equipment: ['barbell'] } };
+  const asWarmUp = { ...barbell, item: { section: 'warmup' } };
+  expect(adviceAfter([did(60, [5])], asWarmUp)[1]).toBe(20);
+  expect(adviceAfter([{ sets: [warmUp, ...allTwelves.sets] }], asWarmUp)[1]).toBe(4);
+  expect(adviceAfter([did(20, [8, 8, 8], { daysAgo: 30 })], barbell)[1]).toBe(20);
 });
 
 test('an easier week does not progress', () => {

@@ -38,6 +38,8 @@ export interface Situation {
   exercise: Exercise;
   /** Newest first. */
   sessions: readonly Session[];
+  /** She reported pain the last time that it came up. */
+  hurt: boolean;
   ladder: Ladder;
   today: IsoDate;
   easier: boolean;
@@ -73,7 +75,7 @@ const asked = ({ log }: Session, item: PlanItem): PlanItem =>
   item;
 
 function choose(
-  { item, exercise, sessions, ladder, today, easier }: Situation,
+  { item, exercise, sessions, hurt, ladder, today, easier }: Situation,
   [last, before]: Session[],
 ): Choice {
   const { kind, harderId } = exercise;
@@ -84,8 +86,19 @@ function choose(
     weightKg: item.loadKg ?? (loaded ? (latestLoad ?? (kind === 'load' ? ladder.first : null)) : null),
   };
 
-  if (latest?.log.painIn.includes(exercise.id)) return ['pain', sameLoad];
-  if (item.section !== 'main' || !isStrength(exercise) || kind === 'distance') return ['asPlanned', sameLoad];
+  if (item.section !== 'main') {
+    const warmUps = sessions.flatMap(({ sets }) => sets.filter(({ type }) => type === 'warmup'));
+    const light = kind === 'load' ? (warmUps[0]?.weightKg ?? ladder.first) : sameLoad.weightKg;
+    return [hurt ? 'pain' : 'asPlanned', { weightKg: item.loadKg ?? light }];
+  }
+  if (hurt) {
+    const loads = [sameLoad.weightKg, latestLoad].filter((kg) => typeof kg === 'number');
+    return [
+      'pain',
+      loads.length > 0 ? { weightKg: kind === 'assisted' ? Math.max(...loads) : Math.min(...loads) } : {},
+    ];
+  }
+  if (!isStrength(exercise) || kind === 'distance') return ['asPlanned', sameLoad];
   if (easier) return ['easierWeek', sameLoad];
   if (!last || !latest)
     return [item.loadKg === null ? (loaded ? 'firstTime' : 'asPlanned') : 'coachsLoad', sameLoad];

@@ -25,3 +25,13 @@ export function fullSessions(sessions: readonly Session[], most: number): Sessio
   }
   return found;
 }
+
+/** The latest workout with anything to say about an exercise. Pain may be the reason that it has no sets. */
+export function lastMention(logs: readonly WithId<WorkoutLog>[], exerciseId: string): WorkoutLog | undefined {
+  const isThis = (part: { exerciseId: string }): boolean => part.exerciseId === exerciseId;
+  return oldestFirst(
+    logs.filter(
+      ({ sets, notes, painIn }) => sets.some(isThis) || notes.some(isThis) || painIn.includes(exerciseId),
+    ),
+  ).at(-1);
+}

@@ -43,6 +43,7 @@ export const coach = {
   changeCount_zero: 'Fits as it is',
   changeCount_one: '1 change',
   changeCount_other: '{{count}} changes',
+  nothingFits: 'Nothing in this plan fits, so untick this member',
   needsLook: 'Check',
   notGentle: 'This is not one of the gentle plans.',
   preview: 'The plan',

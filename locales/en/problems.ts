@@ -44,7 +44,8 @@ export const problems = {
   notAPhoto: 'We could not read that as a photo. Choose a JPEG, PNG or WebP picture.',
   deviceFull: 'There is not enough space on this device. Free some, then try again.',
   planRunning: 'A plan is already running then. Choose whether to replace it or keep both.',
-  nothingFits: 'None of the workouts in this plan can be fitted to the equipment and joints given.',
+  nothingFits:
+    'None of the workouts in this plan suits the equipment and joints given. If you chose several members, look for those marked Check.',
   readOnly: 'This cannot be changed from here.',
   notFound: 'We could not find that. It may have been removed.',
   forbidden: 'Your account is not allowed to do that.',

@@ -64,14 +64,20 @@ export function MemberFitRow(props: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const { member, template, startDate, fit } = props;
   const intake = fit ? member.intake : null;
-  const { changes, shortfalls } = planFor(template, intake, startDate, exercises);
+  const { outline, changes, shortfalls } = planFor(template, intake, startDate, exercises);
   const clashes = member.intake && !fit ? planClashes(template, member.intake, exercises) : [];
   const needsLook = shortfalls.length + clashes.length > 0 || (hasHealthFlag(member) && !template.gentle);
   return (
     <>
       <ListRow
         title={member.name}
-        detail={intake ? t('coach.changeCount', { count: changes.length }) : t('coach.asWritten')}
+        detail={
+          outline.workouts.length === 0
+            ? t('coach.nothingFits')
+            : intake
+              ? t('coach.changeCount', { count: changes.length })
+              : t('coach.asWritten')
+        }
         trailing={needsLook && <Chip tone="danger" text={t('coach.needsLook')} />}
         onPress={() => setOpen(true)}
       />

@@ -14,7 +14,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/context/account';
 import { useToast } from '@/context/toast';
-import { instantAt, localTime, MINUTE_MS } from '@/domain/calendar';
+import { instantAt, localDate, localTime, MINUTE_MS } from '@/domain/calendar';
 import { ProblemError, refuse } from '@/domain/problem';
 import type { Stored } from '@/domain/records/history';
 import { doubtfulLoad, isMistyped } from '@/domain/training/active/sets';
@@ -40,10 +40,11 @@ function Editor({ log }: { log: Stored<'workoutLog'> | undefined }): ReactNode {
   const { timeZone } = useProfile();
   const { bests } = useRecordBook();
   const today = useToday();
+  const [start] = useState(() => (log ? Date.parse(log.startedAt) : store.now() - USUAL_MINUTES * MINUTE_MS));
   const [opened] = useState(() => ({
     title: log ? logTitle(log) : '',
-    date: log?.date ?? today,
-    time: localTime(log ? Date.parse(log.startedAt) : store.now() - USUAL_MINUTES * MINUTE_MS, timeZone),
+    date: log?.date ?? localDate(start, timeZone),
+    time: localTime(start, timeZone),
     minutes: log ? String(Math.max(1, Math.round(workoutMinutes(log)))) : '',
     feedback: { effort: log?.effort ?? null, painIn: log?.painIn ?? [] } as Feedback,
   }));
@@ -68,14 +69,12 @@ function Editor({ log }: { log: Stored<'workoutLog'> | undefined }): ReactNode {
         if (weightKg) return setDoubt({ key: entry.key, weightKg });
       }
       // Times that she has not touched keep their seconds, and the zone that they were logged in.
-      const start =
-        log && date === opened.date && values.time === opened.time
-          ? Date.parse(log.startedAt)
-          : instantAt(date, time, timeZone);
+      const from =
+        date === opened.date && values.time === opened.time ? start : instantAt(date, time, timeZone);
       const length = log && values.minutes === opened.minutes ? workoutMinutes(log) : minutes;
       const times = {
-        startedAt: new Date(start).toISOString(),
-        endedAt: new Date(start + length * MINUTE_MS).toISOString(),
+        startedAt: new Date(from).toISOString(),
+        endedAt: new Date(from + length * MINUTE_MS).toISOString(),
       };
       await store.save({
         type: 'workoutLog',

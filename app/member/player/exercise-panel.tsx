@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Hint } from '@/components/ui/text';
 import { Input } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
+import { useAccount } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
 import { changeExercise, swapExercise } from '@/domain/training/active/flow';
 import { isOpen, toLoggedSet, type ActiveExercise } from '@/domain/training/active/workout';
@@ -89,7 +90,9 @@ export function ExercisePanel({ entry, index, logging }: Props): ReactNode {
   const { key, item, sets, advice, note } = entry;
   const exercise = useExercises().get(item.exerciseId);
   const records = useLiveRecords(entry, exercise);
-  const [swapping, setSwapping] = useState(false);
+  const { store } = useAccount();
+  /** While she is choosing a swap, the exercises that the workout already has. */
+  const [takenIds, setTakenIds] = useState<string[]>();
   const nextLoad = sets.find(isOpen)?.weightKg;
 
   // Found by its key, since an Undo may come after the workout has been reordered.
@@ -108,7 +111,9 @@ export function ExercisePanel({ entry, index, logging }: Props): ReactNode {
   const settle = useCallback((set: number) => logging.settle({ exercise: index, set }), [logging, index]);
 
   function swap(to?: Exercise): void {
-    setSwapping(!to);
+    setTakenIds(
+      to ? undefined : store.redux.getState().drafts.workout?.exercises.map((other) => other.item.exerciseId),
+    );
     if (to) change((workout, now) => swapExercise(workout, index, to, now, trainee()));
   }
 
@@ -144,12 +149,12 @@ export function ExercisePanel({ entry, index, logging }: Props): ReactNode {
           onPress={() => open('ExerciseHistory', { exerciseId: item.exerciseId })}
         />
       </Row>
-      {exercise && swapping && (
+      {exercise && takenIds && (
         <SwapDialog
           planned={exercise}
-          takenIds={[exercise.id]}
+          takenIds={takenIds}
           onChoose={swap}
-          onClose={() => setSwapping(false)}
+          onClose={() => setTakenIds(undefined)}
         />
       )}
     </Column>

@@ -9,11 +9,11 @@ import { EmptyState } from '@/components/ui/states';
 import { Stepper } from '@/components/ui/stepper';
 import { useAccount, useAccountState } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
-import { isMistyped } from '@/domain/training/active/sets';
-import { countSets, isOpen, toWorkoutLog, type ActiveWorkout } from '@/domain/training/active/workout';
+import { countSets, toWorkoutLog, type ActiveWorkout } from '@/domain/training/active/workout';
 import { alternatesWith } from '@/domain/training/estimate';
 import { useRun } from '@/hooks/use-action';
 import { useUnits } from '@/hooks/use-history';
+import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { facts, prescriptionOf, titleOf } from '@/locales/prescription';
 import { haptics } from '@/services/haptics';
 import { keepAwake } from '@/services/keep-awake';
@@ -60,6 +60,9 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   const { done, total } = countSets(workout);
   const progress = t('player.setsDone', { done, total });
 
+  // With the keyboard up, the footer would leave a small phone no room for the sets.
+  const isTyping = useKeyboardShown();
+
   useEffect(() => keepAwake(), []);
 
   async function finish(): Promise<void> {
@@ -72,7 +75,7 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   }
 
   function askToFinish(): void {
-    const unsound = entries.findIndex(({ sets }) => sets.some((set) => !isOpen(set) && isMistyped(set)));
+    const unsound = logging.findUnsound(workout);
     if (unsound >= 0) {
       setListing(false);
       change((latest) => ({ ...latest, focus: unsound }));
@@ -109,7 +112,8 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
       pinned={pinned}
       scrollKey={entry?.key}
       footer={
-        total > 0 && (
+        total > 0 &&
+        !isTyping && (
           <PlayerFooter
             workout={workout}
             logging={logging}

@@ -13,6 +13,8 @@ export interface SetLogging {
   toggle(place: SetPlace): void;
   /** Checks a logged set that she has just edited. */
   settle(place: SetPlace): void;
+  /** The first exercise with a logged set that is mistyped or has to be asked about, or -1. */
+  findUnsound(workout: ActiveWorkout): number;
 }
 
 const reopen = (workout: ActiveWorkout, { exercise, set }: SetPlace): ActiveWorkout =>
@@ -46,22 +48,26 @@ export function useSetLogging(): { logging: SetLogging; question: ReactNode } {
     settle: (place) =>
       change((workout) => {
         const set = workout.exercises[place.exercise]?.sets[place.set];
-        // A logged set that is no longer sound goes back to being open, so that it cannot be saved as it is.
-        return set && !isOpen(set) && (isMistyped(set) || isDoubted(workout, place))
-          ? reopen(workout, place)
-          : workout;
+        if (set && !isOpen(set)) isDoubted(workout, place);
+        return workout;
       }),
+    findUnsound: (workout) =>
+      workout.exercises.findIndex(({ sets }, exercise) =>
+        sets.some(
+          (set, index) => !isOpen(set) && (isMistyped(set) || isDoubted(workout, { exercise, set: index })),
+        ),
+      ),
   };
 
   function vouch({ place, weightKg }: NonNullable<typeof doubt>): void {
     setDoubt(undefined);
-    change((workout, now) =>
-      tickSet(
-        changeExercise(workout, place.exercise, (entry) => ({ ...entry, vouchedKg: weightKg })),
-        place,
-        now,
-      ),
-    );
+    change((workout, now) => {
+      const vouched = changeExercise(workout, place.exercise, (entry) => ({ ...entry, vouchedKg: weightKg }));
+      // Editing a set that is already logged starts no rest.
+      return vouched.exercises[place.exercise]?.sets[place.set]?.doneAt === null
+        ? tickSet(vouched, place, now)
+        : vouched;
+    });
   }
 
   return {

@@ -34,6 +34,9 @@ import { CoachComment } from './coach-comment';
 
 type Log = Stored<'workoutLog'>;
 
+// Outside a plan, `prescribed` is only what she set out to do.
+const plannedIn = (log: Log): Log['prescribed'] => (log.planWorkoutId ? log.prescribed : []);
+
 function ExerciseRow({ log, exerciseId }: { log: Log; exerciseId: string }): ReactNode {
   const { t } = useTranslation();
   const open = useOpen();
@@ -41,8 +44,10 @@ function ExerciseRow({ log, exerciseId }: { log: Log; exerciseId: string }): Rea
   const exercise = useExercises().get(exerciseId);
   const records = useRecordBook().records.filter((record) => record.log.id === log.id);
   const isThis = (part: { exerciseId: string }): boolean => part.exerciseId === exerciseId;
-  const planned = log.prescribed.filter(isThis).flatMap((item) => prescriptionOf(item, exercise, units));
-  const unplanned = log.prescribed.length > 0 ? t('history.notInPlan') : undefined;
+  const planned = plannedIn(log)
+    .filter(isThis)
+    .flatMap((item) => prescriptionOf(item, exercise, units));
+  const unplanned = plannedIn(log).length > 0 ? t('history.notInPlan') : undefined;
   const note = log.notes.find(isThis)?.text;
   return (
     <ListRow
@@ -113,7 +118,7 @@ export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNod
   const log = useRecords('workoutLog').find(({ id }) => id === route.params.logId);
   if (!log) return <MissingScreen />;
 
-  const exerciseIds = [...new Set([...log.prescribed, ...log.sets].map(({ exerciseId }) => exerciseId))];
+  const exerciseIds = [...new Set([...plannedIn(log), ...log.sets].map(({ exerciseId }) => exerciseId))];
   const effort = EFFORTS[(log.effort ?? 0) - 1];
   return (
     <Screen

@@ -15,7 +15,7 @@ import {
   swapExercise,
   tickSet,
 } from './flow';
-import { addSet, changeSet } from './sets';
+import { addSet, changeSet, removeSet } from './sets';
 import { countSets, exercisesOfLog, itemsOfLog, loggedParts, startWorkout, toWorkoutLog } from './workout';
 
 const [squat, row, plank] = ['goblet-squat', 'one-arm-dumbbell-row', 'plank'].map(exerciseId);
@@ -79,6 +79,33 @@ test('with the last set on Monday at 18:30, finishing on Tuesday gives Monday’
     date: '2027-06-14',
     endedAt: '2027-06-14T18:30:00.000Z',
   });
+});
+
+test('a workout that is left open for days takes the date and the length of the training itself', () => {
+  const wednesday = (time) => Date.parse(`2027-06-16T${time}:00Z`);
+  const tickAt = (active, at) => tickSet(active, nextSet(active), at);
+  expect(
+    toWorkoutLog(tickAt(tickAt(start({}), wednesday('09:00')), wednesday('09:04')), wednesday('09:05')),
+  ).toMatchObject({
+    date: '2027-06-16',
+    startedAt: '2027-06-16T08:59:00.000Z',
+    endedAt: '2027-06-16T09:05:00.000Z',
+  });
+  expect(toWorkoutLog(tickAt(twoOfThree, wednesday('09:00')), wednesday('09:00'))).toMatchObject({
+    date: '2027-06-14',
+    endedAt: '2027-06-14T18:31:00.000Z',
+  });
+});
+
+test('a workout outside a plan repeats with its range and its rest', () => {
+  const log = toWorkoutLog({ ...twoOfThree, planWorkoutId: null }, monday('18:35'));
+  expect(itemsOfLog(log)).toMatchObject([{ reps: 8, repsMax: 12, restSec: 90 }]);
+});
+
+test('removing a set stops its exercise’s countdown, which would otherwise log another', () => {
+  const planks = start({ exerciseId: plank, reps: null, repsMax: null, durationSec: 40 });
+  const counting = startCountdown(planks, { exercise: 0, set: 1 }, 1, monday('18:00'));
+  expect(changeExercise(counting, 0, (entry) => removeSet(entry, 0)).timer).toBeNull();
 });
 
 test('a rest of 90 s has 30 s left after 60 s away, and is over after 200 s', () => {

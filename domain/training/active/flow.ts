@@ -13,15 +13,17 @@ import {
   type Trainee,
 } from './workout';
 
-export function changeExercise<W extends Pick<ActiveWorkout, 'exercises'>>(
-  workout: W,
+/** A countdown names its set by position, so it stops if that exercise gains or loses one. */
+export function changeExercise(
+  workout: ActiveWorkout,
   index: number,
   change: (entry: ActiveExercise) => ActiveExercise,
-): W {
-  return {
-    ...workout,
-    exercises: workout.exercises.map((entry, at) => (at === index ? change(entry) : entry)),
-  };
+): ActiveWorkout {
+  const exercises = workout.exercises.map((entry, at) => (at === index ? change(entry) : entry));
+  const shifted =
+    workout.timer?.place?.exercise === index &&
+    exercises[index]?.sets.length !== workout.exercises[index]?.sets.length;
+  return { ...workout, exercises, timer: shifted ? null : workout.timer };
 }
 
 /** The positions of the superset that an exercise is in, or just its own. */

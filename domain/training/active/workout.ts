@@ -1,4 +1,4 @@
-import { localDate, MINUTE_MS, type IsoDate } from '../../calendar';
+import { HOUR_MS, localDate, MINUTE_MS, type IsoDate } from '../../calendar';
 import { groupBy } from '../../collections';
 import type { WithId } from '../../records/definition';
 import type { LoadUnit } from '../../units/convert';
@@ -6,10 +6,10 @@ import { isStrength } from '../estimate';
 import type { Exercise, ExerciseLookup } from '../exercise';
 import type { Intake } from '../intake';
 import { ladderFor } from '../loads';
-import { planItemSchema, type PlanItem } from '../plan';
+import { MAX_ITEMS, planItemSchema, type PlanItem } from '../plan';
 import { revise } from '../prescription';
 import { advise, type Advice, type SetValues } from '../progression';
-import { fullSessions, sessionsOf } from '../sessions';
+import { fullSessions, lastMention, sessionsOf } from '../sessions';
 import { wasDone, type LoggedSet, type WorkoutLog } from '../workout-log';
 
 export interface ActiveSet extends SetValues, Pick<LoggedSet, 'type'> {
@@ -51,6 +51,7 @@ export interface ActiveWorkout extends Pick<
   /** Chosen at the start, so that finishing twice saves one log. */
   logId: string;
   startedAt: number;
+  timeZone: string;
   exercises: ActiveExercise[];
   /** The exercise in view. */
   focus: number;
@@ -80,12 +81,15 @@ export function prepareExercise(
 ): ActiveExercise {
   const exercise = trainee.exercises.get(item.exerciseId);
   const sessions = sessionsOf(trainee.logs, item.exerciseId);
+  const mention = lastMention(trainee.logs, item.exerciseId);
+  const hurt = mention?.painIn.includes(item.exerciseId) ?? false;
   const advice =
     exercise &&
     advise({
       item,
       exercise,
       sessions,
+      hurt,
       easier,
       today: date,
       ladder: ladderFor(exercise, trainee.intake, trainee.unit),
@@ -104,7 +108,7 @@ export function prepareExercise(
     sets: sets.map((values) => ({ ...values, type, doneAt: null })),
     advice: advice && sets[0] ? { reason: advice.reason, last: advice.last, aim: sets[0] } : null,
     lastTime: last?.sets.map(valuesOf) ?? [],
-    note: sessions[0]?.log.notes.find(({ exerciseId }) => exerciseId === item.exerciseId)?.text ?? '',
+    note: mention?.notes.find(({ exerciseId }) => exerciseId === item.exerciseId)?.text ?? '',
   };
 }
 
@@ -121,7 +125,8 @@ export function startWorkout({ items, now, timeZone, ...identity }: Start, train
     ...identity,
     ...day,
     startedAt: now,
-    prescribed: identity.planWorkoutId ? items : [],
+    timeZone,
+    prescribed: items,
     exercises,
     focus: 0,
     timer: null,
@@ -143,16 +148,25 @@ export function freeItem(exercise: Exercise): PlanItem {
   });
 }
 
+// Without a range above what she did, every repeat would count as topping it.
+const ROOM_TO_GROW = 4;
+
 /** A past workout as a plan: what it prescribed where it had one, and otherwise what she did. */
 export function itemsOfLog(log: WorkoutLog): PlanItem[] {
   const done = groupBy(log.sets.filter(wasDone), ({ exerciseId }) => exerciseId);
-  return [...done].map(([exerciseId, sets]) => {
-    const planned = log.prescribed.find((item) => item.exerciseId === exerciseId);
-    if (planned) return { ...planned, loadKg: null };
+  return [...done].flatMap(([exerciseId, sets]) => {
+    const planned = log.prescribed.filter((item) => item.exerciseId === exerciseId);
+    if (planned.length > 0) return planned.map((item) => ({ ...item, loadKg: null }));
     const work = sets.filter(({ type }) => type !== 'warmup');
     const { reps, durationSec, distanceM } = work[0] ?? (sets[0] as LoggedSet);
     const blank = planItemSchema.parse({ exerciseId, sets: 1, section: work.length > 0 ? 'main' : 'warmup' });
-    return revise(blank, { sets: work.length || sets.length, reps, durationSec, distanceM });
+    return revise(blank, {
+      sets: work.length || sets.length,
+      reps,
+      repsMax: reps && reps + ROOM_TO_GROW,
+      durationSec,
+      distanceM,
+    });
   });
 }
 
@@ -186,15 +200,44 @@ export function loggedParts({
 // Longer than this after the last set, she had stopped and forgot to finish.
 const FORGOTTEN_AFTER_MS = 30 * MINUTE_MS;
 
+// A gap this long is not part of any workout, however slow the walk.
+const LONGEST_GAP_MS = 4 * HOUR_MS;
+
+/** When she really trained. A workout that was opened on Monday and done on Wednesday is Wednesday's. */
+function timeSpent(
+  { startedAt: openedAt, exercises }: ActiveWorkout,
+  now: number,
+): { start: number; end: number } {
+  const ticks = exercises
+    .flatMap(({ sets }) =>
+      sets.flatMap(({ doneAt, durationSec }) =>
+        doneAt === null ? [] : { at: doneAt, tookMs: (durationSec ?? 60) * 1000 },
+      ),
+    )
+    .sort((a, b) => a.at - b.at);
+  const [first] = ticks;
+  const start = first && first.at - openedAt > LONGEST_GAP_MS ? first.at - first.tookMs : openedAt;
+  let [last, spent] = [start, 0];
+  for (const { at, tookMs } of ticks) {
+    spent += at - last > LONGEST_GAP_MS ? tookMs : Math.max(0, at - last);
+    last = at;
+  }
+  return { start, end: start + spent + (now - last > FORGOTTEN_AFTER_MS ? 0 : Math.max(0, now - last)) };
+}
+
 export function toWorkoutLog(workout: ActiveWorkout, now: number): Partial<WorkoutLog> {
-  const { planWorkoutId, title, date, easier, prescribed, startedAt, exercises } = workout;
-  const lastTick = Math.max(
-    startedAt,
-    ...exercises.flatMap(({ sets }) => sets.map(({ doneAt }) => doneAt ?? 0)),
-  );
-  const endedAt = now - lastTick > FORGOTTEN_AFTER_MS ? lastTick : Math.max(now, lastTick);
-  const times = { startedAt: new Date(startedAt).toISOString(), endedAt: new Date(endedAt).toISOString() };
-  return { planWorkoutId, title, date, easier, prescribed, ...times, ...loggedParts(workout) };
+  const { planWorkoutId, title, easier, timeZone, exercises } = workout;
+  const { start, end } = timeSpent(workout, now);
+  const times = {
+    date: localDate(start, timeZone),
+    startedAt: new Date(start).toISOString(),
+    endedAt: new Date(end).toISOString(),
+  };
+  // Outside a plan, what she set out to do is kept instead, so that a repeat has the same ranges and rests.
+  const prescribed = planWorkoutId
+    ? workout.prescribed
+    : exercises.slice(0, MAX_ITEMS).map(({ item }) => item);
+  return { planWorkoutId, title, easier, prescribed, ...times, ...loggedParts(workout) };
 }
 
 /** A saved workout's sets, in the shape that the player's rows edit. */

@@ -1,0 +1,43 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { frameOf, samplesOf, shapesAt } from '@/components/figure/draw-move';
+import type { Move } from '@/components/figure/move';
+import { MOVES } from '@/components/figure/moves';
+import { paint, viewBoxOf } from '@/components/figure/shape';
+import { palettes } from '@/constants/theme';
+import { findChromium } from './programs';
+import { exitWith } from './run';
+
+const MOVES_A_SHEET = 24;
+const colors = palettes.dark;
+
+function drawing(move: Move, position: number): string {
+  const box = frameOf(move, samplesOf(move));
+  const paths = shapesAt(move, position, box).map((shape) => {
+    const attributes = Object.entries(paint(shape, colors)).map(
+      ([name, value]) => `${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}="${value}"`,
+    );
+    return `<path ${attributes.join(' ')}/>`;
+  });
+  return `<svg width="120" height="135" viewBox="${viewBoxOf(box)}">${paths.join('')}</svg>`;
+}
+
+/** Draws each move's first pose, an in-between and its second, to check by eye. */
+async function main(folder = 'test-results'): Promise<void> {
+  const cells = [...MOVES].map(([slug, move]) => {
+    const positions = move.cyclic ? [0, 0.25, 0.75] : [0, 0.5, 1];
+    return `<div>${slug}<br>${positions.map((position) => drawing(move, position)).join('')}</div>`;
+  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const page = await browser.newPage({ viewport: { width: 1520, height: 960 } });
+  mkdirSync(folder, { recursive: true });
+  for (let start = 0; start < cells.length; start += MOVES_A_SHEET) {
+    const style = `background:${colors.card};color:${colors.text};font:13px sans-serif;display:grid;grid-template-columns:repeat(4,1fr)`;
+    await page.setContent(`<body style="${style}">${cells.slice(start, start + MOVES_A_SHEET).join('')}`);
+    await page.screenshot({ path: join(folder, `moves-${start / MOVES_A_SHEET + 1}.png`), fullPage: true });
+  }
+  await browser.close();
+}
+
+main(process.argv[2]).catch(exitWith);

@@ -5,7 +5,6 @@ const TRANSFORMED = [
   '@react-navigation',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',

@@ -11,6 +11,7 @@ import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { formatChange } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { formatMeasurement } from '@/locales/goals';
+import { PhotosCard } from '../photos/photos-card';
 import { Button } from '../ui/button';
 import { LongList } from '../ui/long-list';
 import { Notice } from '../ui/notice';
@@ -96,6 +97,7 @@ export function BodyPanel(): ReactNode {
         <Button variant="add" title={t('body.addMeasurement')} onPress={() => setEditing({})} />
       )}
       {latest && <BodyChartCard kind={kind} />}
+      <PhotosCard />
       {latest && <Section title={t(kind === 'weight' ? 'body.weighIns' : 'body.measurements')} />}
     </>
   );

@@ -108,3 +108,17 @@ test('she can weigh in in stone, after choosing it in Settings', async ({ server
   await button(page, 'Save').click();
   await expect(button(page, /Weigh in/)).toContainText('14 st 2 lb');
 });
+
+test('going back a step in onboarding keeps what she had typed', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Get started').click();
+  await field(page, 'E-mail').fill('new@example.test');
+  await field(page, 'Password').fill('a long password');
+  await button(page, 'Create account').click();
+  await page.getByRole('radio', { name: /^Kilograms/ }).click();
+  await button(page, 'Next').click();
+  await field(page, 'Name').fill('Ann Archer');
+  await page.goBack();
+  await button(page, 'Next').click();
+  await expect(field(page, 'Name')).toHaveValue('Ann Archer');
+});

@@ -51,6 +51,7 @@ export function describeChange(
         detail: facts(
           t('fitting.inPlaceOf', { title: name(change.fromId) }),
           ...change.reasons.map(describeReason),
+          !change.samePattern && t('fitting.otherMovement'),
         ),
       };
     case 'removed':

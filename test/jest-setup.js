@@ -23,3 +23,5 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'weightlosscoaching' } },
 }));
+// On Android the picker demands its native half as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

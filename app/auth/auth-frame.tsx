@@ -3,6 +3,7 @@ import { Logo } from '@/components/logo';
 import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
 
 export function AuthFrame({
   title,
@@ -15,7 +16,7 @@ export function AuthFrame({
 }): ReactNode {
   return (
     <Screen centered width="narrowColumn">
-      <Column align="center" gap="lg">
+      <Column align="center" gap="lg" style={{ paddingTop: space.lg }}>
         <Logo size={56} />
         <Column gap="sm">
           <Text center variant="display" role="heading" aria-level={1}>

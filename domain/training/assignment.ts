@@ -55,6 +55,7 @@ export const rosterEntrySchema = z.object({
   name: z.string(),
   intake: intakeSchema.nullable(),
   lastWorkoutOn: isoDate.nullable(),
+  hurtLastTime: z.boolean().describe('She reported pain in her latest workout.'),
   busyUntil: isoDate.nullable().describe('The last date on which any of her plans asks for a workout.'),
   finishedTemplateIds: z.array(id),
   plan: z

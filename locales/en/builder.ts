@@ -115,7 +115,7 @@ export const builder = {
   preview: 'By week {{week}}',
 
   summary: 'Week {{week}} at a glance',
-  muscles: 'Sets per muscle. One that only helps counts half.',
+  muscles: 'Sets per muscle. A supporting muscle gets half a set.',
   weekTotal: '{{minutes}} min in all',
   clashes_one: '1 exercise may not suit {{name}}',
   clashes_other: '{{count}} exercises may not suit {{name}}',

@@ -8,7 +8,8 @@ export const coach = {
   show: 'Show',
   filter: { all: 'All {{total}}', needsPlan: 'No plan {{total}}', health: 'Health {{total}}' },
   healthFlag: 'Health',
-  kept: '{{percent}} kept',
+  painOn: 'Pain reported on {{date}}',
+  kept: '{{percent}} done',
   chooseMember: 'Choose a member',
   chooseMemberText: 'See their plan, workouts and progress, or assign what comes next.',
 

@@ -13,6 +13,7 @@ export const onboarding = {
     female: 'Female',
     male: 'Male',
     undisclosed: 'Rather not say',
+    chooseSex: 'Choose one, or "Rather not say".',
   },
   goal: {
     title: 'Your starting point',

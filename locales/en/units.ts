@@ -21,6 +21,6 @@ export const units = {
   percent: '{{value}}%',
   unclear: {
     large: 'Use whole {{large}}, and put the {{small}} in the second box.',
-    small: 'The {{small}} must be from 0 to under {{ratio}}.',
+    small: 'Enter fewer than {{ratio}} {{small}} in the second box.',
   },
 };

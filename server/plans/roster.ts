@@ -13,9 +13,10 @@ export async function readRosterEntry(
   const [intake = null] = await readAll(reader.db, member.id, 'intake');
   const latest = await reader.db
     .selectFrom('workoutLog')
-    .select('date')
+    .select(['date', 'painIn'])
     .where('userId', '=', member.id)
     .orderBy('date', 'desc')
+    .orderBy('startedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
   const shown = plans.find(({ state }) => state === 'running') ?? plans.find(isCurrent) ?? plans[0];
@@ -28,6 +29,7 @@ export async function readRosterEntry(
     ...member,
     intake,
     lastWorkoutOn: latest?.date ?? null,
+    hurtLastTime: latest !== undefined && latest.painIn !== '[]',
     busyUntil:
       plans
         .flatMap((plan) => busyUntil(plan) ?? [])

@@ -129,10 +129,18 @@ test('a member starts and ends a starter plan herself, but cannot end her coach�
   expect((await member.call('POST', `/members/me/plans/${await assign()}/archive`)).status).toBe(403);
 });
 
+test('the coach’s list marks a member whose latest workout hurt', async () => {
+  const { coach, member, assign } = await world();
+  await assign();
+  const [first] = await live(member, 'planWorkout');
+  await member.save('workoutLog', { ...logOf(first), painIn: [first.items[0].exerciseId] });
+  expect((await coach.get('/members')).items).toMatchObject([{ hurtLastTime: true }]);
+});
+
 test('the coach’s list shows where each member stands, and follows a pause', async () => {
   const { server, coach, member, assign } = await world();
   expect((await coach.get('/members')).items).toMatchObject([
-    { id: member.id, plan: null, lastWorkoutOn: null },
+    { id: member.id, plan: null, lastWorkoutOn: null, hurtLastTime: false },
   ]);
 
   const planId = await assign();
@@ -142,7 +150,7 @@ test('the coach’s list shows where each member stands, and follows a pause', a
   server.setTime(`${dayAfterSecond}T09:00:00Z`);
   await coach.refresh();
   expect((await coach.get('/members')).items).toMatchObject([
-    { lastWorkoutOn: TODAY, plan: { state: 'running', week: 1, adherence: 50 } },
+    { lastWorkoutOn: TODAY, hurtLastTime: false, plan: { state: 'running', week: 1, adherence: 50 } },
   ]);
 
   await coach.put(`/members/${member.id}/pauses/${randomUUID()}`, { planId, startDate: dayAfterSecond });

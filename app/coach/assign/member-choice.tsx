@@ -6,7 +6,8 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Input } from '@/components/ui/text-field';
 import type { RosterEntry } from '@/domain/training/assignment';
-import { matching, needsPlan, planLine } from '../members/roster';
+import { facts } from '@/locales/prescription';
+import { caution, matching, needsPlan, planLine } from '../members/roster';
 
 interface Props {
   members: RosterEntry[];
@@ -46,7 +47,7 @@ export function MemberChoice({ members, value, onChange }: Props): ReactNode {
         options={matching(members, search).map((member) => ({
           value: member.id,
           title: member.name,
-          detail: planLine(member),
+          detail: facts(caution(member), planLine(member)),
         }))}
       />
     </Section>

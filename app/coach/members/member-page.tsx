@@ -17,6 +17,7 @@ import { formatAmount } from '@/locales/amounts';
 import { facts } from '@/locales/prescription';
 import { HealthFlagNotice, IntakeAnswers } from './intake-answers';
 import { MemberRecords } from './member-records';
+import { PainNotice } from './pain-notice';
 
 const VIEWS = ['plans', 'week', 'history', 'progress'] as const;
 
@@ -66,6 +67,7 @@ function MemberViews(): ReactNode {
     >
       {view === 'plans' && (
         <>
+          <PainNotice />
           <HealthFlagNotice intake={intake} />
           <PlanList whenNone={noPlan} />
           <Section title={t('coach.answers')}>

@@ -18,9 +18,9 @@ import type { RosterEntry } from '@/domain/training/assignment';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useToday } from '@/hooks/use-today';
 import { MemberPage } from './member-page';
-import { hasHealthFlag, matching, needsPlan, planLine, useRoster } from './roster';
+import { caution, matching, needsPlan, planLine, useRoster } from './roster';
 
-const FILTERS = { all: () => true, needsPlan, health: hasHealthFlag };
+const FILTERS = { all: () => true, needsPlan, health: caution };
 type Filter = keyof typeof FILTERS;
 
 function MemberList({
@@ -97,16 +97,19 @@ function MemberList({
       items={matching(members.filter(FILTERS[filter]), search)}
       header={header}
       empty={<EmptyState icon="search" title={t('admin.noMatch')} />}
-      renderItem={(member) => (
-        <ListRow
-          leading={<Avatar name={member.name} />}
-          title={member.name}
-          detail={planLine(member)}
-          trailing={hasHealthFlag(member) && <Chip tone="danger" text={t('coach.healthFlag')} />}
-          selected={isWide && member.id === selected}
-          onPress={() => open(member.id)}
-        />
-      )}
+      renderItem={(member) => {
+        const mark = caution(member);
+        return (
+          <ListRow
+            leading={<Avatar name={member.name} />}
+            title={member.name}
+            detail={planLine(member)}
+            trailing={mark && <Chip tone="danger" text={mark} />}
+            selected={isWide && member.id === selected}
+            onPress={() => open(member.id)}
+          />
+        );
+      }}
     />
   );
 }

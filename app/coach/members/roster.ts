@@ -11,11 +11,16 @@ export const useRoster = (): UseQueryResult<RosterEntry[]> => useList('/members'
 export const needsPlan = ({ plan }: RosterEntry): boolean => !plan || !isCurrent(plan);
 export const hasHealthFlag = ({ intake }: RosterEntry): boolean => Boolean(intake?.healthFlags.length);
 
+/** The one word that asks for her coach's care, if any does. */
+export function caution(member: RosterEntry): string | false {
+  return member.hurtLastTime ? t('history.pain') : hasHealthFlag(member) && t('coach.healthFlag');
+}
+
 export function matching(members: readonly RosterEntry[], search: string): RosterEntry[] {
   const wanted = search.trim().toLowerCase();
   return members
     .filter(({ name }) => name.toLowerCase().includes(wanted))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => Number(b.hurtLastTime) - Number(a.hurtLastTime) || a.name.localeCompare(b.name));
 }
 
 export function planLine({ plan }: RosterEntry): string {

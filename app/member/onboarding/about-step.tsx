@@ -4,16 +4,16 @@ import { ChooseOne } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { onboardingSchema } from '@/domain/people/onboarding';
 import { SEXES } from '@/domain/people/profile';
-import { useForm } from '@/hooks/use-form';
 import { StepFrame } from './step-frame';
 import { useAnswers } from './use-answers';
+import { useStepForm } from './use-step-form';
 
 const schema = onboardingSchema.pick({ name: true, birthYear: true, sex: true });
 
 export function AboutStep(): ReactNode {
   const { t } = useTranslation();
   const { answers, check, saveAndGo } = useAnswers();
-  const form = useForm({
+  const form = useStepForm('about', {
     initialValues: { name: answers.name ?? '', birthYear: String(answers.birthYear ?? ''), sex: answers.sex },
     schema,
     numbers: ['birthYear'],
@@ -32,6 +32,7 @@ export function AboutStep(): ReactNode {
       />
       <ChooseOne
         {...form.field('sex')}
+        error={form.field('sex').error && t('onboarding.about.chooseSex')}
         look="pills"
         label={t('fields.sex')}
         options={SEXES.map((value) => ({ value, title: t(`onboarding.about.${value}`) }))}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/amount-field';
 import { onboardingSchema } from '@/domain/people/onboarding';
 import { typeAmount } from '@/domain/units/typing';
-import { useForm } from '@/hooks/use-form';
 import { StepFrame } from './step-frame';
 import { useAnswers } from './use-answers';
+import { useStepForm } from './use-step-form';
 
 const schema = onboardingSchema.pick({ heightCm: true, startWeightKg: true, targetWeightKg: true });
 
@@ -14,7 +14,7 @@ export function GoalStep(): ReactNode {
   const { answers, units, check, saveAndGo } = useAnswers();
   const amounts = { heightCm: units.length, startWeightKg: units.body, targetWeightKg: units.body };
   const typed = (name: keyof typeof amounts) => typeAmount(answers[name] ?? null, amounts[name]);
-  const form = useForm({
+  const form = useStepForm('goal', {
     initialValues: {
       heightCm: typed('heightCm'),
       startWeightKg: typed('startWeightKg'),

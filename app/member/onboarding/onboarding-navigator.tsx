@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { OnboardingRoutes } from '@/constants/routes';
 import { AppStack } from '../../navigation/app-stack';
 import type { ScreenTable } from '../../navigation/route-table';
@@ -6,6 +6,7 @@ import { AboutStep } from './about-step';
 import { GoalStep } from './goal-step';
 import { PermissionsStep } from './permissions-step';
 import { UnitsStep } from './units-step';
+import { TypingContext, type Typing } from './use-step-form';
 
 const STEPS: ScreenTable<keyof OnboardingRoutes> = {
   ChooseUnits: { path: 'start', component: UnitsStep },
@@ -15,5 +16,10 @@ const STEPS: ScreenTable<keyof OnboardingRoutes> = {
 };
 
 export function OnboardingNavigator(): ReactNode {
-  return <AppStack screens={STEPS} />;
+  const [typing] = useState((): Typing => new Map());
+  return (
+    <TypingContext value={typing}>
+      <AppStack screens={STEPS} />
+    </TypingContext>
+  );
 }

@@ -77,7 +77,7 @@ test('steps, waist and custom goals move with what she enters, and her coach see
   await add(/Something of your own/, { Title: 'Swim', Unit: 'lengths', 'Starting point': '2', Target: '12' });
   await enter(/^Swim/, 'Add an entry', 'Value', '6', '40%');
   await tab(page, 'Body').click();
-  await page.getByRole('radio', { name: 'Waist' }).click();
+  await tab(page, 'Waist').click();
   await expect(text(page, 'Waist to height: 0.60')).toBeVisible();
 
   const coachPage = await open(coach);

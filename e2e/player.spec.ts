@@ -128,7 +128,12 @@ test('impossible reps are refused inline, and a suspicious jump asks first', asy
   await button(page, 'Start').click();
   const tick = page.getByRole('checkbox', { name: 'Log set 1' });
 
-  await field(page, 'Reps, set 1').pressSequentially('5000');
+  // A box selects its text a moment after it takes the focus, and a script can type within that moment.
+  await field(page, 'Reps, set 1').focus();
+  await page.waitForFunction(
+    () => document.activeElement.selectionEnd > document.activeElement.selectionStart,
+  );
+  await page.keyboard.type('5000');
   await tick.click();
   await expect(page.getByRole('alert')).toHaveText('Reps must be in the range 0–1000.');
   await field(page, 'Reps, set 1').fill('10');

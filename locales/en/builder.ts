@@ -92,7 +92,6 @@ export const builder = {
   moveDay: 'Move day',
   clearDay: 'Clear day',
   copyWeek: 'Copy week',
-  clearWeek: 'Clear week',
   repeat: 'Repeat',
   repeatWeek: 'Repeat week',
   copyTo: 'Copy {{title}}',

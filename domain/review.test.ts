@@ -81,3 +81,7 @@ test('a week’s figures count only that week, and today only once it is done', 
 test('a first weigh-in has no trend to change', () => {
   expect(review({ measurement: [weighIn(day(2), 90)] }).trend).toBeUndefined();
 });
+
+test('early in a week with nothing logged or due, the week has just begun', () => {
+  expect(review({ workoutLog: [], measurement: weights(0.5, 40) }, 1).focus).toEqual({ type: 'justBegun' });
+});

@@ -34,6 +34,7 @@ export type Focus =
   | { type: 'habit'; name: string; daysMet: number; days: number }
   | { type: 'move' }
   | { type: 'plateau'; workouts: number }
+  | { type: 'justBegun' }
   | { type: 'keepGoing'; workouts: number; weighIns: number };
 
 export interface WeeklyReview {
@@ -107,6 +108,7 @@ export function reviewWeek(input: ReviewInput): WeeklyReview {
     isWellAlong && logs.length + planned.length === 0 && { type: 'move' },
     lossGoal !== undefined &&
       isPlateau(weights, lossGoal, last) && { type: 'plateau', workouts: logs.length },
+    !isWellAlong && (logs.length === 0 || thisWeek.length === 0) && { type: 'justBegun' },
   ];
 
   return {

@@ -38,6 +38,8 @@ test('a pace needs four weigh-ins that span 14 of the last 28 days, and otherwis
   expect(on([0, 5, 10, 13], 13)).toEqual({ weighInsNeeded: 1, notBefore: day(14) });
   expect(on([0], 2)).toEqual({ weighInsNeeded: 3, notBefore: day(14) });
   expect(on([0, 5, 10, 20], 28)).toEqual({ weighInsNeeded: 1, notBefore: day(28) });
+  expect(on([0], 27)).toEqual({ weighInsNeeded: 4, notBefore: day(41) });
+  expect(on([0], 20)).toEqual({ weighInsNeeded: 3, notBefore: day(22) });
 });
 
 test('waist-to-height bands change at 0.5 and 0.6, before rounding', () => {

@@ -64,6 +64,12 @@ export function paceOf(weights: readonly DayWeight[], today: IsoDate): Pace {
   const recent = between(weights, now - PACE_WINDOW_DAYS + 1, now);
   if (recent.length >= PACE_NEEDS.weighIns && spanOf(recent) >= PACE_NEEDS.days)
     return { fit: fitLine(recent) };
-  const notBefore = dateOfDay(Math.max(now, (recent[0]?.day ?? now) + PACE_NEEDS.days));
-  return { weighInsNeeded: Math.max(1, PACE_NEEDS.weighIns - recent.length), notBefore };
+  const firstFreeDay = recent.at(-1)?.day === now ? now + 1 : now;
+  // Only those still in the window on the day of the last weigh-in will count.
+  for (let last = firstFreeDay; ; last++) {
+    const kept = between(recent, last - PACE_WINDOW_DAYS + 1, now);
+    const weighInsNeeded = Math.max(1, PACE_NEEDS.weighIns - kept.length);
+    if (last - (kept[0]?.day ?? now) >= PACE_NEEDS.days && last - firstFreeDay + 1 >= weighInsNeeded)
+      return { weighInsNeeded, notBefore: dateOfDay(last) };
+  }
 }

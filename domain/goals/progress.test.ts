@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { habitDays, historyOf, stored, upTo, weighIn, workout } from '@/test/records';
 import { goalProgress, periodsOf } from './progress';
+import { readingsFor } from './readings';
 
 const TODAY = '2027-06-15';
 const goalOf = (fields) =>
@@ -160,4 +161,33 @@ test('progress is always from 0 to 100, and does not depend on the order in whic
     expect(goalProgress(goal, historyOf(shuffled), TODAY)).toEqual(result);
   });
   fc.assert(property, { seed: 5, numRuns: 300 });
+});
+
+test.each(['2027-06-01', '2027-06-10'])(
+  'a reopened weight goal gives way to one begun on %s',
+  (startDate) => {
+    const goal = [goalOf({ status: 'achieved' }), goalOf({ startValue: 80, maintains: true, startDate })];
+    const statuses = (all) => all.map((each) => goalProgress(each, historyOf({ goal: all }), TODAY).status);
+    expect(statuses(goal)).toEqual(['archived', 'active']);
+    expect(statuses([goal[0], { ...goal[1], status: 'archived' }])).toEqual(['active', 'archived']);
+  },
+);
+
+test('a custom entry from before the goal began is ignored', () => {
+  const swim = goalOf({ type: 'custom', startValue: 2, target: 10 });
+  const goalEntry = [{ goalId: swim.id, date: '2027-05-31', value: 12 }];
+  expect(goalProgress(swim, historyOf({ goalEntry }), TODAY)).toMatchObject({ current: 2, progress: 0 });
+});
+
+test('a streak drops to 0 after each run, and stays there until today', () => {
+  const habitId = randomUUID();
+  const goal = goalOf({ type: 'habitStreak', habitId, startValue: 0, target: 7 });
+  const history = historyOf({ habitLog: habitDays(habitId, '2027-06-01', [0, 1, 5]) });
+  const days = (today) =>
+    readingsFor(goal, history, today)
+      .past.slice(1)
+      .map(({ date, value }) => `${date.slice(8)}:${value}`)
+      .join(' ');
+  expect(days('2027-06-07')).toBe('01:1 02:2 03:0 05:0 06:1');
+  expect(days(TODAY)).toBe('01:1 02:2 03:0 05:0 06:1 07:0 15:0');
 });

@@ -21,7 +21,8 @@ export const isOngoing = ({ repeats, maintains }: Goal): boolean => repeats || m
 const isInBand = ({ target }: Goal, kg: number): boolean =>
   Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
 
-export function goalProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): GoalProgress {
+/** The goal judged alone, whatever other goals she has. */
+export function ownProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): GoalProgress {
   const { start, current, past } = readingsFor(goal, evidence, today);
   const span = goal.target - start;
   const share = (value: number): number => {
@@ -43,6 +44,30 @@ export function goalProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDa
     status: goal.status === 'archived' ? 'archived' : reached,
     achievedOn: achievedOn ?? null,
   };
+}
+
+/** Of two begun on one day, the one that was reached made way for the other. */
+const follows = (later: Goal, earlier: Goal): boolean =>
+  later.startDate === earlier.startDate
+    ? earlier.status === 'achieved' && later.status === 'active'
+    : later.startDate > earlier.startDate;
+
+type Evidence = GoalEvidence & { goal?: readonly AnyGoal[] };
+
+export const otherActiveWeightGoals = ({ id }: AnyGoal, evidence: Evidence, today: IsoDate): AnyGoal[] =>
+  (evidence.goal ?? []).filter(
+    (other) =>
+      other.id !== id && other.type === 'weight' && ownProgress(other, evidence, today).status === 'active',
+  );
+
+/** Given her other goals, a weight goal that reopens while a later one is active counts as archived. */
+export function goalProgress(goal: AnyGoal, evidence: Evidence, today: IsoDate): GoalProgress {
+  const own = ownProgress(goal, evidence, today);
+  const isReplaced =
+    goal.type === 'weight' &&
+    own.status === 'active' &&
+    otherActiveWeightGoals(goal, evidence, today).some((other) => follows(other, goal));
+  return isReplaced ? { ...own, status: 'archived' } : own;
 }
 
 export interface Period {

@@ -1,6 +1,6 @@
 import { measurementsOf, weighInsOf } from '../body/measurement';
 import { dailySteps } from '../body/steps';
-import { compareText, startOfWeek, type IsoDate } from '../calendar';
+import { addDays, compareText, startOfWeek, type IsoDate } from '../calendar';
 import { groupBy } from '../collections';
 import { currentStreak, streakDays } from '../habits/streak';
 import type { History } from '../records/history';
@@ -61,7 +61,13 @@ function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence
 
 function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
   const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
-  const past = streakDays(logs).map(({ log, streak }) => ({ date: log.date, value: streak }));
+  const past = streakDays(logs).flatMap(({ log, streak }, index, days) => {
+    const next = days[index + 1]?.log.date;
+    const missed = addDays(log.date, 1);
+    // Both ends of a lapse are marked, so that a chart stays at 0 throughout. Today is still open.
+    const lapse = missed < (next ?? today) ? new Set([missed, next ? addDays(next, -1) : today]) : [];
+    return [{ date: log.date, value: streak }, ...[...lapse].map((date) => ({ date, value: 0 }))];
+  });
   const streakOn = (day: IsoDate): number =>
     currentStreak(
       logs.filter(({ date }) => date <= day),
@@ -89,7 +95,7 @@ export function readingsFor(goal: AnyGoal, evidence: GoalEvidence, today: IsoDat
     case 'custom': {
       if (goal.girth) return measuredReadings(goal, measurementsOf(evidence.measurement, goal.girth));
       const past = evidence.goalEntry
-        .filter(({ goalId }) => goalId === goal.id)
+        .filter(({ goalId, date }) => goalId === goal.id && date >= goal.startDate)
         .sort((a, b) => compareText(a.date, b.date));
       return { start: goal.startValue, current: past.at(-1)?.value ?? goal.startValue, past };
     }

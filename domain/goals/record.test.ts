@@ -56,3 +56,9 @@ test('an achieved goal can be archived, but not edited', () => {
     expect(problemWith(edit, context)).toMatchObject({ code: 'goalAchieved', field: Object.keys(edit)[0] });
   }
 });
+
+test('an edit that would achieve the goal is refused', () => {
+  const context = { id: current.id, current, related: { measurement: [weighIn('2027-06-10', 86)] } };
+  expect(problemWith({ target: 87 }, context)).toMatchObject({ code: 'goalAchieved', field: 'target' });
+  expect(save({ target: 85 }, context).status).toBe('active');
+});

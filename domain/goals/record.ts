@@ -4,7 +4,7 @@ import { BODY_WEIGHT_KG, GIRTH_CM, isWithin, type Limits } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, type WithId } from '../records/definition';
 import { goalSchema, type Goal, type GoalInput } from './goal';
-import { goalProgress } from './progress';
+import { otherActiveWeightGoals, ownProgress } from './progress';
 import { GOAL_EVIDENCE, type GoalEvidence } from './readings';
 import { checkTargetWeight, judgeDeadline } from './safety';
 
@@ -56,7 +56,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
       maintains: maintains && type === 'weight',
       girth: type === 'custom' ? girth : null,
     };
-    const before = current && goalProgress({ ...current, id }, related, today);
+    const before = current && ownProgress({ ...current, id }, related, today);
 
     const edited = EDITABLE.find((field) => value[field] !== current?.[field]);
     if (before?.achievedOn && edited) refuse('goalAchieved', edited);
@@ -69,14 +69,14 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
       );
     }
 
-    const { status } = goalProgress({ ...value, id }, related, today);
-    const isRival = (other: WithId<Goal>): boolean =>
-      other.id !== id && other.type === 'weight' && goalProgress(other, related, today).status === 'active';
+    const { status, achievedOn } = ownProgress({ ...value, id }, related, today);
+    // An achieved goal is locked, so a mistyped edit that achieved it could never be put right.
+    if (before && achievedOn && edited) refuse('goalAchieved', edited);
     if (
       type === 'weight' &&
       status === 'active' &&
       before?.status !== 'active' &&
-      related.goal.some(isRival)
+      otherActiveWeightGoals({ ...value, id }, related, today).length > 0
     ) {
       refuse('oneWeightGoal', 'type');
     }

@@ -129,6 +129,18 @@ export const goals = {
   useDate: 'Use {{date}}',
   enterSteps: 'Enter steps',
   addEntry: 'Add an entry',
+  replaces: '{{date}} already has {{amount}}. Replace it with this entry?',
+  replace: 'Replace',
+  showMore: 'Show more',
+  steady: 'Steady',
+  lastFourWeeks: 'last four weeks',
+  series: {
+    steps: 'Steps',
+    workoutsPerWeek: 'Workouts',
+    habitStreak: 'Days running',
+    custom: 'Value',
+    weight: 'Weight',
+  },
 };
 
 export const review = {
@@ -148,12 +160,14 @@ export const review = {
     move: 'No workout was logged this week. A 10-minute walk counts, and is a good way back in.',
     plateau:
       'Your weight is holding level, and you did {{workouts}}. Measure your waist, and ask your coach about one small change.',
+    justBegun: 'The week has just begun. One workout and one weigh-in make a good start.',
     keepGoing: 'With {{workouts}} and {{weighIns}}, nothing needs fixing. Keep the same routine.',
   } satisfies Record<Focus['type'], string>,
   weighInCount_one: '1 weigh-in',
   weighInCount_other: '{{count}} weigh-ins',
   trendTo: 'to {{weight}}',
   noTrend: 'Needs a weigh-in',
+  noTrendYet: 'Nothing earlier to compare',
   ofPlanned: '{{done}} of {{planned}} in the plan',
 };
 

@@ -22,7 +22,8 @@ export const problems = {
   targetTooLow: '{{field}} must be at least {{min}}, the lowest healthy weight for your height.',
   deadlineTooSoon: 'That deadline needs an unsafe pace. The nearest safe date is {{date}}.',
   oneWeightGoal: 'You already have a weight goal. Archive it before starting another.',
-  goalAchieved: 'This goal is achieved, so it can be archived but not changed.',
+  goalAchieved:
+    'This goal would count as already reached. Choose a target that is still ahead, or archive it.',
   unknownExercise: 'That exercise is not in the library.',
   rangeOutOfOrder: '{{field}} must be at least {{min}}.',
   afterLastWeek: 'A workout falls after week {{max}}, where the plan ends.',

@@ -96,7 +96,11 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
         <StatTile
           label={t('body.trend')}
           value={trend ? formatChange(trend.changeKg, weight) : t('common.none')}
-          detail={trend ? t('review.trendTo', { weight: weight(trend.kg) }) : t('review.noTrend')}
+          detail={
+            trend
+              ? t('review.trendTo', { weight: weight(trend.kg) })
+              : t(weighIns > 0 ? 'review.noTrendYet' : 'review.noTrend')
+          }
         />
         <StatTile
           edge="teal"

@@ -6,7 +6,7 @@ import { useTheme } from '@/context/theme';
 import { measurementsOf, type MeasurementKind } from '@/domain/body/measurement';
 import { trendOf, type Fit } from '@/domain/body/trend';
 import { dateOfDay, dayNumber } from '@/domain/calendar';
-import { fromMetric, round, toMetric } from '@/domain/units/convert';
+import { fromMetric, toMetric } from '@/domain/units/convert';
 import { useDailyWeights } from '@/hooks/use-goals';
 import { useRecords, useUnits } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
@@ -49,7 +49,7 @@ export function BodyChartCard({ kind, target, forecast }: Props): ReactNode {
   const measurements = useRecords('measurement');
   const [weeks, setWeeks] = useState(12);
   const unit = kind === 'weight' ? units.body : units.length;
-  const scale = (metric: number): number => round(fromMetric(metric, unit), 1);
+  const scale = (metric: number): number => fromMetric(metric, unit);
   const format = (value: number): string => formatMeasurement(toMetric(value, unit), kind, units);
 
   const trend = kind === 'weight' ? trendOf(weights) : [];

@@ -6,6 +6,7 @@ import { useTheme } from '@/context/theme';
 import { daysBetween, type IsoDate } from '@/domain/calendar';
 import { formatDate } from '@/locales/dates';
 import { t } from '@/locales/i18n';
+import { targetBars } from './target-bars';
 import { thin } from './thin';
 
 export type ChartPoint = { date: IsoDate; value?: number; trend?: number; forecast?: number };
@@ -43,6 +44,7 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
   const labels = new Map<number, string>();
 
   const line = { color: colors.accentText, strokeWidth: 2.5, dot: false };
+  const targetLine = { color: colors.teal, strokeWidth: 1.5, strokeDasharray: [6, 4] };
   const dots = {
     shape: 'circle',
     radius: data.length > MOST_DOTS ? 1.75 : 3,
@@ -96,7 +98,7 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
     showHorizontalGridLines: true,
     legend: false,
     interaction: 'tap' as const,
-    tooltip: true,
+    tooltip: { fontFamily: fonts.regular.fontFamily },
   };
 
   return (
@@ -106,6 +108,11 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
           {...common}
           series={[{ yKey: 'value', label: name }]}
           barRadius={3}
+          renderBar={
+            target === undefined
+              ? undefined
+              : targetBars(target, data.length, { missed: colors.outline, line: targetLine })
+          }
           yDomain={{ min: 0, max: Math.max(1, ...values) }}
         />
       )}
@@ -113,11 +120,7 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
         <LineChart
           {...common}
           series={series}
-          referenceLines={
-            target === undefined
-              ? []
-              : [{ y: target, color: colors.teal, strokeWidth: 1.5, strokeDasharray: [6, 4], opacity: 1 }]
-          }
+          referenceLines={target === undefined ? [] : [{ ...targetLine, y: target, opacity: 1 }]}
           yDomain={{
             min: Math.floor(Math.min(...values) - (Math.min(...values) >= 1 ? 0.5 : 0)),
             max: Math.ceil(Math.max(...values) + 0.5),

@@ -13,7 +13,7 @@ import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 
 /** Stays until she answers it, on whichever device, and then never returns for that goal. */
-export function CelebrationCard(): ReactNode {
+export function CelebrationCard({ goalId }: { goalId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useAccount();
@@ -23,8 +23,8 @@ export function CelebrationCard(): ReactNode {
   const goals = useGoals();
   // Reached again later, after a mistyped entry was put right, it is celebrated afresh.
   const goal = goals.find(
-    ({ status, achievedOn, celebratedOn }) =>
-      status === 'achieved' && (achievedOn ?? '') > (celebratedOn ?? ''),
+    ({ id, status, achievedOn, celebratedOn }) =>
+      (!goalId || id === goalId) && status === 'achieved' && (achievedOn ?? '') > (celebratedOn ?? ''),
   );
   if (!goal) return null;
 

@@ -172,7 +172,12 @@ function Editor({
       {!maintains && !form.values.repeats && (
         <DeadlineField {...form.field('deadline')} changeKg={changeKg} />
       )}
-      {addingHabit && <HabitDialog onClose={() => setAddingHabit(false)} />}
+      {addingHabit && (
+        <HabitDialog
+          onSaved={(habitId) => form.set('habitId', habitId)}
+          onClose={() => setAddingHabit(false)}
+        />
+      )}
       <LeaveGuard unsaved={form.dirty && !form.busy} />
     </Screen>
   );

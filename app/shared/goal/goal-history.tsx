@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { EntryRow } from '@/components/body/entry-row';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { Chart } from '@/components/charts/chart';
+import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Hint } from '@/components/ui/text';
-import { measurementsOf } from '@/domain/body/measurement';
 import { compareText } from '@/domain/calendar';
 import { periodsOf } from '@/domain/goals/progress';
 import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
-import type { Stored } from '@/domain/records/history';
 import type { TrackedGoal } from '@/hooks/use-goals';
 import { useHistory, useUnits } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
@@ -20,6 +19,7 @@ import { formatCount } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { formatGoalValue } from '@/locales/goals';
 import { CountDialog } from './count-dialog';
+import { useEntries, valueOf, type Entry } from './use-entries';
 
 const MOST_ROWS = 14;
 const MOST_BARS = 28;
@@ -50,7 +50,7 @@ export function GoalChart({ goal }: { goal: TrackedGoal }): ReactNode {
     <Card>
       <Chart
         bars={bars}
-        name={t('goals.current')}
+        name={t(`goals.series.${goal.type}`)}
         height={180}
         points={points}
         target={goal.target}
@@ -111,18 +111,14 @@ export function PeriodList({ goal }: { goal: TrackedGoal }): ReactNode {
 export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const { measurement, stepCount, goalEntry } = useHistory(GOAL_EVIDENCE);
-  const [editing, setEditing] = useState<Stored<'measurement' | 'stepCount' | 'goalEntry'>>();
+  const all = useEntries(goal);
+  const [editing, setEditing] = useState<Entry>();
+  const [shown, setShown] = useState(MOST_ROWS);
   const kind = goal.type === 'weight' ? 'weight' : goal.girth;
   const type = kind ? 'measurement' : goal.type === 'steps' ? 'stepCount' : 'goalEntry';
-  const all = kind
-    ? measurementsOf(measurement, kind)
-    : type === 'stepCount'
-      ? stepCount.filter(({ source }) => source === 'manual')
-      : goalEntry.filter(({ goalId }) => goalId === goal.id);
   const entries = [...all]
     .sort((a, b) => compareText(a.date, b.date))
-    .slice(-MOST_ROWS)
+    .slice(-shown)
     .reverse();
   const close = (): void => setEditing(undefined);
   if (entries.length === 0) return null;
@@ -130,20 +126,24 @@ export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
   return (
     <Section title={t('goals.latestEntries')}>
       <ListCard>
-        {entries.map((entry) => {
-          const value =
-            'valueMetric' in entry ? entry.valueMetric : 'steps' in entry ? entry.steps : entry.value;
-          return (
-            <EntryRow
-              key={entry.id}
-              type={type}
-              entry={entry}
-              value={formatGoalValue(goal, value, units)}
-              onEdit={() => setEditing(entry)}
-            />
-          );
-        })}
+        {entries.map((entry) => (
+          <EntryRow
+            key={entry.id}
+            type={type}
+            entry={entry}
+            value={formatGoalValue(goal, valueOf(entry), units)}
+            onEdit={() => setEditing(entry)}
+          />
+        ))}
       </ListCard>
+      {all.length > shown && (
+        <Button
+          compact
+          variant="quiet"
+          title={t('goals.showMore')}
+          onPress={() => setShown(shown + MOST_ROWS)}
+        />
+      )}
       {editing &&
         ('valueMetric' in editing ? (
           <MeasurementDialog kind={editing.kind} entry={editing} onClose={close} />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyChartCard } from '@/components/body/body-chart-card';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
+import { CelebrationCard } from '@/components/goals/celebration-card';
 import { GoalCard } from '@/components/goals/goal-card';
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -87,6 +88,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
       actions={actions}
       footer={isOwn && status === 'active' && type !== 'workoutsPerWeek' && <LogButton goal={goal} />}
     >
+      {isOwn && <CelebrationCard goalId={id} />}
       <GoalCard goal={goal} />
       {type === 'weight' ? (
         <WeightOutlook goal={goal} />

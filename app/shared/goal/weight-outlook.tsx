@@ -127,6 +127,8 @@ export function WeightOutlook({ goal }: { goal: TrackedGoal }): ReactNode {
   const { trendKg, pace, forecast } = outlook;
   const isActive = goal.status === 'active';
   const latest = weights.at(-1);
+  const change = pace.fit && formatChange(pace.fit.kgAWeek, (kg) => formatWeight(kg, units));
+  const isSteady = change === t('history.same');
   const ahead = isActive && pace.fit && forecast ? { fit: pace.fit, weeks: forecast.weeks[1] } : undefined;
 
   return (
@@ -150,10 +152,8 @@ export function WeightOutlook({ goal }: { goal: TrackedGoal }): ReactNode {
           <StatTile
             edge="teal"
             label={t('goals.pace')}
-            value={
-              pace.fit ? formatChange(pace.fit.kgAWeek, (kg) => formatWeight(kg, units)) : t('common.none')
-            }
-            detail={t('history.aWeek')}
+            value={isSteady ? t('goals.steady') : (change ?? t('common.none'))}
+            detail={t(isSteady ? 'goals.lastFourWeeks' : 'history.aWeek')}
           />
         </StatTiles>
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FormDialog } from '@/components/ui/form-dialog';
@@ -10,19 +10,22 @@ import { habitSchema } from '@/domain/habits/habit';
 import type { Stored } from '@/domain/records/history';
 import { useForm } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-today';
+import { newId } from '@/services/ids';
 import type { Edit } from '@/store/outbox';
 import { selectorOf } from '@/store/selectors';
 
 interface Props {
   habit?: Stored<'habit'>;
+  onSaved?(id: string): void;
   onDelete?(): void;
   onClose(): void;
 }
 
-export function HabitDialog({ habit, onDelete, onClose }: Props): ReactNode {
+export function HabitDialog({ habit, onSaved, onDelete, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { store } = useAccount();
   const today = useToday();
+  const [id] = useState(() => habit?.id ?? newId());
   const form = useForm({
     initialValues: {
       name: habit?.name ?? '',
@@ -38,10 +41,11 @@ export function HabitDialog({ habit, onDelete, onClose }: Props): ReactNode {
           ({ habitId, date, count, target }) => habitId === habit?.id && date === today && count < target,
         );
         return [
-          { type: 'habit', id: habit?.id, value },
+          { type: 'habit', id, value },
           ...open.map((log): Edit => ({ type: 'habitLog', value: { ...log, target: value.targetPerDay } })),
         ];
       });
+      onSaved?.(id);
       onClose();
     },
   });

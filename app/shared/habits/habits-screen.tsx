@@ -14,8 +14,10 @@ import { addDays } from '@/domain/calendar';
 import type { Stored } from '@/domain/records/history';
 import { lazyModule } from '@/hooks/lazy-module';
 import { useRun } from '@/hooks/use-action';
+import { useGoals } from '@/hooks/use-goals';
 import { useToday } from '@/hooks/use-today';
 import { formatDate } from '@/locales/dates';
+import type { Edit } from '@/store/outbox';
 import { HabitDialog } from './habit-dialog';
 
 const { useModule: useSwipe } = lazyModule(() => import('@/components/habits/swipe-to-delete'));
@@ -28,6 +30,7 @@ export function HabitsScreen(): ReactNode {
   const { store } = useAccount();
   const { isOwn } = useSubject();
   const habits = useActiveHabits();
+  const goals = useGoals();
   const [daysBack, setDaysBack] = useState(0);
   const [editing, setEditing] = useState<{ habit?: Stored<'habit'> }>();
   const date = addDays(useToday(), -daysBack);
@@ -35,8 +38,16 @@ export function HabitsScreen(): ReactNode {
 
   // Its logs stay, and so do the badges that they earned.
   function remove(habit: Stored<'habit'>): void {
+    const streaks = goals.filter(({ habitId, status }) => habitId === habit.id && status === 'active');
     const setActive = (active: boolean): Promise<void> =>
-      store.save({ type: 'habit', id: habit.id, value: { ...habit, active } });
+      store.save(
+        { type: 'habit', id: habit.id, value: { ...habit, active } },
+        ...streaks.map((goal): Edit => ({
+          type: 'goal',
+          id: goal.id,
+          value: { ...goal, status: active ? 'active' : 'archived' },
+        })),
+      );
     const undo = { title: t('common.undo'), onPress: () => run(() => setActive(true)) };
     setEditing(undefined);
     run(() =>

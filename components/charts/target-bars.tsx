@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { G, Line, Rect } from 'react-native-svg';
+
+interface Bar {
+  dataIndex: number;
+  value: number;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  baselineY: number;
+}
+
+interface Look {
+  missed: string;
+  line: { color: string; strokeWidth: number; strokeDasharray: number[] };
+}
+
+/**
+ * Draws `count` bars, with those under the target muted. The library's bar chart has no reference line and does not
+ * share its scale, so the line is placed from the bars and drawn with the last.
+ */
+export function targetBars(
+  target: number,
+  count: number,
+  { missed, line }: Look,
+): (props: { bar: Bar; fill: string; radius: number }) => ReactNode {
+  const bars: Bar[] = [];
+  return function renderBar({ bar, fill, radius }) {
+    bars[bar.dataIndex] = bar;
+    const { x, y, width, height, value, baselineY } = bar;
+    const tallest = bars.reduce((best, each) => (each.value > best.value ? each : best));
+    const lineY = baselineY - (tallest.height / tallest.value) * target;
+    return (
+      <G>
+        <Rect {...{ x, y, width, height }} rx={radius} fill={value >= target ? fill : missed} />
+        {bar.dataIndex === count - 1 && tallest.value > 0 && (
+          <Line
+            x1={bars[0]?.x}
+            x2={x + width}
+            y1={lineY}
+            y2={lineY}
+            stroke={line.color}
+            strokeWidth={line.strokeWidth}
+            strokeDasharray={line.strokeDasharray}
+          />
+        )}
+      </G>
+    );
+  };
+}

@@ -13,7 +13,6 @@ export const goals = {
   days_one: '1 day',
   days_other: '{{count}} days',
   steps: '{{steps}} steps',
-  current: 'Now',
   target: 'Target',
   toGo: '{{amount}} to go',
   nowAt: 'Now {{amount}}',

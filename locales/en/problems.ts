@@ -23,7 +23,7 @@ export const problems = {
   deadlineTooSoon: 'That deadline needs an unsafe pace. The nearest safe date is {{date}}.',
   oneWeightGoal: 'You already have a weight goal. Archive it before starting another.',
   goalAchieved:
-    'This goal would count as already reached. Choose a target that is still ahead, or archive it.',
+    'This goal is reached, or would be with this change. A reached goal can be archived but not changed.',
   unknownExercise: 'That exercise is not in the library.',
   rangeOutOfOrder: '{{field}} must be at least {{min}}.',
   afterLastWeek: 'A workout falls after week {{max}}, where the plan ends.',

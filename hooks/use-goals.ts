@@ -26,7 +26,11 @@ const selectGoals = createSelector(
     goals
       .map((goal) => ({
         ...goal,
-        ...goalProgress(goal, { profile, measurement, workoutLog, habitLog, stepCount, goalEntry }, today),
+        ...goalProgress(
+          goal,
+          { goal: goals, profile, measurement, workoutLog, habitLog, stepCount, goalEntry },
+          today,
+        ),
       }))
       .sort(
         (a, b) =>

@@ -9,7 +9,7 @@ import { t } from '@/locales/i18n';
 import { targetBars } from './target-bars';
 import { thin } from './thin';
 
-export type ChartPoint = { date: IsoDate; value?: number; trend?: number; forecast?: number };
+export type ChartPoint = { date: IsoDate; value?: number; trend?: number; forecast?: number; met?: boolean };
 
 export interface ChartProps {
   /** Oldest first. A line places them by date, so a gap stays a gap. With a trend, values are drawn as dots around it. */
@@ -29,7 +29,8 @@ const MOST_DOTS = 40;
 export function KitChart({ points, bars, target, name, height, formatValue }: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const data = thin(points).map(({ date, value = null, trend = null, forecast = null }) => ({
+  const shown = thin(points);
+  const data = shown.map(({ date, value = null, trend = null, forecast = null }) => ({
     at: new Date(date),
     value,
     trend,
@@ -111,7 +112,7 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
           renderBar={
             target === undefined
               ? undefined
-              : targetBars(target, data.length, { missed: colors.outline, line: targetLine })
+              : targetBars(target, shown, { missed: colors.outline, line: targetLine })
           }
           yDomain={{ min: 0, max: Math.max(1, ...values) }}
         />

@@ -17,24 +17,24 @@ interface Look {
 }
 
 /**
- * Draws `count` bars, with those under the target muted. The library's bar chart has no reference line and does not
+ * Draws the bars, with those that were not met muted. The library's bar chart has no reference line and does not
  * share its scale, so the line is placed from the bars and drawn with the last.
  */
 export function targetBars(
   target: number,
-  count: number,
+  points: readonly { date: string; met?: boolean }[],
   { missed, line }: Look,
 ): (props: { bar: Bar; fill: string; radius: number }) => ReactNode {
   const bars: Bar[] = [];
   return function renderBar({ bar, fill, radius }) {
     bars[bar.dataIndex] = bar;
-    const { x, y, width, height, value, baselineY } = bar;
+    const { x, y, width, height, baselineY } = bar;
     const tallest = bars.reduce((best, each) => (each.value > best.value ? each : best));
     const lineY = baselineY - (tallest.height / tallest.value) * target;
     return (
       <G>
-        <Rect {...{ x, y, width, height }} rx={radius} fill={value >= target ? fill : missed} />
-        {bar.dataIndex === count - 1 && tallest.value > 0 && (
+        <Rect {...{ x, y, width, height }} rx={radius} fill={points[bar.dataIndex]?.met ? fill : missed} />
+        {bar.dataIndex === points.length - 1 && tallest.value > 0 && (
           <Line
             x1={bars[0]?.x}
             x2={x + width}

@@ -23,6 +23,10 @@ export const goalSchema = z.object({
     .describe('A weekly-workout or steps goal that starts afresh each period.'),
   maintains: z.boolean().default(false).describe('A weight goal of staying within 2 kg of `target`.'),
   girth: orNull(z.enum(GIRTHS)).describe('Feeds a custom goal from her measurements, in centimetres.'),
+  earlierTargets: z
+    .array(z.object({ target: goalValue, changedOn: isoDate }))
+    .default([])
+    .describe('Oldest first. Kept for an ongoing goal when its target changes, and ignored if sent.'),
   celebratedOn: orNull(isoDate).describe('The date of achievement that she has been congratulated on.'),
   startMeasurementId: orNull(id).describe('Correcting this weigh-in corrects the start.'),
 });

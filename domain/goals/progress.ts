@@ -18,7 +18,7 @@ export interface GoalProgress {
 /** Such a goal is met or not in each period, and is never achieved for good. */
 export const isOngoing = ({ repeats, maintains }: Goal): boolean => repeats || maintains;
 
-const isInBand = ({ target }: Goal, kg: number): boolean =>
+const isInBand = ({ target }: Pick<Goal, 'target'>, kg: number): boolean =>
   Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
 
 /** The goal judged alone, whatever other goals she has. */
@@ -95,6 +95,7 @@ export function periodsOf(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate)
     const values = inPeriod.get(date)?.map(({ value }) => value) ?? [];
     if (goal.maintains && values.length === 0) return [];
     const value = goal.maintains ? sum(values) / values.length : Math.max(0, ...values);
-    return { date, value, met: goal.maintains ? isInBand(goal, value) : value >= goal.target };
+    const { target } = goal.earlierTargets.find(({ changedOn }) => date < periodOf(changedOn)) ?? goal;
+    return { date, value, met: goal.maintains ? isInBand({ target }, value) : value >= target };
   });
 }

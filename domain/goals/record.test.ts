@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { admitted, problemFrom, stored, weighIn } from '@/test/records';
+import { admitted, historyOf, problemFrom, stored, weighIn } from '@/test/records';
 import { addDays } from '../calendar';
+import { periodsOf } from './progress';
 import { judgeDeadline } from './safety';
 
 const TODAY = '2027-06-15';
@@ -61,4 +62,13 @@ test('an edit that would achieve the goal is refused', () => {
   const context = { id: current.id, current, related: { measurement: [weighIn('2027-06-10', 86)] } };
   expect(problemWith({ target: 87 }, context)).toMatchObject({ code: 'goalAchieved', field: 'target' });
   expect(save({ target: 85 }, context).status).toBe('active');
+});
+
+test('raising a repeating target keeps the days that were met', () => {
+  const daily = { type: 'steps', startValue: 0, target: 7000, repeats: true, startDate: '2027-06-14' };
+  const raised = save({ ...daily, target: 10000 }, { current: stored('goal', { ...LOSS, ...daily }) });
+  const again = save({ ...daily, target: 9000 }, { current: raised });
+  expect(again.earlierTargets).toEqual([{ target: 7000, changedOn: TODAY }]);
+  const stepCount = ['2027-06-14', TODAY].map((date) => ({ date, source: 'manual', steps: 8000 }));
+  expect(periodsOf(again, historyOf({ stepCount }), TODAY).map(({ met }) => met)).toEqual([true, false]);
 });

@@ -4,7 +4,7 @@ import { BODY_WEIGHT_KG, GIRTH_CM, isWithin, type Limits } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, type WithId } from '../records/definition';
 import { goalSchema, type Goal, type GoalInput } from './goal';
-import { otherActiveWeightGoals, ownProgress } from './progress';
+import { isOngoing, otherActiveWeightGoals, ownProgress } from './progress';
 import { GOAL_EVIDENCE, type GoalEvidence } from './readings';
 import { checkTargetWeight, judgeDeadline } from './safety';
 
@@ -41,6 +41,14 @@ function checkDeadline({ type, target, deadline }: Goal, from: { date: IsoDate; 
   if (deadline < from.date) refuse('pastDate', 'deadline');
 }
 
+/** A second change in one day adds nothing, as the target between the two never judged a period. */
+function earlierTargetsOf(current: Goal | undefined, target: number, today: IsoDate): Goal['earlierTargets'] {
+  const kept = current?.earlierTargets ?? [];
+  if (!current || !isOngoing(current) || current.target === target || kept.at(-1)?.changedOn === today)
+    return kept;
+  return [...kept, { target: current.target, changedOn: today }];
+}
+
 export const goal = defineRecord<GoalInput, Goal, Related>({
   schema: goalSchema,
   writer: 'owner',
@@ -54,6 +62,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
       ...{ ...input, type, startValue, startMeasurementId, startDate },
       repeats: input.repeats && (type === 'workoutsPerWeek' || type === 'steps'),
       maintains: maintains && type === 'weight',
+      earlierTargets: earlierTargetsOf(current, input.target, today),
       girth: type === 'custom' ? girth : null,
     };
     const before = current && ownProgress({ ...current, id }, related, today);

@@ -92,6 +92,7 @@ export const builder = {
   moveDay: 'Move day',
   clearDay: 'Clear day',
   copyWeek: 'Copy week',
+  clearWeek: 'Clear week',
   repeat: 'Repeat',
   repeatWeek: 'Repeat week',
   copyTo: 'Copy {{title}}',

@@ -147,6 +147,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       repeats: integer,
       maintains: integer,
       girth: maybeText,
+      earlierTargets: text,
       celebratedOn: maybeText,
       habitId: linkTo('ledger'),
       startMeasurementId: linkTo('ledger'),

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { formatMeasurement } from '@/locales/goals';
 import { Chart } from '../charts/chart';
 import type { ChartPoint } from '../charts/kit-chart';
 import { PeriodSwitch } from '../charts/period-switch';
+import { thin } from '../charts/thin';
 import { Card } from '../ui/card';
 import { Row } from '../ui/stack';
 import { Hint, Text } from '../ui/text';
@@ -52,18 +53,21 @@ export function BodyChartCard({ kind, target, forecast }: Props): ReactNode {
   const scale = (metric: number): number => fromMetric(metric, unit);
   const format = (value: number): string => formatMeasurement(toMetric(value, unit), kind, units);
 
-  const trend = kind === 'weight' ? trendOf(weights) : [];
+  const trend = useMemo(() => (kind === 'weight' ? trendOf(weights) : []), [kind, weights]);
   const all =
     kind === 'weight'
       ? weights
       : [...new Map(measurementsOf(measurements, kind).map((entry) => [entry.date, entry.valueMetric]))].map(
           ([date, kg]) => ({ day: dayNumber(date), kg }),
         );
-  const skipped = all.filter(({ day }) => day < today - weeks * 7).length;
-  const points: ChartPoint[] = all.slice(skipped).map(({ day, kg }, index) => {
-    const smooth = trend[skipped + index];
-    return { date: dateOfDay(day), value: scale(kg), trend: smooth && scale(smooth.kg) };
-  });
+  const inPeriod = all
+    .map(({ day, kg }, index) => ({ day, kg, smooth: trend[index] }))
+    .filter(({ day }) => day >= today - weeks * 7);
+  const points: ChartPoint[] = thin(inPeriod, ({ day }) => day).map(({ day, kg, smooth }) => ({
+    date: dateOfDay(day),
+    value: scale(kg),
+    trend: smooth && scale(smooth.kg),
+  }));
   const [first, last] = [points[0], points.at(-1)];
   const ahead =
     forecast &&

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BarChart, LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { fonts } from '@/constants/fonts';
 import { useTheme } from '@/context/theme';
-import { daysBetween, type IsoDate } from '@/domain/calendar';
+import { dayNumber, daysBetween, type IsoDate } from '@/domain/calendar';
 import { formatDate } from '@/locales/dates';
 import { t } from '@/locales/i18n';
 import { targetBars } from './target-bars';
@@ -29,7 +29,7 @@ const MOST_DOTS = 40;
 export function KitChart({ points, bars, target, name, height, formatValue }: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const shown = thin(points);
+  const shown = thin(points, ({ date }) => dayNumber(date));
   const data = shown.map(({ date, value = null, trend = null, forecast = null }) => ({
     at: new Date(date),
     value,
@@ -98,6 +98,8 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
     formatYLabel: formatValue,
     showHorizontalGridLines: true,
     legend: false,
+    // Without one, the library formats every point to write a summary that nobody hears.
+    accessibilityLabel: name,
     interaction: 'tap' as const,
     tooltip: { fontFamily: fonts.regular.fontFamily },
   };

@@ -48,6 +48,7 @@ const SCORES: { name: ScoredKind; gain: number; of(set: LoggedSet, kind: Exercis
 
 /** One exercise's bests so far. */
 export interface Bests {
+  kind: ExerciseKind;
   scores: Partial<Record<ScoredKind, { value: number; set: LoggedSet }>>;
   /** The sets that no other beats on both load and reps. */
   frontier: LoggedSet[];
@@ -90,7 +91,8 @@ export function recordsAgainst(
     )
       mostReps = set;
   }
-  return mostReps ? [...records, { kind: 'reps', set: mostReps }] : records;
+  if (mostReps) records.push({ kind: 'reps', set: mostReps });
+  return records;
 }
 
 function isOutdone({ frontier }: Bests, set: LoggedSet, kind: ExerciseKind): boolean {
@@ -101,8 +103,8 @@ function isOutdone({ frontier }: Bests, set: LoggedSet, kind: ExerciseKind): boo
 }
 
 /** Whether a set could change her bests. In a long history few can, and this is quick to rule out the rest. */
-function mayMatter(bests: Bests | undefined, set: LoggedSet, kind: ExerciseKind): boolean {
-  if (!bests || set.durationSec !== null || set.distanceM !== null || !isOutdone(bests, set, kind))
+function mayMatter(bests: Bests | undefined, set: LoggedSet): boolean {
+  if (!bests || set.durationSec !== null || set.distanceM !== null || !isOutdone(bests, set, bests.kind))
     return true;
   const { load, assistance, single } = bests.scores;
   // What outdid it may have had no load, or too many reps to estimate from.
@@ -117,7 +119,8 @@ function absorb(bests: Bests, set: LoggedSet, kind: ExerciseKind): void {
     if (value !== null && value > (bests.scores[name]?.value ?? -Infinity))
       bests.scores[name] = { value, set };
   }
-  const [load, reps] = [heaviness(set, kind), set.reps ?? 0];
+  const load = heaviness(set, kind);
+  const reps = set.reps ?? 0;
   if (reps === 0 || isOutdone(bests, set, kind)) return;
   bests.frontier = [
     ...bests.frontier.filter((other) => heaviness(other, kind) > load || (other.reps ?? 0) > reps),
@@ -140,16 +143,17 @@ export interface RecordBook {
 /** Replays her history, so that an edit, a deletion or a late arrival can never leave a record stale. */
 export function replayRecords(logs: readonly WithId<WorkoutLog>[], exercises: ExerciseKinds): RecordBook {
   const book: RecordBook = { records: [], bests: new Map() };
-  const kindOf = (exerciseId: string): ExerciseKind => exercises.get(exerciseId)?.kind ?? 'load';
   for (const log of oldestFirst(logs)) {
     const candidates = log.sets.filter(
-      (set) => isWorkSet(set) && mayMatter(book.bests.get(set.exerciseId), set, kindOf(set.exerciseId)),
+      (set) => isWorkSet(set) && mayMatter(book.bests.get(set.exerciseId), set),
     );
+    if (candidates.length === 0) continue;
     for (const [exerciseId, sets] of groupBy(candidates, (set) => set.exerciseId)) {
-      const kind = kindOf(exerciseId);
+      const kind = exercises.get(exerciseId)?.kind ?? 'load';
       const earlier = book.bests.get(exerciseId);
-      for (const record of recordsAgainst(earlier, sets, kind)) book.records.push({ ...record, log });
-      const bests = earlier ?? { scores: {}, frontier: [] };
+      for (const { kind: broken, set } of recordsAgainst(earlier, sets, kind))
+        book.records.push({ kind: broken, set, log });
+      const bests = earlier ?? { kind, scores: {}, frontier: [] };
       for (const set of sets) absorb(bests, set, kind);
       if (!earlier) book.bests.set(exerciseId, bests);
     }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
@@ -31,6 +31,8 @@ export function PlayerFooter({ workout, logging, showsSets, onFinish }: Props): 
   const set = place && entry?.sets[place.set];
   const exercise = useExercises().get(entry?.item.exerciseId ?? '');
   const perSide = exercise?.perSide ?? false;
+  // The tick is painted first, and the rest timer follows it.
+  const showsRest = useDeferredValue(Boolean(timer && !timer.place));
 
   function nextButton(): ReactNode {
     if (!place || !set || !showsSets)
@@ -70,7 +72,7 @@ export function PlayerFooter({ workout, logging, showsSets, onFinish }: Props): 
 
   return (
     <Column grow>
-      {timer && !timer.place && (
+      {showsRest && timer && !timer.place && (
         <RestBar timer={timer} next={facts(titleOf(exercise), set && formatSet(set, units))} />
       )}
       {timer?.place ? <CountdownBar timer={timer} perSide={perSide} /> : nextButton()}

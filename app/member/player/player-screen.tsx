@@ -6,45 +6,18 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { Stepper } from '@/components/ui/stepper';
 import { useAccount, useAccountState } from '@/context/account';
-import { useExercises } from '@/context/catalogues';
 import { countSets, toWorkoutLog, type ActiveWorkout } from '@/domain/training/active/workout';
-import { alternatesWith } from '@/domain/training/estimate';
 import { useRun } from '@/hooks/use-action';
-import { useUnits } from '@/hooks/use-history';
 import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
-import { facts, prescriptionOf, titleOf } from '@/locales/prescription';
 import { haptics } from '@/services/haptics';
 import { keepAwake } from '@/services/keep-awake';
 import { ExerciseList } from './exercise-list';
 import { ExercisePanel } from './exercise-panel';
+import { ExerciseStepper } from './exercise-stepper';
 import { PlayerFooter } from './player-footer';
 import { useChangeWorkout } from './use-change-workout';
 import { useSetLogging } from './use-set-logging';
-
-function ExerciseStepper({ workout: { exercises: entries, focus } }: { workout: ActiveWorkout }): ReactNode {
-  const { t } = useTranslation();
-  const units = useUnits();
-  const change = useChangeWorkout();
-  const item = entries[focus]?.item;
-  const exercise = useExercises().get(item?.exerciseId ?? '');
-  if (!item) return null;
-  const inSuperset = [focus - 1, focus + 1].some((index) => alternatesWith(item, entries[index]?.item));
-  const moveTo = (index: number) => () => change((workout) => ({ ...workout, focus: index }));
-  return (
-    <Stepper
-      title={titleOf(exercise)}
-      detail={facts(
-        item.section !== 'main' && t(`training.section.${item.section}`),
-        inSuperset && t('training.superset'),
-        ...prescriptionOf(item, exercise, units),
-      )}
-      previous={{ label: t('player.previous'), disabled: focus === 0, onPress: moveTo(focus - 1) }}
-      next={{ label: t('player.next'), disabled: focus === entries.length - 1, onPress: moveTo(focus + 1) }}
-    />
-  );
-}
 
 function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   const { t } = useTranslation();
@@ -75,12 +48,16 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   }
 
   function askToFinish(): void {
-    const unsound = logging.findUnsound(workout);
+    // Read when pressed, so that the buttons need not be drawn again for every set.
+    const now = store.redux.getState().drafts.workout;
+    if (!now) return;
+    const sets = countSets(now);
+    const unsound = logging.findUnsound(now);
     if (unsound >= 0) {
       setListing(false);
       change((latest) => ({ ...latest, focus: unsound }));
-    } else if (done === total && done > 0) run(finish);
-    else setAsking(done > 0 ? 'finish' : 'discard');
+    } else if (sets.done === sets.total && sets.done > 0) run(finish);
+    else setAsking(sets.done > 0 ? 'finish' : 'discard');
   }
 
   async function discard(): Promise<void> {
@@ -101,7 +78,7 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   const pinned = (
     <>
       <ProgressBar label={progress} percent={total ? (done / total) * 100 : 0} height={4} />
-      {entry && <ExerciseStepper workout={workout} />}
+      {entry && <ExerciseStepper />}
     </>
   );
   return (

@@ -63,6 +63,48 @@ export function SetHeadings({ fields, live }: { fields: SetField[]; live: boolea
   );
 }
 
+interface BoxProps extends Pick<Props, 'index' | 'actions'> {
+  field: SetField;
+  value: number | null;
+  mistyped: string | undefined;
+  invalid: boolean;
+}
+
+const SetBox = memo(function SetBox({
+  index,
+  field,
+  value,
+  mistyped,
+  invalid,
+  actions,
+}: BoxProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // Every keystroke is saved, but the box shows her own text until she leaves it, so that "2," keeps its comma.
+  const [typing, setTyping] = useState<string>();
+  return (
+    <Input
+      label={t('player.fieldOfSet', { field: t(`fields.${field.name}`), number: index + 1 })}
+      value={typing ?? mistyped ?? (value === null ? '' : field.show(value))}
+      placeholder={t('common.none')}
+      inputMode={field.name === 'reps' ? 'numeric' : 'decimal'}
+      returnKeyType="done"
+      selectTextOnFocus
+      invalid={invalid}
+      onChangeText={(text) => {
+        setTyping(text);
+        actions.change(index, (latest) => typedInto(field, text, latest));
+      }}
+      onBlur={() => {
+        setTyping(undefined);
+        actions.settle?.(index);
+      }}
+      boxStyle={[styles.cell, styles.box]}
+      style={styles.input}
+    />
+  );
+});
+
 export const SetRow = memo(function SetRow({
   index,
   set,
@@ -76,17 +118,9 @@ export const SetRow = memo(function SetRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // Every keystroke is saved, but the box shows her own text until she leaves it, so that "2," keeps its comma.
-  const [typing, setTyping] = useState<{ name: SetField['name']; text: string }>();
   const number = index + 1;
   const done = set.doneAt !== null && actions.toggle !== undefined;
   const problem = problemOf(set, fields);
-
-  function textOf({ name, show }: SetField): string {
-    if (typing?.name === name) return typing.text;
-    const value = set[name];
-    return set.mistyped?.[name] ?? (value === null ? '' : show(value));
-  }
 
   return (
     <Column gap="sm" style={[styles.row, done && styles.done, isNext && styles.next]}>
@@ -103,25 +137,12 @@ export const SetRow = memo(function SetRow({
         </Touchable>
         <Hint grow>{!actions.toggle ? '' : last ? formatSet(last, units) : t('common.none')}</Hint>
         {fields.map((field) => (
-          <Input
+          <SetBox
             key={field.name}
-            label={t('player.fieldOfSet', { field: t(`fields.${field.name}`), number })}
-            value={textOf(field)}
-            placeholder={t('common.none')}
-            inputMode={field.name === 'reps' ? 'numeric' : 'decimal'}
-            returnKeyType="done"
-            selectTextOnFocus
+            {...{ index, field, actions }}
+            value={set[field.name]}
+            mistyped={set.mistyped?.[field.name]}
             invalid={problem?.field === field.name}
-            onChangeText={(text) => {
-              setTyping({ name: field.name, text });
-              actions.change(index, (latest) => typedInto(field, text, latest));
-            }}
-            onBlur={() => {
-              setTyping(undefined);
-              actions.settle?.(index);
-            }}
-            boxStyle={[styles.cell, styles.box]}
-            style={styles.input}
           />
         ))}
         {actions.toggle && (

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Hint } from '@/components/ui/text';
 import { Input } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
-import { useAccount } from '@/context/account';
+import { useAccount, useAccountState } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
 import { changeExercise, swapExercise } from '@/domain/training/active/flow';
 import { isOpen, toLoggedSet, type ActiveExercise } from '@/domain/training/active/workout';
@@ -82,7 +82,9 @@ interface Props {
   logging: SetLogging;
 }
 
-export function ExercisePanel({ entry, index, logging }: Props): ReactNode {
+export function ExercisePanel({ entry: given, index, logging }: Props): ReactNode {
+  const entry =
+    useAccountState(({ drafts }) => drafts.workout?.exercises.find(({ key }) => key === given.key)) ?? given;
   const { t } = useTranslation();
   const open = useOpen();
   const trainee = useTrainee();

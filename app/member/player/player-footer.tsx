@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
@@ -31,8 +31,6 @@ export function PlayerFooter({ workout, logging, showsSets, onFinish }: Props): 
   const set = place && entry?.sets[place.set];
   const exercise = useExercises().get(entry?.item.exerciseId ?? '');
   const perSide = exercise?.perSide ?? false;
-  // The tick is painted first, and the rest timer follows it.
-  const showsRest = useDeferredValue(Boolean(timer && !timer.place));
 
   function nextButton(): ReactNode {
     if (!place || !set || !showsSets)
@@ -56,7 +54,7 @@ export function PlayerFooter({ workout, logging, showsSets, onFinish }: Props): 
           icon="checkmark-sharp"
           title={t('player.logThis', { set: formatSet(set, units) })}
           disabled={isMistyped(set)}
-          onPress={() => logging.toggle(place)}
+          onPress={() => logging.log(place)}
         />
       );
     const start = (): void => change((latest, now) => startCountdown(latest, place, perSide ? 2 : 1, now));
@@ -72,7 +70,7 @@ export function PlayerFooter({ workout, logging, showsSets, onFinish }: Props): 
 
   return (
     <Column grow>
-      {showsRest && timer && !timer.place && (
+      {timer && !timer.place && (
         <RestBar timer={timer} next={facts(titleOf(exercise), set && formatSet(set, units))} />
       )}
       {timer?.place ? <CountdownBar timer={timer} perSide={perSide} /> : nextButton()}

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -143,7 +143,9 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
 export function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
   const workout = useAccountState(({ drafts }) => drafts.workout);
-  if (workout) return <Player workout={workout} />;
+  // The panel follows its own sets, so a tick is painted first, and the totals and the rest timer follow it.
+  const lagging = useDeferredValue(workout);
+  if (workout) return <Player workout={lagging?.focus === workout.focus ? lagging : workout} />;
   return (
     <Screen centered>
       <EmptyState icon="barbell-outline" title={t('player.none')} text={t('player.noneText')} />

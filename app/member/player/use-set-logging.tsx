@@ -11,6 +11,8 @@ import { useChangeWorkout } from './use-change-workout';
 export interface SetLogging {
   /** Ticks an open set, or un-ticks a logged one. */
   toggle(place: SetPlace): void;
+  /** Only ticks, so that a double tap cannot undo itself. */
+  log(place: SetPlace): void;
   /** Checks a logged set that she has just edited. */
   settle(place: SetPlace): void;
   /** The first exercise with a logged set that is mistyped or has to be asked about, or -1. */
@@ -34,17 +36,20 @@ export function useSetLogging(): { logging: SetLogging; question: ReactNode } {
     return Boolean(weightKg);
   }
 
+  function press(place: SetPlace, whenLogged: typeof reopen): void {
+    Keyboard.dismiss();
+    change((workout, now) => {
+      const set = workout.exercises[place.exercise]?.sets[place.set];
+      if (set && !isOpen(set)) return whenLogged(workout, place);
+      if (!set || isMistyped(set) || isDoubted(workout, place)) return workout;
+      haptics.tick();
+      return tickSet(workout, place, now);
+    });
+  }
+
   const logging: SetLogging = {
-    toggle(place) {
-      Keyboard.dismiss();
-      change((workout, now) => {
-        const set = workout.exercises[place.exercise]?.sets[place.set];
-        if (set && !isOpen(set)) return reopen(workout, place);
-        if (!set || isMistyped(set) || isDoubted(workout, place)) return workout;
-        haptics.tick();
-        return tickSet(workout, place, now);
-      });
-    },
+    toggle: (place) => press(place, reopen),
+    log: (place) => press(place, (workout) => workout),
     settle: (place) =>
       change((workout) => {
         const set = workout.exercises[place.exercise]?.sets[place.set];

@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { useSubjectState } from '@/context/subject';
+import { useSubject, useSubjectState } from '@/context/subject';
 import type { History, RecordType, Stored } from '@/domain/records/history';
 import { unitsOf, type Units } from '@/domain/units/convert';
 import { selectHistory, selectorOf } from '@/store/selectors';
@@ -18,6 +18,12 @@ export function useProfile(): Stored<'profile'> {
   const [profile] = useRecords('profile');
   if (!profile) throw new Error('The profile was read before it had loaded.');
   return profile;
+}
+
+/** Tells a coach whose page this is. A member needs no telling. */
+export function useMemberName(): string | undefined {
+  const { name } = useProfile();
+  return useSubject().isOwn ? undefined : name;
 }
 
 export function useUnits(): Units {

@@ -1,5 +1,6 @@
 import { addDays, daysBetween, startOfWeek, type IsoDate } from '../calendar';
 import { groupBy, sum } from '../collections';
+import { streakDays } from '../habits/streak';
 import { EPSILON } from '../units/convert';
 import type { Goal } from './goal';
 import { readingsFor, type AnyGoal, type GoalEvidence } from './readings';
@@ -17,6 +18,8 @@ export interface GoalProgress {
 
 /** Such a goal is met or not in each period, and is never achieved for good. */
 export const isOngoing = ({ repeats, maintains }: Goal): boolean => repeats || maintains;
+
+export const isDaily = ({ type }: Pick<Goal, 'type'>): boolean => type === 'steps' || type === 'habitStreak';
 
 const isInBand = ({ target }: Pick<Goal, 'target'>, kg: number): boolean =>
   Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
@@ -77,12 +80,12 @@ export interface Period {
 }
 
 /**
- * Each day of a steps goal, or each week of a workout or maintenance goal, from its start to today. A week of
+ * Each day of a steps or streak goal, or each week of a workout or maintenance goal, from its start to today. A week of
  * maintenance is judged on its mean weight, and is left out if she did not weigh in.
  */
 export function periodsOf(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): Period[] {
   const weekStart = evidence.profile[0]?.weekStart ?? 1;
-  const days = goal.type === 'steps' ? 1 : 7;
+  const days = isDaily(goal) ? 1 : 7;
   const periodOf = (date: IsoDate): IsoDate => (days === 1 ? date : startOfWeek(date, weekStart));
   const first = periodOf(goal.startDate);
   const readings = readingsFor(goal, evidence, today).past.filter(
@@ -90,8 +93,14 @@ export function periodsOf(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate)
   );
   const inPeriod = groupBy(readings, ({ date }) => periodOf(date));
   const count = Math.max(0, Math.floor(daysBetween(first, today) / days) + 1);
+  const dates = Array.from({ length: count }, (_, index) => addDays(first, index * days));
 
-  return Array.from({ length: count }, (_, index) => addDays(first, index * days)).flatMap((date) => {
+  if (goal.type === 'habitStreak') {
+    const logs = evidence.habitLog.filter(({ habitId }) => habitId === goal.habitId);
+    const streaks = new Map(streakDays(logs).map(({ log, streak }) => [log.date, streak]));
+    return dates.map((date) => ({ date, value: streaks.get(date) ?? 0, met: streaks.has(date) }));
+  }
+  return dates.flatMap((date) => {
     const values = inPeriod.get(date)?.map(({ value }) => value) ?? [];
     if (goal.maintains && values.length === 0) return [];
     const value = goal.maintains ? sum(values) / values.length : Math.max(0, ...values);

@@ -72,3 +72,19 @@ test('raising a repeating target keeps the days that were met', () => {
   const stepCount = ['2027-06-14', TODAY].map((date) => ({ date, source: 'manual', steps: 8000 }));
   expect(periodsOf(again, historyOf({ stepCount }), TODAY).map(({ met }) => met)).toEqual([true, false]);
 });
+
+test('a streak goal lists each day, and a day short of its target as not met', () => {
+  const habitId = '7d0c1f0e-5b1a-4c56-9a53-0d6f2b8e4a11';
+  const goal = { type: 'habitStreak', habitId, target: 7, startDate: '2027-06-13' };
+  const habitLog = [8, 8, 3, 8].map((count, day) => ({
+    habitId,
+    date: addDays(TODAY, day - 3),
+    count,
+    target: 8,
+  }));
+  expect(periodsOf(goal, historyOf({ habitLog }), TODAY)).toEqual([
+    { date: '2027-06-13', value: 2, met: true },
+    { date: '2027-06-14', value: 0, met: false },
+    { date: TODAY, value: 1, met: true },
+  ]);
+});

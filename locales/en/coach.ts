@@ -9,7 +9,7 @@ export const coach = {
   filter: { all: 'All {{total}}', needsPlan: 'No plan {{total}}', health: 'Health {{total}}' },
   healthFlag: 'Health',
   painOn: 'Pain reported on {{date}}',
-  kept: '{{percent}} done',
+  kept: '{{percent}} adherence',
   chooseMember: 'Choose a member',
   chooseMemberText: 'See their plan, workouts and progress, or assign what comes next.',
 

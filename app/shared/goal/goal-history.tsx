@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Hint } from '@/components/ui/text';
 import { compareText } from '@/domain/calendar';
-import { periodsOf } from '@/domain/goals/progress';
+import { isDaily, periodsOf } from '@/domain/goals/progress';
 import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
 import type { TrackedGoal } from '@/hooks/use-goals';
 import { useHistory, useUnits } from '@/hooks/use-history';
@@ -76,9 +76,8 @@ export function PeriodList({ goal }: { goal: TrackedGoal }): ReactNode {
   const units = useUnits();
   const periods = periodsOf(goal, useHistory(GOAL_EVIDENCE), useToday()).slice(-MOST_ROWS).reverse();
   if (periods.length === 0) return null;
-  const isDaily = goal.type === 'steps';
   return (
-    <Section title={t(isDaily ? 'goals.dayByDay' : 'history.weekByWeek')}>
+    <Section title={t(isDaily(goal) ? 'goals.dayByDay' : 'history.weekByWeek')}>
       <ListCard>
         {periods.map(({ date, value, met }, index) => {
           const unmet = goal.maintains
@@ -91,7 +90,9 @@ export function PeriodList({ goal }: { goal: TrackedGoal }): ReactNode {
               key={date}
               title={formatGoalValue(goal, value, units)}
               detail={
-                isDaily ? formatDate(date, 'medium') : t('goals.weekOf', { date: formatDate(date, 'short') })
+                isDaily(goal)
+                  ? formatDate(date, 'medium')
+                  : t('goals.weekOf', { date: formatDate(date, 'short') })
               }
               trailing={
                 <Chip

@@ -15,8 +15,10 @@ import { useSubject } from '@/context/subject';
 import { isOngoing } from '@/domain/goals/progress';
 import { useRun } from '@/hooks/use-action';
 import { useGoals, type TrackedGoal } from '@/hooks/use-goals';
+import { useMemberName } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { formatDate } from '@/locales/dates';
+import { facts } from '@/locales/prescription';
 import { CountDialog } from './count-dialog';
 import { EntryList, GoalChart, PeriodList } from './goal-history';
 import { WeightOutlook } from './weight-outlook';
@@ -57,6 +59,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   const run = useRun();
   const { store } = useAccount();
   const { isOwn } = useSubject();
+  const memberName = useMemberName();
   const goal = useGoals().find(({ id }) => id === route.params.goalId);
   if (!goal) return <MissingScreen />;
 
@@ -84,7 +87,10 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   return (
     <Screen
       title={t('sync.record.goal')}
-      subtitle={deadline ? t('goals.deadlineOn', { date: formatDate(deadline, 'full') }) : undefined}
+      subtitle={facts(
+        memberName ?? false,
+        deadline !== null && t('goals.deadlineOn', { date: formatDate(deadline, 'full') }),
+      )}
       actions={actions}
       footer={isOwn && status === 'active' && type !== 'workoutsPerWeek' && <LogButton goal={goal} />}
     >
@@ -97,7 +103,9 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
       ) : (
         <GoalChart goal={goal} />
       )}
-      {(isOngoing(goal) || type === 'workoutsPerWeek') && <PeriodList goal={goal} />}
+      {(isOngoing(goal) || type === 'workoutsPerWeek' || type === 'habitStreak') && (
+        <PeriodList goal={goal} />
+      )}
       {hasEntries && <EntryList goal={goal} />}
       {isOwn && (
         <Button

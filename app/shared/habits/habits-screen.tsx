@@ -9,6 +9,7 @@ import { Stepper } from '@/components/ui/stepper';
 import { Hint } from '@/components/ui/text';
 import { useAccount } from '@/context/account';
 import { useSubject } from '@/context/subject';
+import { useMemberName } from '@/hooks/use-history';
 import { useToast } from '@/context/toast';
 import { addDays } from '@/domain/calendar';
 import type { Stored } from '@/domain/records/history';
@@ -29,6 +30,7 @@ export function HabitsScreen(): ReactNode {
   const swipe = useSwipe();
   const { store } = useAccount();
   const { isOwn } = useSubject();
+  const memberName = useMemberName();
   const habits = useActiveHabits();
   const goals = useGoals();
   const [daysBack, setDaysBack] = useState(0);
@@ -74,7 +76,7 @@ export function HabitsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('habits.title')}>
+    <Screen title={t('habits.title')} subtitle={memberName}>
       {habits.length === 0 ? (
         <EmptyState icon="checkmark-done" title={t('habits.none')} text={t('habits.noneText')} />
       ) : (

@@ -18,7 +18,7 @@ import { isoDate } from '@/domain/fields';
 import { REVIEW_EVIDENCE, reviewWeek, type Focus } from '@/domain/review';
 import { useBadgeStandings } from '@/hooks/use-badge-standings';
 import { useGoals } from '@/hooks/use-goals';
-import { useHistory, useProfile, useUnits } from '@/hooks/use-history';
+import { useHistory, useMemberName, useProfile, useUnits } from '@/hooks/use-history';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
@@ -72,12 +72,13 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
   const badges = useBadgeStandings().filter(
     ({ award }) => award && award.date >= weekStart && award.date <= weekEnd,
   );
+  const memberName = useMemberName();
   const { trend, weighIns, workouts, habits, records, focus } = review;
   const weight = (kg: number): string => formatWeight(kg, units);
   const goTo = (days: number) => () => navigation.setParams({ week: addDays(weekStart, days) } as never);
 
   return (
-    <Screen title={t('review.title')}>
+    <Screen title={t('review.title')} subtitle={memberName}>
       <Stepper
         title={t('plans.weekRange', {
           from: formatDate(weekStart, 'short'),

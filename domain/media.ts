@@ -11,8 +11,12 @@ export const MAX_PHOTO_MEGAPIXELS = 50;
 export const PHOTO_SIDE = 1600;
 
 /** What an upload is for decides how it is checked, and who may see it once it is in use. */
-export const MEDIA_PURPOSES = ['exerciseVideo', 'progressPhoto'] as const;
-export type MediaPurpose = (typeof MEDIA_PURPOSES)[number];
+export const MEDIA_KINDS = {
+  exerciseVideo: 'video',
+  progressPhoto: 'photo',
+} as const;
+export type MediaPurpose = keyof typeof MEDIA_KINDS;
+export const MEDIA_PURPOSES = Object.keys(MEDIA_KINDS) as MediaPurpose[];
 
 export const mediaSchema = z.object({
   key: id,
@@ -33,13 +37,13 @@ export const mediaUrl = (key: string): string => `/media/${key}`;
 export const mediaKeyOf = (url: string): string => url.slice(mediaUrl('').length);
 
 const SIZE_LIMITS = {
-  exerciseVideo: { max: MAX_VIDEO_MB, code: 'videoTooLarge' },
-  progressPhoto: { max: MAX_PHOTO_MB, code: 'photoTooLarge' },
+  video: { max: MAX_VIDEO_MB, code: 'videoTooLarge' },
+  photo: { max: MAX_PHOTO_MB, code: 'photoTooLarge' },
 } as const;
 
-export const maxBytesOf = (purpose: MediaPurpose): number => SIZE_LIMITS[purpose].max * MEGABYTE;
+export const maxBytesOf = (purpose: MediaPurpose): number => SIZE_LIMITS[MEDIA_KINDS[purpose]].max * MEGABYTE;
 
 export function checkSize(purpose: MediaPurpose, bytes: number): void {
-  const { max, code } = SIZE_LIMITS[purpose];
+  const { max, code } = SIZE_LIMITS[MEDIA_KINDS[purpose]];
   if (bytes > maxBytesOf(purpose)) refuse(code, 'file', { max });
 }

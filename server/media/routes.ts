@@ -1,9 +1,10 @@
-import { MAX_PHOTO_MB, MAX_VIDEO_MB, mediaLinkSchema, mediaSchema } from '@/domain/media';
+import { z } from 'zod';
+import { MAX_PHOTO_MB, MAX_VIDEO_MB, MEDIA_PURPOSES, mediaLinkSchema, mediaSchema } from '@/domain/media';
 import { refuse } from '@/domain/problem';
-import { coaches } from '../access';
 import type { Db, Tables } from '../db/schema';
 import { route } from '../http/route';
 import { isLiveLink, LINK_MS, linkQuery, linkTo } from './links';
+import { PURPOSE_RULES } from './purposes';
 import { receiveFile } from './receive';
 import { storeUpload } from './uploads';
 
@@ -24,19 +25,23 @@ const isOpenToAll = ({ purpose, status }: MediaRow): boolean =>
 async function mayRead(db: Db, media: MediaRow, readerId: string | undefined): Promise<boolean> {
   const { purpose, status, uploadedBy } = media;
   if (isOpenToAll(media)) return true;
-  if (!readerId || !uploadedBy) return false;
+  if (!readerId) return false;
   if (readerId === uploadedBy) return true;
-  return purpose === 'progressPhoto' && status === 'attached' && coaches(db, readerId, uploadedBy);
+  return status === 'attached' && PURPOSE_RULES[purpose].mayRead(db, readerId, media);
 }
 
 export const mediaRoutes = [
   route('POST /media', {
-    summary: `Upload a member's photo (up to ${MAX_PHOTO_MB} MB) or a staff video (up to ${MAX_VIDEO_MB} MB), as the multipart field "file". It is private until attached`,
+    summary: `Upload a photo (up to ${MAX_PHOTO_MB} MB) or a video (up to ${MAX_VIDEO_MB} MB), as the multipart field "file". It is private until attached`,
     access: 'signedIn',
+    query: z.object({
+      purpose: z.enum(MEDIA_PURPOSES).optional().describe("By default, a member's photo or a staff video."),
+    }),
     reply: mediaSchema,
-    async handle({ services, caller, request, response, limit }) {
+    async handle({ services, caller, query, request, response, limit }) {
       await limit('upload', caller.id);
-      const purpose = caller.role === 'member' ? 'progressPhoto' : 'exerciseVideo';
+      const purpose = query.purpose ?? (caller.role === 'member' ? 'progressPhoto' : 'exerciseVideo');
+      if (!PURPOSE_RULES[purpose].uploaders.includes(caller.role)) refuse('forbidden');
       return storeUpload(services, { uploadedBy: caller.id, purpose }, (path) =>
         receiveFile(request, response, purpose, path),
       );

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { DAY_MS } from '@/domain/calendar';
-import { mediaUrl, type Media, type MediaPurpose } from '@/domain/media';
+import { MEDIA_KINDS, MEDIA_PURPOSES, mediaUrl, type Media, type MediaPurpose } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import { newSecret } from '../auth/secrets';
 import { enqueue, type Job } from '../jobs/queue';
 import type { Services, Tx } from '../services';
 import { inspectPhoto } from './inspect-photo';
-import { inspectVideo, type Inspected } from './inspect-video';
+import { inspectVideo } from './inspect-video';
 
-const INSPECTORS: Record<MediaPurpose, (path: string) => Promise<Inspected>> = {
-  exerciseVideo: inspectVideo,
-  progressPhoto: inspectPhoto,
-};
+const INSPECTORS = { video: inspectVideo, photo: inspectPhoto };
 
 /** Deletes an upload, unless it is in use. */
 export const sweepMediaJob: Job<{ key: string }> = {
@@ -43,7 +40,10 @@ export async function storeUpload(
   try {
     const path = await media.incoming(key);
     await write(path);
-    const facts = { ...(await INSPECTORS[uploader.purpose](path)), bytes: (await stat(path)).size };
+    const facts = {
+      ...(await INSPECTORS[MEDIA_KINDS[uploader.purpose]](path)),
+      bytes: (await stat(path)).size,
+    };
     await media.keep(key);
     await db
       .insertInto('media')
@@ -63,16 +63,18 @@ export async function storeUpload(
   }
 }
 
-/** Puts a pending upload to use, once. Anyone else's is not found. */
+/** Puts a pending upload to use, once, for any purpose that takes its kind of file. Anyone else's is not found. */
 export async function attachUpload(
   tx: Tx,
   key: string,
   { uploadedBy, purpose }: Uploader,
 ): Promise<Pick<Media, 'bytes' | 'durationSec'>> {
+  const alike = MEDIA_PURPOSES.filter((other) => MEDIA_KINDS[other] === MEDIA_KINDS[purpose]);
   const attached = await tx.db
     .updateTable('media')
-    .set({ status: 'attached' })
-    .where((eb) => eb.and({ id: key, uploadedBy, purpose, status: 'pending' }))
+    .set({ status: 'attached', purpose })
+    .where((eb) => eb.and({ id: key, uploadedBy, status: 'pending' }))
+    .where('purpose', 'in', alike)
     .returning(['bytes', 'durationSec'])
     .executeTakeFirst();
   return attached ?? refuse('notFound', 'key');

@@ -5,6 +5,8 @@ import { refuse } from './problem';
 export const MEGABYTE = 2 ** 20;
 export const MAX_VIDEO_MB = 100;
 export const MAX_VIDEO_MINUTES = 20;
+export const MAX_RECORDING_MB = 1000;
+export const MAX_RECORDING_MINUTES = 200;
 export const MAX_PHOTO_MB = 10;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 /** A photo's longer side, in pixels, as it is kept. */
@@ -14,6 +16,8 @@ export const PHOTO_SIDE = 1600;
 export const MEDIA_KINDS = {
   exerciseVideo: 'video',
   progressPhoto: 'photo',
+  postImage: 'photo',
+  replay: 'recording',
 } as const;
 export type MediaPurpose = keyof typeof MEDIA_KINDS;
 export const MEDIA_PURPOSES = Object.keys(MEDIA_KINDS) as MediaPurpose[];
@@ -38,6 +42,7 @@ export const mediaKeyOf = (url: string): string => url.slice(mediaUrl('').length
 
 const SIZE_LIMITS = {
   video: { max: MAX_VIDEO_MB, code: 'videoTooLarge' },
+  recording: { max: MAX_RECORDING_MB, code: 'videoTooLarge' },
   photo: { max: MAX_PHOTO_MB, code: 'photoTooLarge' },
 } as const;
 

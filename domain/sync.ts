@@ -61,8 +61,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   /** The listener's own records have changed. */
   z.object({ type: z.literal('sync'), cursor: counter }),
-  /** Something that the server holds for her has changed: a member's records, or else her account or a catalogue. */
-  z.object({ type: z.literal('stale'), memberId: id.optional() }),
+  /** Something that the server holds for her has changed: a member's records, the routes under `/<topic>`, or else anything. */
+  z.object({ type: z.literal('stale'), memberId: id.optional(), topic: z.string().optional() }),
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
 

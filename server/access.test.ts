@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { RECORD_TYPES } from '@/domain/records/registry';
+import { addCommunity, addPost } from '@/test/communities';
+import { addClass, book, CLASS, openSlot, timing } from '@/test/meetings';
 import { putSamples } from '@/test/samples';
 import { startServer } from '@/test/server';
 import { film, NEW_EXERCISE } from '@/test/videos';
@@ -32,6 +34,36 @@ async function filmedExercise({ server, ownCoach }) {
 }
 const herExercise = (body) =>
   only(['ownCoach', 'admin'], 403, async (world) => ({ ...(await filmedExercise(world)), body }));
+
+/** `refusal` may also be a function, from each person to her status. */
+const byRole = (roles) => (who) => (roles.includes(who) ? 404 : 403);
+const herSlot = only(['ownCoach'], byRole(COACHES), async ({ server, ownCoach }) => ({
+  params: { slotId: (await openSlot(server, ownCoach)).id },
+}));
+const theirSession = only(['owner', 'ownCoach'], 404, async ({ server, owner, ownCoach }) => {
+  const { id, roomId } = await book(server, owner, ownCoach);
+  return { params: { sessionId: id, roomId } };
+});
+const aClass =
+  (body) =>
+  async ({ server, ownCoach }) => ({
+    params: { classId: (await addClass(server, ownCoach)).id },
+    body: body?.(server),
+  });
+const herClass = (body) => only(['ownCoach'], byRole(COACHES), aClass(body));
+
+/** Only the owner has joined the community, and she wrote its one post and comment. */
+const aPost =
+  (body) =>
+  async ({ admin, owner }) => {
+    const communityId = await addCommunity(admin, [owner]);
+    const { id: postId } = await addPost(owner, communityId);
+    const commentId = randomUUID();
+    await owner.post(`/posts/${postId}/comments`, { id: commentId, body: 'And another thing' });
+    return { params: { communityId, postId, commentId }, body };
+  };
+const STAFF = [...COACHES, 'admin'];
+const insiders = (refusal, body) => only(['owner', ...STAFF], refusal, aPost(body));
 
 const ROUTE_ACCESS = {
   'GET /health': anyone,
@@ -70,6 +102,45 @@ const ROUTE_ACCESS = {
   'DELETE /plan-templates/:templateId': only(COACHES, 403, () => ({ params: { templateId: randomUUID() } })),
   'PUT /members/:id/plans/:planId': only(['ownCoach'], 404),
   'GET /badges': signedIn,
+  'GET /slots': only(COACHES),
+  'POST /slots': only(COACHES),
+  'DELETE /slots/:slotId': herSlot,
+  'POST /slots/:slotId/reopen': herSlot,
+  'GET /experts': only(MEMBERS),
+  'GET /experts/:expertId/slots': only(MEMBERS, 403, ({ ownCoach }) => ({
+    params: { expertId: ownCoach.id },
+  })),
+  'POST /sessions': only(MEMBERS),
+  'GET /sessions': signedIn,
+  'POST /sessions/:sessionId/cancel': theirSession,
+  'GET /appointments': signedIn,
+  'GET /classes': signedIn,
+  'GET /classes/:classId': only(SIGNED_IN, 403, aClass()),
+  'PUT /classes/:classId': herClass((server) => ({ ...CLASS, ...timing(server) })),
+  'POST /classes/:classId/cancel': herClass(),
+  'PUT /classes/:classId/replay': herClass(() => ({ key: null })),
+  'PUT /classes/:classId/registration': only(MEMBERS, 403, aClass()),
+  'GET /rooms/:roomId': theirSession,
+  'PUT /rooms/:roomId/presence': theirSession,
+  'DELETE /rooms/:roomId/presence': theirSession,
+  'POST /rooms/:roomId/end': theirSession,
+  'GET /communities': signedIn,
+  'PUT /communities/:communityId': only(['admin'], 403, aPost()),
+  'DELETE /communities/:communityId': only(['admin'], 403, aPost()),
+  'PUT /communities/:communityId/membership': only(MEMBERS, 403, aPost()),
+  'GET /communities/:communityId/posts': insiders(403),
+  // Once the admin has used the id, it is merely invalid for the others who are let in.
+  'POST /communities/:communityId/posts': insiders(403, { id: randomUUID(), body: 'Hello' }),
+  'GET /posts/:postId': insiders(404),
+  'DELETE /posts/:postId': only(['owner'], 404, aPost()),
+  'PUT /posts/:postId/like': insiders(404, { liked: true }),
+  'GET /posts/:postId/comments': insiders(404),
+  'POST /posts/:postId/comments': insiders(404, { id: randomUUID(), body: 'Hello' }),
+  // The admin goes first, and leaves the rest nothing to delete. The communities' own tests try each.
+  'DELETE /post-comments/:commentId': only(['admin'], 404, aPost()),
+  'POST /posts/:postId/reports': only(MEMBERS, 403, aPost()),
+  'PUT /posts/:postId/hidden': only(STAFF, 403, aPost()),
+  'GET /moderation': only(STAFF),
   'POST /exercises': only([...COACHES, 'admin']),
   'PUT /exercises/:exerciseId': herExercise(NEW_EXERCISE),
   'PUT /exercises/:exerciseId/retired': herExercise({ retired: true }),
@@ -137,11 +208,12 @@ test.each(Object.keys(ROUTE_ACCESS))('%s lets in only those whom it should', asy
   const known = { id: world.owner.id, memberId: world.owner.id, ...params };
   const path = pattern.replace(/:(\w+)/g, (_, name) => known[name] ?? world.rows[name.slice(0, -2)].id);
 
+  const refusalOf = typeof refusal === 'function' ? refusal : () => refusal;
   const [got, wanted] = [{}, {}];
   for (const who of EVERYONE) {
     const { status } = await world[who].call(method, path, body);
     got[who] = status < 500 && ![401, 403, 404].includes(status) ? 'let in' : status;
-    wanted[who] = allowed.includes(who) ? 'let in' : who === 'anonymous' ? 401 : refusal;
+    wanted[who] = allowed.includes(who) ? 'let in' : who === 'anonymous' ? 401 : refusalOf(who);
   }
   expect(got).toEqual(wanted);
 });

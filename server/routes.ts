@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { serviceInfoSchema } from '@/domain/people/account';
 import { authRoutes } from './auth/routes';
 import { catalogueRoutes } from './catalogue/routes';
+import { classRoutes } from './classes/routes';
 import { commentRoutes } from './comments/routes';
+import { moderationRoutes } from './communities/moderation-routes';
+import { postRoutes } from './communities/post-routes';
+import { communityRoutes } from './communities/routes';
 import { demoSignIns } from './demo/people';
 import { exerciseRoutes } from './exercises/routes';
 import { describeApi } from './http/openapi';
@@ -12,6 +16,8 @@ import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
 import { planRoutes } from './plans/routes';
 import { recordRoutes } from './records/routes';
+import { roomRoutes } from './rooms/routes';
+import { sessionRoutes } from './sessions/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
 
@@ -56,6 +62,12 @@ export const ROUTES: readonly Route[] = [
   ...planEditRoutes,
   ...planRoutes,
   ...commentRoutes,
+  ...sessionRoutes,
+  ...classRoutes,
+  ...roomRoutes,
+  ...communityRoutes,
+  ...postRoutes,
+  ...moderationRoutes,
   ...catalogueRoutes,
   ...exerciseRoutes,
   ...mediaRoutes,

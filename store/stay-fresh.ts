@@ -26,6 +26,8 @@ function onFrame({ store, queries }: Account, frame: ServerFrame): void {
     void queries.invalidateQueries(undefined, { cancelRefetch: false });
   } else if (frame.type === 'sync') {
     if (frame.cursor > store.redux.getState().position.cursor) void store.sync();
+  } else if (frame.topic) {
+    void queries.invalidateQueries({ queryKey: frame.topic.split('/') });
   } else if (frame.memberId) {
     void queries.invalidateQueries({ queryKey: memberKey(frame.memberId) });
     void queries.invalidateQueries({ queryKey: ['members'], exact: true });

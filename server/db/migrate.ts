@@ -4,6 +4,8 @@ import * as catalogues from './migrations/002-catalogues';
 import * as records from './migrations/003-records';
 import * as media from './migrations/004-media';
 import * as photos from './migrations/005-photos';
+import * as meetings from './migrations/010-meetings';
+import * as communities from './migrations/011-communities';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -13,6 +15,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-records': records,
   '004-media': media,
   '005-photos': photos,
+  '010-meetings': meetings,
+  '011-communities': communities,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -6,6 +6,8 @@ import type { RecordType, RecordValues } from '@/domain/records/history';
 import type { Verdict } from '@/domain/sync';
 import type { Exercise } from '@/domain/training/exercise';
 import type { Template } from '@/domain/training/template';
+import type { CommunityTables } from './community-tables';
+import type { MeetingTables } from './meeting-tables';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -75,7 +77,7 @@ export type LinkPurpose = 'confirm' | 'signIn' | 'reset' | 'invite' | 'firstAdmi
 
 type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string; userId: string } };
 
-export interface Tables extends RecordTables {
+export interface Tables extends RecordTables, MeetingTables, CommunityTables {
   service: { id: 1; epoch: string; catalogueHash: string; isDemo: Flag };
   account: AccountTable;
   signIn: { id: string; userId: string; byLink: Flag; createdAt: number };

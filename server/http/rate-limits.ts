@@ -10,6 +10,8 @@ const LIMITS = {
   anonymous: { points: 600, duration: 60 },
   signUp: { points: 60, duration: 3600 },
   password: { points: 15, duration: 900 },
+  /** Posts, comments and reports by one user. */
+  posting: { points: 120, duration: 3600 },
   /** Links mailed to one address. */
   mail: { points: 5, duration: 900 },
   /** Files sent by one user. */

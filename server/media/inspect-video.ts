@@ -25,7 +25,7 @@ async function checkTracks(input: Input, isMp4: boolean): Promise<void> {
 }
 
 /** Refuses a file unless every phone and browser can play it, and strips its metadata. Nothing is decoded. */
-export async function inspectVideo(path: string): Promise<Inspected> {
+export async function inspectVideo(path: string, maxMinutes = MAX_VIDEO_MINUTES): Promise<Inspected> {
   // Loaded on first use, since it would add to every start.
   const bunny = await import('mediabunny');
   bunny.Logging.level = bunny.LogLevel.Silent;
@@ -40,7 +40,7 @@ export async function inspectVideo(path: string): Promise<Inspected> {
     await checkTracks(input, isMp4);
     const seconds = await input.computeDuration();
     if (!(seconds > 0)) refuse('videoDamaged', 'file');
-    if (seconds > MAX_VIDEO_MINUTES * 60) refuse('videoTooLong', 'file', { max: MAX_VIDEO_MINUTES });
+    if (seconds > maxMinutes * 60) refuse('videoTooLong', 'file', { max: maxMinutes });
     await blankMetadata(path);
     // A MOV is the same inside, and more browsers accept it under this type than under its own.
     return { contentType: 'video/mp4', durationSec: Math.max(1, Math.round(seconds)) };

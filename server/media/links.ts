@@ -2,6 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
 import { HOUR_MS } from '@/domain/calendar';
 import { mediaUrl, type MediaLink } from '@/domain/media';
+import type { Tables } from '../db/schema';
 
 export const LINK_MS = HOUR_MS;
 
@@ -15,11 +16,13 @@ interface Linked {
 const sign = ({ linkSecret }: Linked, expires: string): string =>
   createHmac('sha256', linkSecret).update(expires).digest('base64url');
 
-export function linkTo(media: Linked, now: number): MediaLink {
-  const expires = String(now + LINK_MS);
+export function linkTo(media: Tables['media'], now: number): MediaLink {
+  // A replay may outlast an ordinary link, and is fetched bit by bit as it plays.
+  const lasts = LINK_MS + (media.purpose === 'replay' ? 1000 * (media.durationSec ?? 0) : 0);
+  const expires = String(now + lasts);
   return {
     url: `${mediaUrl(media.id)}?expires=${expires}&signature=${sign(media, expires)}`,
-    expiresAt: new Date(now + LINK_MS).toISOString(),
+    expiresAt: new Date(now + lasts).toISOString(),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { MediaPurpose } from '@/domain/media';
 import type { Role } from '@/domain/people/account';
 import { coaches } from '../access';
+import { seesPostImage } from '../communities/queries';
 import type { Db, Tables } from '../db/schema';
 
 interface PurposeRules {
@@ -11,6 +12,11 @@ interface PurposeRules {
 
 export const PURPOSE_RULES: Record<MediaPurpose, PurposeRules> = {
   exerciseVideo: { uploaders: ['coach', 'admin'], mayRead: async () => true },
+  postImage: {
+    uploaders: ['member', 'coach', 'admin'],
+    mayRead: (db, readerId, { id }) => seesPostImage(db, readerId, id),
+  },
+  replay: { uploaders: ['coach'], mayRead: async () => true },
   progressPhoto: {
     uploaders: ['member'],
     mayRead: (db, readerId, { uploadedBy }) => coaches(db, readerId, uploadedBy ?? ''),

@@ -20,7 +20,7 @@ const findMedia = (db: Db, key: string): Promise<MediaRow | undefined> =>
 
 /** Only these get links, since a link works for whoever holds it. */
 const isOpenToAll = ({ purpose, status }: MediaRow): boolean =>
-  purpose === 'exerciseVideo' && status === 'attached';
+  (purpose === 'exerciseVideo' || purpose === 'replay') && status === 'attached';
 
 async function mayRead(db: Db, media: MediaRow, readerId: string | undefined): Promise<boolean> {
   const { purpose, status, uploadedBy } = media;
@@ -49,7 +49,8 @@ export const mediaRoutes = [
   }),
 
   route('GET /media/:key/link', {
-    summary: "A short-lived link to an exercise's video, for a player that sends no headers",
+    summary:
+      "A short-lived link to an exercise's video or a class's replay, for a player that sends no headers",
     access: 'signedIn',
     reply: mediaLinkSchema,
     async handle({ services, params }) {

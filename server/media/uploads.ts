@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { DAY_MS } from '@/domain/calendar';
-import { MEDIA_KINDS, MEDIA_PURPOSES, mediaUrl, type Media, type MediaPurpose } from '@/domain/media';
+import {
+  MAX_RECORDING_MINUTES,
+  MEDIA_KINDS,
+  MEDIA_PURPOSES,
+  mediaUrl,
+  type Media,
+  type MediaPurpose,
+} from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import { newSecret } from '../auth/secrets';
 import { enqueue, type Job } from '../jobs/queue';
@@ -9,7 +16,11 @@ import type { Services, Tx } from '../services';
 import { inspectPhoto } from './inspect-photo';
 import { inspectVideo } from './inspect-video';
 
-const INSPECTORS = { video: inspectVideo, photo: inspectPhoto };
+const INSPECTORS = {
+  video: inspectVideo,
+  recording: (path: string) => inspectVideo(path, MAX_RECORDING_MINUTES),
+  photo: inspectPhoto,
+};
 
 /** Deletes an upload, unless it is in use. */
 export const sweepMediaJob: Job<{ key: string }> = {

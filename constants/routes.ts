@@ -39,13 +39,17 @@ export type LibraryRoutes = {
   Exercise: { exerciseId: string };
 };
 
+export type CoachView = 'chat';
+
 export type MemberTabs = {
   Today: undefined;
   Plans: { view?: 'week' | 'plans' | 'history' } | undefined;
   Progress: { view?: 'goals' | 'body' | 'training' | 'badges' } | undefined;
+  Coach: { view?: CoachView } | undefined;
 };
 
 export type MemberRoutes = {
+  EarlierChat: { threadId: string };
   Library: undefined;
   Player: undefined;
   WorkoutFeedback: { logId: string };
@@ -63,12 +67,14 @@ export type MemberRoutes = {
 export type CoachTabs = {
   Members: { selected?: string } | undefined;
   Templates: { selected?: string } | undefined;
+  Messages: { selected?: string } | undefined;
   Exercises: { selected?: string } | undefined;
   More: undefined;
 };
 
 export type CoachRoutes = {
   Member: { memberId: string };
+  Thread: { memberId: string };
   /** With a member, it starts by choosing a plan. With a template, it starts by choosing members. */
   Assign: { memberId?: string; templateId?: string };
 };

@@ -15,6 +15,7 @@ export const PHOTO_SIDE = 1600;
 /** What an upload is for decides how it is checked, and who may see it once it is in use. */
 export const MEDIA_KINDS = {
   exerciseVideo: 'video',
+  chatImage: 'photo',
   progressPhoto: 'photo',
   postImage: 'photo',
   replay: 'recording',

@@ -65,6 +65,8 @@ export type ProblemCode =
   | 'wrongCredentials'
   | 'wrongPassword'
   | 'linkExpired'
+  | 'deactivated'
+  | 'noCoach'
   | 'emailTaken'
   | 'alreadyOnboarded'
   | 'rateLimited'

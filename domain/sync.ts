@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CHAT_FRAMES } from './chat/frames';
 import { id, text, whole } from './fields';
 import type { Problem } from './problem';
 import type { RecordType, RecordValues } from './records/history';
@@ -63,6 +64,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('sync'), cursor: counter }),
   /** Something that the server holds for her has changed: a member's records, the routes under `/<topic>`, or else anything. */
   z.object({ type: z.literal('stale'), memberId: id.optional(), topic: z.string().optional() }),
+  ...CHAT_FRAMES,
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
 

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { clientFrameSchema } from '@/domain/chat/frames';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { addCommunity, addPost } from '@/test/communities';
 import { addClass, book, CLASS, openSlot, timing } from '@/test/meetings';
 import { putSamples } from '@/test/samples';
 import { startServer } from '@/test/server';
+import { listenAs, openSocket } from '@/test/socket';
 import { film, NEW_EXERCISE } from '@/test/videos';
 import { ROUTES } from './routes';
 
@@ -89,6 +91,10 @@ const ROUTE_ACCESS = {
   'GET /members/:id/goals': ownerOrCoach,
   'GET /members/:id/badges': ownerOrCoach,
   'GET /members/:id/records': ownerOrCoach,
+  'GET /threads': signedIn,
+  'GET /threads/:threadId/messages': only(['owner', 'ownCoach'], 404, async ({ owner }) => ({
+    params: await owner.get('/me'),
+  })),
   'GET /members': only(COACHES),
   'POST /plan-assignments': only(COACHES),
   'POST /me/plans': only(MEMBERS),
@@ -235,6 +241,28 @@ test('a member with no coach is open to nobody else', async () => {
     ).toEqual(new Set());
   }
 });
+
+test.each(clientFrameSchema.options.map(({ shape }) => shape.type.value))(
+  'the socket event %s is taken from, and heard by, only the two in the thread',
+  async (type) => {
+    const world = await makeWorld();
+    const sockets = {};
+    for (const who of SIGNED_IN) sockets[who] = await listenAs(world.server, world[who]);
+    const { threadId } = await world.owner.get('/me');
+    await sockets.owner.say('First');
+    const { id: messageId } = await sockets.ownCoach.say('Second', { threadId });
+    const frame = () => ({ type, threadId, messageId, clientId: randomUUID(), body: 'Third' });
+
+    const isTaken = async (_, who) => (await sockets[who].refusalsOf(frame())).length === 0;
+    expect(await thoseWho(world, isTaken)).toEqual(new Set(['owner', 'ownCoach']));
+    const heard = async (_, who) => {
+      await sockets[who].refusalsOf();
+      return sockets[who].frames.some((each) => each.threadId === threadId);
+    };
+    expect(await thoseWho(world, heard)).toEqual(new Set(['owner', 'ownCoach']));
+    expect(await (await openSocket(world.server, frame())).closed).toBe(1008);
+  },
+);
 
 describe.each(Object.keys(RECORD_ACCESS))('a member’s %s', (type) => {
   const { readers, editors, deleters } = RECORD_ACCESS[type];

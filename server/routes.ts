@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { serviceInfoSchema } from '@/domain/people/account';
 import { authRoutes } from './auth/routes';
 import { catalogueRoutes } from './catalogue/routes';
+import { chatRoutes } from './chat/routes';
 import { classRoutes } from './classes/routes';
 import { commentRoutes } from './comments/routes';
 import { moderationRoutes } from './communities/moderation-routes';
@@ -61,6 +62,7 @@ export const ROUTES: readonly Route[] = [
   ...templateRoutes,
   ...planEditRoutes,
   ...planRoutes,
+  ...chatRoutes,
   ...commentRoutes,
   ...sessionRoutes,
   ...classRoutes,

@@ -9,7 +9,7 @@ test('a socket whose token is refused comes back with a new one, and passes fram
   const ann = await server.member();
   const accessToken = async (refused) => (refused === 'lapsed' ? ann.accessToken : 'lapsed');
   const frames = [];
-  onTestFinished(keepSocket(server.url, { accessToken }, (frame) => frames.push(frame)));
+  onTestFinished(keepSocket(server.url, { accessToken }, (frame) => frames.push(frame)).close);
 
   await eventually(() => expect(frames).toEqual([{ type: 'ready' }]));
   const { seq } = await ann.save('habit', { name: 'Water', targetPerDay: 8 });

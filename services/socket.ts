@@ -1,46 +1,78 @@
+import type { ClientFrame } from '@/domain/chat/frames';
 import { serverFrameSchema, SOCKET_UNAUTHORIZED, type ServerFrame } from '@/domain/sync';
 import type { AccountApi } from './account-api';
 import { backoffMs } from './backoff';
 
-/** Keeps a socket open, reconnecting with backoff. Returns the function that closes it for good. */
+export interface Socket {
+  isReady(): boolean;
+  /** A frame is dropped unless the socket is ready. */
+  send(frame: ClientFrame): void;
+  /** Gives up the present connection, or the wait for the next, and connects at once. */
+  restart(): void;
+  /** For good. */
+  close(): void;
+}
+
+/** Keeps a socket open, reconnecting with backoff. */
 export function keepSocket(
   serverUrl: string,
   api: Pick<AccountApi, 'accessToken'>,
   onFrame: (frame: ServerFrame) => void,
-): () => void {
+): Socket {
   let socket: WebSocket | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let ready = false;
   let closed = false;
+  /** Only the latest attempt is listened to. */
+  let attempts = 0;
+
+  function drop(): void {
+    attempts++;
+    ready = false;
+    clearTimeout(retry);
+    socket?.close();
+  }
 
   function reconnect(refusedToken?: string): void {
-    if (!closed)
-      retry = setTimeout(
-        () => connect(refusedToken).catch(() => reconnect(refusedToken)),
-        backoffMs(failures++),
-      );
+    drop();
+    retry = setTimeout(() => void connect(refusedToken), backoffMs(failures++));
   }
 
   async function connect(refusedToken?: string): Promise<void> {
-    const token = await api.accessToken(refusedToken);
-    if (closed) return;
+    const attempt = attempts;
+    const token = await api.accessToken(refusedToken).catch(() => undefined);
+    if (attempt !== attempts) return;
+    if (token === undefined) return reconnect(refusedToken);
     const opened = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`);
     socket = opened;
     opened.onopen = () =>
       opened.readyState === opened.OPEN && opened.send(JSON.stringify({ type: 'auth', token }));
-    opened.onclose = ({ code }) => reconnect(code === SOCKET_UNAUTHORIZED ? token : undefined);
+    // A close always follows.
+    opened.onerror = () => undefined;
+    opened.onclose = ({ code }) =>
+      attempt === attempts && reconnect(code === SOCKET_UNAUTHORIZED ? token : undefined);
     opened.onmessage = ({ data }) => {
       // A newer server may send frames that this version does not know.
       const frame = serverFrameSchema.safeParse(JSON.parse(String(data))).data;
-      if (frame?.type === 'ready') failures = 0;
-      if (frame && !closed) onFrame(frame);
+      if (!frame || attempt !== attempts) return;
+      if (frame.type === 'ready') [ready, failures] = [true, 0];
+      onFrame(frame);
     };
   }
 
-  connect().catch(() => reconnect());
-  return () => {
-    closed = true;
-    clearTimeout(retry);
-    socket?.close();
+  const isReady = (): boolean => ready && socket?.readyState === WebSocket.OPEN;
+  void connect();
+  return {
+    isReady,
+    send: (frame) => void (isReady() && socket?.send(JSON.stringify(frame))),
+    restart() {
+      drop();
+      if (!closed) void connect();
+    },
+    close() {
+      closed = true;
+      drop();
+    },
   };
 }

@@ -10,6 +10,7 @@ import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
 import { openVideoFiles } from '@/services/video-files';
 import { openAccountStore, type AccountStore } from './account-store';
+import { openChat, type Chat } from './chat/chat';
 import { openPhotos, type Photos } from './photos';
 import { cachePrefix, openQueryCache } from './query-cache';
 import { openVideos, type Videos } from './videos';
@@ -22,6 +23,7 @@ export interface Account {
   queries: QueryClient;
   videos: Videos;
   photos: Photos;
+  chat: Chat;
   close(options: { wipe: boolean }): Promise<void>;
 }
 
@@ -39,7 +41,9 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
     openQueryCache(storage, userId),
     openVideos(openVideoFiles(userId), linkTo),
   ]);
-  const photos = openPhotos(store, openPhotoFiles(userId), api);
+  const files = openPhotoFiles(userId);
+  const photos = openPhotos(store, files, api);
+  const chat = openChat({ userId, store, queries, api, files, newId });
   return {
     userId,
     api,
@@ -47,7 +51,9 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
     queries,
     videos,
     photos,
+    chat,
     async close({ wipe }) {
+      chat.close();
       queries.clear();
       await store.close({ wipe });
       await photos.close({ wipe });

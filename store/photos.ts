@@ -15,7 +15,7 @@ export interface Photos {
   retry(id: string): Promise<void>;
   remove(id: string): Promise<void>;
   /** An address to show. Only her own photos are kept on the device. */
-  open(photo: Photo, options: { isOwn: boolean }): Promise<string>;
+  open(photo: Pick<Photo, 'id' | 'storageKey'>, options: { isOwn: boolean }): Promise<string>;
   close(options: { wipe: boolean }): Promise<void>;
 }
 

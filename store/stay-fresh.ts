@@ -3,8 +3,9 @@ import type { ServerFrame } from '@/domain/sync';
 import { deviceTimeZone } from '@/services/device-zone';
 import { watchConnection } from '@/services/network';
 import { serverUrl } from '@/services/server-url';
-import { keepSocket } from '@/services/socket';
+import { keepSocket, type Socket } from '@/services/socket';
 import type { Account } from './account';
+import { THREADS_KEY } from './chat/cache';
 import { selectHistory } from './selectors';
 import { syncEnded } from './state';
 
@@ -19,18 +20,22 @@ async function followDeviceZone({ store }: Account): Promise<void> {
   }
 }
 
-function onFrame({ store, queries }: Account, frame: ServerFrame): void {
+function onFrame({ store, queries, chat }: Account, frame: ServerFrame): void {
+  chat.receive(frame);
   if (frame.type === 'ready') {
     // Whatever happened while the socket was down went unannounced.
     void store.sync();
     void queries.invalidateQueries(undefined, { cancelRefetch: false });
   } else if (frame.type === 'sync') {
     if (frame.cursor > store.redux.getState().position.cursor) void store.sync();
+  } else if (frame.type !== 'stale') {
+    return;
   } else if (frame.topic) {
     void queries.invalidateQueries({ queryKey: frame.topic.split('/') });
   } else if (frame.memberId) {
     void queries.invalidateQueries({ queryKey: memberKey(frame.memberId) });
     void queries.invalidateQueries({ queryKey: ['members'], exact: true });
+    void queries.invalidateQueries({ queryKey: THREADS_KEY, exact: true });
   } else {
     void queries.invalidateQueries();
   }
@@ -38,8 +43,8 @@ function onFrame({ store, queries }: Account, frame: ServerFrame): void {
 
 /** Syncs on start, on reconnecting, on returning to the app and when the server says so. Returns its stop function. */
 export function stayFresh(account: Account): () => void {
-  const { store, api } = account;
-  let closeSocket: (() => void) | undefined;
+  const { store, api, chat } = account;
+  let socket: Socket | undefined;
 
   function catchUp(): void {
     // If the zone cannot be saved, days are judged in the old one until the next try.
@@ -49,18 +54,23 @@ export function stayFresh(account: Account): () => void {
   }
 
   const stopWatching = watchConnection((connected) => {
-    if (connected && closeSocket) return;
-    closeSocket?.();
-    closeSocket = connected ? keepSocket(serverUrl, api, (frame) => onFrame(account, frame)) : undefined;
+    if (connected && socket) return;
+    socket?.close();
+    socket = connected ? keepSocket(serverUrl, api, (frame) => onFrame(account, frame)) : undefined;
+    chat.attach(socket);
     if (connected) void store.sync();
     else store.redux.dispatch(syncEnded({ code: 'offline' }));
   });
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    if (!socket?.isReady()) socket?.restart();
+    catchUp();
+  });
   catchUp();
 
   return () => {
     stopWatching();
     appState.remove();
-    closeSocket?.();
+    socket?.close();
   };
 }

@@ -1,3 +1,4 @@
+import { AllUnread } from '@/components/unread-badge';
 import { SettingsScreen } from '../account/settings-screen';
 import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { createRoleNavigator } from '../navigation/role-navigator';
@@ -6,6 +7,8 @@ import { BuilderScreen } from './builder/builder-screen';
 import { MemberScreen } from './members/member-page';
 import { MEMBER_SCREENS } from './members/member-screens';
 import { MembersScreen } from './members/members-screen';
+import { MessagesScreen } from './messages/messages-screen';
+import { ThreadScreen } from './messages/thread-screen';
 import { TemplateScreen } from './templates/template-screen';
 import { TemplatesScreen } from './templates/templates-screen';
 
@@ -18,12 +21,20 @@ export const CoachNavigator = createRoleNavigator({
       icon: 'clipboard-outline',
       selectedIcon: 'clipboard',
     },
+    Messages: {
+      path: 'messages',
+      component: MessagesScreen,
+      icon: 'chatbubbles-outline',
+      selectedIcon: 'chatbubbles',
+      Badge: AllUnread,
+    },
     ...libraryTab,
     More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
   },
   screens: {
     ...libraryScreens,
     Member: { path: 'members/:memberId', component: MemberScreen },
+    Thread: { path: 'members/:memberId/chat', component: ThreadScreen },
     Assign: { path: 'assign', component: AssignScreen },
     Template: { path: 'templates/:templateId', component: TemplateScreen },
     Builder: { path: 'builder', component: BuilderScreen },

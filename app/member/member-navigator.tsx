@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { AllUnread } from '@/components/unread-badge';
 import type { MemberRoutes, MemberTabs } from '@/constants/routes';
 import { ExerciseScreen } from '../library/exercise-screen';
 import { LibraryScreen } from '../library/library-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { SHARED_SCREENS } from '../shared/shared-screens';
+import { CoachScreen } from './coach/coach-screen';
+import { EarlierChatScreen } from './coach/earlier-chats';
 import { EditGoalScreen } from './goals/edit-goal-screen';
 import { NewGoalScreen } from './goals/new-goal-screen';
 import { EditWorkoutScreen } from './history/edit-workout-screen';
@@ -29,6 +32,13 @@ const tabs: TabTable<keyof MemberTabs> = {
     icon: 'stats-chart-outline',
     selectedIcon: 'stats-chart',
   },
+  Coach: {
+    path: 'coach',
+    component: CoachScreen,
+    icon: 'chatbubbles-outline',
+    selectedIcon: 'chatbubbles',
+    Badge: AllUnread,
+  },
 };
 
 const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
@@ -41,6 +51,7 @@ const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
   Intake: { path: 'your-training', component: IntakeScreen },
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
   Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },
+  EarlierChat: { path: 'coach/earlier/:threadId', component: EarlierChatScreen },
   Library: { path: 'exercises', component: LibraryScreen },
   Exercise: { path: 'exercises/:exerciseId', component: ExerciseScreen },
 };

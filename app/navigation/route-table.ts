@@ -13,6 +13,7 @@ export type TabTable<Names extends keyof TabRoutes> = {
     component: (props: ScreenProps<Name>) => ReactNode;
     icon: IconName;
     selectedIcon: IconName;
+    Badge?(): ReactNode;
   };
 };
 
@@ -26,4 +27,6 @@ export interface Tab extends Entry {
   name: keyof TabRoutes;
   icon: IconName;
   selectedIcon: IconName;
+  /** A count, shown by the icon. */
+  Badge?(): ReactNode;
 }

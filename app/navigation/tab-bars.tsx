@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/logo';
 import { Avatar } from '@/components/ui/avatar';
@@ -21,7 +22,7 @@ interface Props {
 function TabButtons({ tabs, selected, onSelect, inSideBar }: Props & { inSideBar?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  return tabs.map(({ name, icon, selectedIcon }) => {
+  return tabs.map(({ name, icon, selectedIcon, Badge }) => {
     const isSelected = name === selected;
     const color = isSelected ? 'accentText' : 'secondary';
     return (
@@ -42,6 +43,11 @@ function TabButtons({ tabs, selected, onSelect, inSideBar }: Props & { inSideBar
         >
           {t(`tabs.${name}`)}
         </Text>
+        {Badge && (
+          <View style={inSideBar ? styles.sideBadge : styles.tabBadge}>
+            <Badge />
+          </View>
+        )}
       </Touchable>
     );
   });
@@ -91,6 +97,8 @@ export function SideBar({ onOpenSettings, ...props }: Props & { onOpenSettings()
 const useStyles = themedStyles((colors) => ({
   tabBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+  tabBadge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
+  sideBadge: { marginLeft: 'auto' },
   sideBar: {
     width: layout.sideBar,
     paddingHorizontal: space.md,

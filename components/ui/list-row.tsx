@@ -17,6 +17,8 @@ interface Props {
   action?: ReactNode;
   children?: ReactNode;
   selected?: boolean;
+  /** Leaves out the arrow, where the row's end is already full. */
+  plain?: boolean;
   onPress?(): void;
 }
 
@@ -28,6 +30,7 @@ export function ListRow({
   action,
   children,
   selected,
+  plain,
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -40,7 +43,7 @@ export function ListRow({
         {children}
       </Column>
       {trailing}
-      {onPress && !action && <Icon name="chevron-forward" size={18} />}
+      {onPress && !action && !plain && <Icon name="chevron-forward" size={18} />}
     </>
   );
   return (

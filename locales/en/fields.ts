@@ -20,6 +20,7 @@ export const fields = {
   resumeDate: 'First day back',
   time: 'Start time',
   body: 'Comment',
+  message: 'Message',
   startedAt: 'Start time',
   endedAt: 'End time',
   startValue: 'Starting point',

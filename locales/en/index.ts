@@ -2,6 +2,7 @@ import { account, people } from './account';
 import { admin } from './admin';
 import { auth } from './auth';
 import { builder } from './builder';
+import { chat } from './chat';
 import { coach } from './coach';
 import { common, tabs } from './common';
 import { fields } from './fields';
@@ -30,6 +31,7 @@ export const en = {
   badges,
   body,
   builder,
+  chat,
   coach,
   common,
   fields,

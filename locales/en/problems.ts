@@ -68,6 +68,8 @@ export const problems = {
   wrongCredentials: 'That e-mail and password do not match.',
   wrongPassword: 'That is not your current password.',
   linkExpired: 'This link has expired or was already used. Ask for a new one.',
+  deactivated: 'That account has been deactivated. An admin can reactivate it.',
+  noCoach: 'You have no coach yet. Your message will be sent when you have one.',
   emailTaken: 'There is already an account with that e-mail.',
   alreadyOnboarded: 'This account is already set up.',
   rateLimited: 'Too many tries. Wait a few minutes, then try again.',

@@ -6,6 +6,7 @@ import type { RecordType, RecordValues } from '@/domain/records/history';
 import type { Verdict } from '@/domain/sync';
 import type { Exercise } from '@/domain/training/exercise';
 import type { Template } from '@/domain/training/template';
+import type { MessageRow } from '../chat/tables';
 import type { CommunityTables } from './community-tables';
 import type { MeetingTables } from './meeting-tables';
 
@@ -33,6 +34,8 @@ interface AccountTable {
   coachId: string | null;
   specialty: Specialty | null;
   acceptingMembers: Generated<Flag>;
+  /** Set while an admin has shut this expert or admin out. */
+  deactivatedAt: number | null;
   /** Counts changes to the account's records. Updating it is also the lock on them. */
   cursor: Generated<number>;
   createdAt: number;
@@ -89,6 +92,7 @@ export interface Tables extends RecordTables, MeetingTables, CommunityTables {
     expiresAt: number;
   };
   link: { hash: string; userId: string | null; purpose: LinkPurpose; expiresAt: number };
+  message: MessageRow;
   thread: { id: string; memberId: string; coachId: string };
   ledger: LedgerTable;
   receipt: { userId: string; writeId: string; status: Verdict['status']; problem: string | null };

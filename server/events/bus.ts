@@ -4,7 +4,7 @@ import type { ServerFrame } from '@/domain/sync';
 /** Hints only: each listener also catches up by itself, so a lost event delays nothing for long. */
 export type ServerEvent =
   /** Without a `userId` the frame goes to everyone. */
-  | { type: 'frame'; userId?: string; frame: ServerFrame }
+  | { type: 'frame'; userId?: string; exceptSocket?: string; frame: ServerFrame }
   | { type: 'revoked'; signInId: string }
   | { type: 'jobQueued'; runAt: number };
 

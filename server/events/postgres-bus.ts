@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Db } from '../db/schema';
 import { createLocalBus, type EventBus, type ServerEvent } from './bus';
+import { joinParts, toParts } from './parts';
 
 const CHANNEL = 'coaching_events';
 const RECONNECT_MS = 1000;
@@ -26,10 +27,10 @@ export async function createPostgresBus(
     listener.once('end', () => {
       if (!closed) retry = setTimeout(() => void listen().catch(onError), RECONNECT_MS);
     });
-    listener.on('notification', ({ payload = '' }) => {
-      const { from, event } = JSON.parse(payload) as { from: string; event: ServerEvent };
-      if (from !== self) local.publish(event);
-    });
+    const receive = joinParts(
+      (from, json) => from !== self && local.publish(JSON.parse(json) as ServerEvent),
+    );
+    listener.on('notification', ({ payload = '' }) => receive(payload));
     await listener.connect();
     await listener.query(`LISTEN ${CHANNEL}`);
   }
@@ -39,7 +40,8 @@ export async function createPostgresBus(
     subscribe: local.subscribe,
     publish(event) {
       local.publish(event);
-      const sent = sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ from: self, event })})`
+      const parts = toParts(self, JSON.stringify(event));
+      const sent = sql`select pg_notify(${CHANNEL}, part) from unnest(${parts}::text[]) as part`
         .execute(db)
         .catch(onError)
         .finally(() => sending.delete(sent));

@@ -1,8 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import type { Server } from 'node:http';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
-import { SOCKET_UNAUTHORIZED, socketAuthSchema, type ServerFrame } from '@/domain/sync';
+import { clientFrameSchema } from '@/domain/chat/frames';
+import { problemIn } from '@/domain/problem';
+import { SOCKET_UNAUTHORIZED, socketAuthSchema } from '@/domain/sync';
 import { authenticate } from '../auth/sign-ins';
+import { answerFrame, type Speaker } from '../chat/frames';
+import { toApiError } from '../http/errors';
+import { createLimiter } from '../http/rate-limits';
 import type { Services } from '../services';
+import { readFrame, send, takeInOrder } from './frames';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const AUTH_DEADLINE_MS = 10_000;
@@ -10,65 +17,89 @@ const HEARTBEAT_MS = 30_000;
 const POLICY_VIOLATION = 1008;
 const INTERNAL_ERROR = 1011;
 
-const send = (socket: WebSocket, frame: ServerFrame): void => socket.send(JSON.stringify(frame));
-
-function readToken(data: RawData): string | undefined {
-  try {
-    return socketAuthSchema.parse(JSON.parse(String(data))).token;
-  } catch {
-    return undefined;
-  }
-}
+type Listener = Speaker & { signInId: string };
 
 /** Serves `/ws`, and returns the function that stops it. */
 export function serveSocket(server: Server, services: Services): () => void {
   const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
-  /** For each user, her open sockets and the sign-in behind each. */
-  const listeners = new Map<string, Map<WebSocket, string>>();
+  const limit = createLimiter(services.settings.RATE_LIMIT_SCALE);
+  /** For each user, her open sockets. */
+  const listeners = new Map<string, Map<WebSocket, Listener>>();
   const awaitingPong = new WeakSet<WebSocket>();
+  /** What these have sent and is still waiting is dropped. A sender who merely hangs up is still heard. */
+  const dismissed = new WeakSet<WebSocket>();
+  let stopped = false;
 
-  async function admit(socket: WebSocket, data: RawData): Promise<void> {
-    const token = readToken(data);
-    if (token === undefined)
-      return socket.close(POLICY_VIOLATION, 'The first frame must be {type: "auth", token}.');
-    const caller = await authenticate(services, token);
-    if (!caller) return socket.close(SOCKET_UNAUTHORIZED);
-    if (socket.readyState !== socket.OPEN) return;
+  function dismiss(socket: WebSocket, code: number, reason?: string): undefined {
+    dismissed.add(socket);
+    socket.close(code, reason);
+  }
 
-    const own = listeners.get(caller.id) ?? new Map<WebSocket, string>();
-    listeners.set(caller.id, own.set(socket, caller.signInId));
+  async function admit(socket: WebSocket, data: RawData): Promise<Listener | undefined> {
+    const auth = readFrame(socketAuthSchema, data);
+    if (!auth) return dismiss(socket, POLICY_VIOLATION, 'The first frame must be {type: "auth", token}.');
+    const caller = await authenticate(services, auth.token);
+    if (!caller) return dismiss(socket, SOCKET_UNAUTHORIZED);
+    const listener = { userId: caller.id, signInId: caller.signInId, socketId: randomUUID() };
+    if (socket.readyState !== socket.OPEN) return listener;
+
+    const own = listeners.get(caller.id) ?? new Map<WebSocket, Listener>();
+    listeners.set(caller.id, own.set(socket, listener));
     socket.once('close', () => {
       own.delete(socket);
       if (own.size === 0) listeners.delete(caller.id);
     });
     send(socket, { type: 'ready' });
+    return listener;
   }
 
-  server.on('upgrade', (request, stream, head) => {
-    sockets.handleUpgrade(request, stream, head, (socket) => {
-      const deadline = setTimeout(() => socket.close(SOCKET_UNAUTHORIZED), AUTH_DEADLINE_MS);
-      // ws has already closed the socket when it reports a bad or oversized frame.
-      socket.on('error', (error) => services.log.debug({ reason: error.message }, 'Socket closed'));
-      socket.on('pong', () => awaitingPong.delete(socket));
-      socket.once('close', () => clearTimeout(deadline));
-      socket.once('message', (data) => {
+  async function answer(socket: WebSocket, speaker: Speaker, data: RawData): Promise<void> {
+    const frame = readFrame(clientFrameSchema, data);
+    if (!frame) return dismiss(socket, POLICY_VIOLATION, 'That frame is malformed.');
+    try {
+      const reply = await answerFrame(services, limit, speaker, frame);
+      if (reply) send(socket, reply);
+    } catch (error) {
+      const problem = problemIn(error);
+      if (problem.code === 'serverError' && !stopped) services.reportError(error);
+      const clientId = frame.type === 'message.send' ? frame.clientId : undefined;
+      send(socket, { type: 'error', clientId, error: toApiError(problem) });
+    }
+  }
+
+  function welcome(socket: WebSocket): void {
+    const deadline = setTimeout(() => dismiss(socket, SOCKET_UNAUTHORIZED), AUTH_DEADLINE_MS);
+    let listener: Listener | undefined;
+    // ws has already closed the socket when it reports a bad or oversized frame.
+    socket.on('error', (error) => services.log.debug({ reason: error.message }, 'Socket closed'));
+    socket.on('pong', () => awaitingPong.delete(socket));
+    socket.once('close', () => clearTimeout(deadline));
+    takeInOrder(
+      socket,
+      async (data) => {
         clearTimeout(deadline);
-        admit(socket, data).catch((error: unknown) => {
-          services.reportError(error);
-          socket.close(INTERNAL_ERROR);
-        });
-      });
-    });
-  });
+        if (stopped || dismissed.has(socket)) return;
+        if (listener) await answer(socket, listener, data);
+        else listener = await admit(socket, data);
+      },
+      (error) => {
+        services.reportError(error);
+        dismiss(socket, INTERNAL_ERROR);
+      },
+    );
+  }
+
+  server.on('upgrade', (request, stream, head) => sockets.handleUpgrade(request, stream, head, welcome));
 
   services.events.subscribe((event) => {
     if (event.type === 'frame') {
       const audience = event.userId ? [listeners.get(event.userId)] : listeners.values();
-      for (const own of audience) own?.forEach((_, socket) => send(socket, event.frame));
+      for (const own of audience)
+        own?.forEach(({ socketId }, socket) => socketId !== event.exceptSocket && send(socket, event.frame));
     } else if (event.type === 'revoked') {
       for (const own of listeners.values()) {
-        for (const [socket, signInId] of own)
-          if (signInId === event.signInId) socket.close(SOCKET_UNAUTHORIZED);
+        for (const [socket, { signInId }] of own)
+          if (signInId === event.signInId) dismiss(socket, SOCKET_UNAUTHORIZED);
       }
     }
   });
@@ -82,6 +113,7 @@ export function serveSocket(server: Server, services: Services): () => void {
   }, HEARTBEAT_MS);
 
   return () => {
+    stopped = true;
     clearInterval(heartbeat);
     for (const socket of sockets.clients) socket.terminate();
   };

@@ -12,6 +12,7 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   wrongCredentials: 401,
   linkExpired: 401,
   forbidden: 403,
+  deactivated: 403,
   notFound: 404,
   emailTaken: 409,
   exerciseTitleTaken: 409,

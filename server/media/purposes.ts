@@ -1,6 +1,7 @@
 import type { MediaPurpose } from '@/domain/media';
 import type { Role } from '@/domain/people/account';
 import { coaches } from '../access';
+import { seesChatImage } from '../chat/threads';
 import { seesPostImage } from '../communities/queries';
 import type { Db, Tables } from '../db/schema';
 
@@ -11,6 +12,10 @@ interface PurposeRules {
 }
 
 export const PURPOSE_RULES: Record<MediaPurpose, PurposeRules> = {
+  chatImage: {
+    uploaders: ['member', 'coach'],
+    mayRead: (db, readerId, { id }) => seesChatImage(db, readerId, id),
+  },
   exerciseVideo: { uploaders: ['coach', 'admin'], mayRead: async () => true },
   postImage: {
     uploaders: ['member', 'coach', 'admin'],

@@ -16,11 +16,17 @@ export function caution(member: RosterEntry): string | false {
   return member.hurtLastTime ? t('history.pain') : hasHealthFlag(member) && t('coach.healthFlag');
 }
 
-export function matching(members: readonly RosterEntry[], search: string): RosterEntry[] {
-  const wanted = search.trim().toLowerCase();
-  return members
-    .filter(({ name }) => name.toLowerCase().includes(wanted))
-    .sort((a, b) => Number(b.hurtLastTime) - Number(a.hurtLastTime) || a.name.localeCompare(b.name));
+/** Those whose names hold what was typed, in order of name. */
+export function matching<Named extends { name: string | null }>(
+  people: readonly Named[],
+  search: string,
+): Named[] {
+  const plain = (words: string | null): string =>
+    (words ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const wanted = plain(search.trim());
+  return people
+    .filter(({ name }) => plain(name).includes(wanted))
+    .sort((a, b) => (a.name ?? '').localeCompare(b.name ?? ''));
 }
 
 export function planLine({ plan }: RosterEntry): string {

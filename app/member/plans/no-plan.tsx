@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SuggestionCard } from '@/components/training/suggestion-card';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -15,6 +16,7 @@ import { useSuggestions } from './use-suggestions';
 
 export function NoPlan(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { coach } = useMe();
   return (
     <Card>
@@ -29,6 +31,13 @@ export function NoPlan(): ReactNode {
           </Hint>
         </Column>
       </Row>
+      <Button
+        compact
+        variant="secondary"
+        icon="chatbubble-outline"
+        title={t('chat.open')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Coach', params: { view: 'chat' } })}
+      />
     </Card>
   );
 }

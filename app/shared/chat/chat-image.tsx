@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { LoadingState } from '@/components/ui/states';
+import { Hint } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, space } from '@/constants/theme';
+import { useAccount, useMe } from '@/context/account';
+import { themedStyles } from '@/context/theme';
+import { MINUTE_MS } from '@/domain/calendar';
+import { FullScreen } from '../photos/full-screen';
+
+/** Opens full screen when pressed, or tries again if it did not load. */
+export function ChatImage({ id, storageKey }: { id: string; storageKey: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { photos } = useAccount();
+  const isOwn = useMe().role === 'member';
+  const [opened, setOpened] = useState(false);
+  const {
+    data: uri,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['photo', id],
+    queryFn: () => photos.open({ id, storageKey }, { isOwn }),
+    staleTime: 'static',
+    gcTime: MINUTE_MS,
+  });
+  const close = (): void => setOpened(false);
+  const header = (
+    <Row justify="flex-end" style={{ padding: space.md, paddingTop: top + space.md }}>
+      <IconButton outlined icon="close" label={t('common.close')} onPress={close} />
+    </Row>
+  );
+
+  return (
+    <>
+      <Touchable
+        label={t('chat.openPhoto')}
+        onPress={() => (uri ? setOpened(true) : void refetch())}
+        style={styles.frame}
+      >
+        {uri && <Image source={{ uri }} cachePolicy="none" alt="" style={StyleSheet.absoluteFill} />}
+        {!uri && isFetching && <LoadingState />}
+        {!uri && !isFetching && (
+          <>
+            <Icon name="cloud-offline-outline" />
+            <Hint center>{t('photos.unavailable')}</Hint>
+          </>
+        )}
+      </Touchable>
+      {opened && (
+        <FullScreen uri={uri} label={t('chat.photo')} header={header} footer={null} onClose={close} />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    minWidth: 220,
+    height: 220,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
+}));

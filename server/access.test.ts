@@ -83,6 +83,10 @@ const ROUTE_ACCESS = {
   'PUT /me/staff-profile': only([...COACHES, 'admin']),
   'GET /admin/people': admin,
   'POST /admin/invites': admin,
+  'PUT /admin/staff/:staffId': only(['admin'], 403, ({ ownCoach }) => ({ params: { staffId: ownCoach.id } })),
+  'PUT /admin/staff/:staffId/active': only(['admin'], 403, ({ ownCoach }) => ({
+    params: { staffId: ownCoach.id },
+  })),
   'PUT /admin/members/:memberId/coach': admin,
   'POST /sync': signedIn,
   'GET /members/:id/workouts': ownerOrCoach,

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChooseOne } from '@/components/ui/choices';
 import { FormProblem } from '@/components/ui/form-problem';
-import { Select } from '@/components/ui/select';
 import { TextField } from '@/components/ui/text-field';
 import { useAccount, useMe } from '@/context/account';
-import { SPECIALTIES, staffProfileSchema, type Me, type Specialty } from '@/domain/people/account';
+import { staffProfileSchema, type Me, type Role, type Specialty } from '@/domain/people/account';
 import { useForm, type Form } from '@/hooks/use-form';
 import { deviceTimeZone } from '@/services/device-zone';
+import { SpecialtyField } from './specialty-field';
 
 interface Values {
   name: string;
@@ -31,19 +31,16 @@ export function useStaffForm(onSaved?: () => void): Form<Values> {
   });
 }
 
-export function StaffFields({ form }: { form: Form<Values> }): ReactNode {
+/** `role` is for an admin who edits someone else. */
+export function StaffFields({ form, role }: { form: Form<Values>; role?: Role }): ReactNode {
   const { t } = useTranslation();
-  const { role } = useMe();
+  const me = useMe();
   return (
     <>
       <TextField {...form.text('name')} label={t('fields.name')} autoComplete="name" />
-      {role === 'coach' && (
+      {(role ?? me.role) === 'coach' && (
         <>
-          <Select
-            {...form.field('specialty')}
-            label={t('fields.specialty')}
-            options={SPECIALTIES.map((value) => ({ value, title: t(`people.specialty.${value}`) }))}
-          />
+          <SpecialtyField {...form.field('specialty')} />
           <ChooseOne
             {...form.field('acceptingMembers')}
             look="pills"

@@ -53,7 +53,7 @@ export function fitLine(weights: readonly DayWeight[]): Fit {
   return { kgAWeek: slope * 7, error: Math.sqrt(scatter / spread) * 7, kgOn };
 }
 
-const PACE_WINDOW_DAYS = 28;
+export const PACE_WINDOW_DAYS = 28;
 const PACE_NEEDS = { weighIns: 4, days: 14 };
 
 /** With too little data, how many more weigh-ins are needed and the earliest date for the last of them. */

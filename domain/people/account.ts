@@ -46,14 +46,16 @@ export const passwordChangeSchema = z.object({
   password: newPassword,
   currentPassword: typedPassword.optional(),
 });
-export const inviteSchema = z.object({ email, role: z.enum(STAFF_ROLES) });
+const specialty = z.enum(SPECIALTIES).nullable().default(null);
+export const inviteSchema = z.object({ email, role: z.enum(STAFF_ROLES), specialty });
 
-export const staffProfileSchema = z.object({
+export const staffEditSchema = z.object({
   name: text(80),
-  specialty: z.enum(SPECIALTIES).nullable().default(null),
+  specialty,
   acceptingMembers: z.boolean().default(true),
-  timeZone,
 });
+export type StaffEdit = z.output<typeof staffEditSchema>;
+export const staffProfileSchema = staffEditSchema.extend({ timeZone });
 
 export const tokensSchema = z.object({
   userId: id,
@@ -73,6 +75,8 @@ export const personSchema = z.object({
   acceptingMembers: z.boolean(),
   /** False for an invited expert who has not yet opened her link. */
   hasSignedIn: z.boolean(),
+  /** False once an admin has deactivated her. */
+  active: z.boolean(),
   createdAt: instant,
 });
 export type Person = z.output<typeof personSchema>;

@@ -55,6 +55,10 @@ export const rosterEntrySchema = z.object({
   name: z.string(),
   intake: intakeSchema.nullable(),
   lastWorkoutOn: isoDate.nullable(),
+  lastLoggedOn: isoDate.describe(
+    'Her latest workout, measurement, meal or habit, or else the day that she joined.',
+  ),
+  rapidLossKgAWeek: z.number().nullable().describe('Set only while she is losing weight unsafely fast.'),
   hurtLastTime: z.boolean().describe('She reported pain in her latest workout.'),
   busyUntil: isoDate.nullable().describe('The last date on which any of her plans asks for a workout.'),
   finishedTemplateIds: z.array(id),
@@ -65,6 +69,7 @@ export const rosterEntrySchema = z.object({
       week: whole(1, 52),
       weeks: whole(1, 52),
       adherence: z.number().nullable(),
+      due: z.number().describe('The workouts that `adherence` is a share of.'),
     })
     .nullable()
     .describe('Her current plan, or else her latest.'),

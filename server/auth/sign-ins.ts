@@ -38,6 +38,8 @@ async function issue(
 }
 
 export async function signIn(tx: Tx, userId: string, { byLink = false } = {}): Promise<Required<Tokens>> {
+  const account = tx.db.selectFrom('account').select('deactivatedAt').where('id', '=', userId);
+  if ((await account.executeTakeFirst())?.deactivatedAt) refuse('deactivated');
   const id = randomUUID();
   await tx.db
     .insertInto('signIn')

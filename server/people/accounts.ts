@@ -31,10 +31,12 @@ export async function createAccount(
 export async function ensureStaffAccount(tx: Tx, email: string, role: StaffRole): Promise<string> {
   const invited = tx.db
     .selectFrom('account')
-    .select('id')
+    .select(['id', 'deactivatedAt'])
     .where('email', '=', email)
     .where('role', '=', role);
-  return (await invited.executeTakeFirst())?.id ?? createAccount(tx, { email, role });
+  const known = await invited.executeTakeFirst();
+  if (known?.deactivatedAt) refuse('deactivated', 'email');
+  return known?.id ?? createAccount(tx, { email, role });
 }
 
 export async function hasAdmin(db: Db): Promise<boolean> {
@@ -59,6 +61,7 @@ export function toPerson(row: PersonRow): Person {
     ...{ id, role, email, name, specialty, coachId },
     acceptingMembers: Boolean(row.acceptingMembers),
     hasSignedIn: role === 'member' || row.emailConfirmedAt !== null,
+    active: row.deactivatedAt === null,
     createdAt: new Date(row.createdAt).toISOString(),
   };
 }

@@ -24,8 +24,8 @@ export async function setCoach(tx: Tx, memberId: string, coachId: string): Promi
   }
 }
 
-/** Gives a member the accepting coach with the fewest members. With none, she waits for one. */
-export async function assignCoach(tx: Tx, memberId: string): Promise<void> {
+/** Gives a member the accepting coach with the fewest members. With none it gives false, and she waits. */
+export async function assignCoach(tx: Tx, memberId: string): Promise<boolean> {
   const coach = await tx.db
     .selectFrom('account as coach')
     .leftJoin('account as member', 'member.coachId', 'coach.id')
@@ -39,6 +39,7 @@ export async function assignCoach(tx: Tx, memberId: string): Promise<void> {
     .limit(1)
     .executeTakeFirst();
   if (coach) await setCoach(tx, memberId, coach.id);
+  return coach !== undefined;
 }
 
 /** Opens a coach to new members, beginning with those who are waiting. */

@@ -1,18 +1,22 @@
 import { z } from 'zod';
 import { id } from '@/domain/fields';
-import { inviteSchema, meSchema, personSchema, staffProfileSchema } from '@/domain/people/account';
+import {
+  inviteSchema,
+  meSchema,
+  personSchema,
+  staffEditSchema,
+  staffProfileSchema,
+} from '@/domain/people/account';
 import { onboardingSchema } from '@/domain/people/onboarding';
-import { profileSchema } from '@/domain/people/profile';
 import { refuse } from '@/domain/problem';
 import { mailLinkJob } from '../auth/links';
 import { listOf, pageQuery, toPage } from '../http/paging';
 import { route } from '../http/route';
 import { enqueue } from '../jobs/queue';
-import { readProfile } from '../records/read';
-import { withRecords } from '../records/write';
 import { ensureStaffAccount, lockPeople, readMe, selectPeople, toPerson } from './accounts';
-import { setCoach, startCoaching } from './coaching';
+import { setCoach } from './coaching';
 import { onboard } from './onboard';
+import { deactivate, editStaff, reactivate } from './team';
 
 export const peopleRoutes = [
   route('GET /me', {
@@ -38,27 +42,8 @@ export const peopleRoutes = [
     access: 'staff',
     body: staffProfileSchema,
     reply: meSchema,
-    async handle({ services, caller, body: { name, timeZone, specialty, acceptingMembers } }) {
-      await services.transact(async (tx) => {
-        await lockPeople(tx);
-        await withRecords(tx, caller.id, async (records) => {
-          const value = profileSchema.parse({ ...(await readProfile(tx.db, caller.id)), name, timeZone });
-          await records.put([{ type: 'profile', id: caller.id, value }]);
-        });
-        await tx.db
-          .updateTable('account')
-          .set({ specialty, acceptingMembers: 0 })
-          .where('id', '=', caller.id)
-          .execute();
-        if (caller.role === 'coach' && acceptingMembers) await startCoaching(tx, caller.id);
-        const members = await tx.db
-          .selectFrom('account')
-          .select('id')
-          .where('coachId', '=', caller.id)
-          .execute();
-        for (const member of members)
-          tx.publish({ type: 'frame', userId: member.id, frame: { type: 'stale' } });
-      });
+    async handle({ services, caller, body }) {
+      await services.transact((tx) => editStaff(tx, caller.id, body));
       return readMe(services.db, caller.id);
     },
   }),
@@ -78,13 +63,30 @@ export const peopleRoutes = [
     summary: 'Make a coach or admin account, and mail its sign-in link',
     access: 'admin',
     body: inviteSchema,
-    async handle({ services, body: { email, role }, limit }) {
+    async handle({ services, body: { email, role, specialty }, limit }) {
       await limit('mail', email);
       await services.transact(async (tx) => {
-        await ensureStaffAccount(tx, email, role);
+        const staffId = await ensureStaffAccount(tx, email, role);
+        if (role === 'coach' && specialty)
+          await tx.db.updateTable('account').set({ specialty }).where('id', '=', staffId).execute();
         await enqueue(tx, mailLinkJob, { email, purpose: 'invite' });
       });
     },
+  }),
+
+  route('PUT /admin/staff/:staffId', {
+    summary: "Change an expert's or admin's name and specialty, and whether she takes new members",
+    access: 'admin',
+    body: staffEditSchema,
+    handle: ({ services, params, body }) => services.transact((tx) => editStaff(tx, params.staffId, body)),
+  }),
+
+  route('PUT /admin/staff/:staffId/active', {
+    summary: "Deactivate an expert or another admin, or reactivate her. A coach's members get a new one",
+    access: 'admin',
+    body: z.object({ active: z.boolean() }),
+    handle: ({ services, caller, params: { staffId }, body }) =>
+      services.transact((tx) => (body.active ? reactivate(tx, staffId) : deactivate(tx, staffId, caller.id))),
   }),
 
   route('PUT /admin/members/:memberId/coach', {
@@ -98,7 +100,8 @@ export const peopleRoutes = [
           .selectFrom('account')
           .select('id')
           .where('id', '=', body.coachId)
-          .where('role', '=', 'coach');
+          .where('role', '=', 'coach')
+          .where('deactivatedAt', 'is', null);
         if (!(await coach.executeTakeFirst())) refuse('notFound', 'coachId');
         await setCoach(tx, params.memberId, body.coachId);
       }),

@@ -1,49 +1,52 @@
-import { adherenceOf } from '@/domain/training/adherence';
-import { busyUntil, type RosterEntry } from '@/domain/training/assignment';
-import { isCurrent } from '@/domain/training/schedule';
-import { readAll } from '../records/read';
-import type { Tx } from '../services';
-import { readSchedule } from './schedule';
+import { setImmediate } from 'node:timers/promises';
+import { DAY_MS, localDate } from '@/domain/calendar';
+import { fromKeys } from '@/domain/collections';
+import type { RosterEntry } from '@/domain/training/assignment';
+import { toPage, type Page, type PageQuery } from '../http/paging';
+import type { Services } from '../services';
+import { readRosterEntries } from './roster-entries';
 
-export async function readRosterEntry(
-  reader: Pick<Tx, 'db' | 'now'>,
-  member: { id: string; name: string },
-): Promise<RosterEntry> {
-  const { today, plans, older, logs } = await readSchedule(reader, member.id);
-  const [intake = null] = await readAll(reader.db, member.id, 'intake');
-  const latest = await reader.db
-    .selectFrom('workoutLog')
-    .select(['date', 'painIn'])
-    .where('userId', '=', member.id)
-    .orderBy('date', 'desc')
-    .orderBy('startedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const shown = plans.find(({ state }) => state === 'running') ?? plans.find(isCurrent) ?? plans[0];
-  const finished = [
-    ...plans.filter(({ state }) => state === 'finished').map(({ plan }) => plan),
-    ...older.filter(({ archivedOn }) => !archivedOn),
-  ];
+const MEMBERS_AT_ONCE = 50;
 
-  return {
-    ...member,
-    intake,
-    lastWorkoutOn: latest?.date ?? null,
-    hurtLastTime: latest !== undefined && latest.painIn !== '[]',
-    busyUntil:
-      plans
-        .flatMap((plan) => busyUntil(plan) ?? [])
-        .sort()
-        .at(-1) ?? null,
-    finishedTemplateIds: finished.flatMap(({ templateId }) => templateId ?? []),
-    plan: shown
-      ? {
-          title: shown.plan.title,
-          weeks: shown.plan.weeks,
-          week: shown.week,
-          state: shown.state,
-          adherence: adherenceOf(shown, logs, today).percent,
-        }
-      : null,
-  };
+/**
+ * A coach's list is fetched again whenever any member logs anything, so entries are remembered for the day.
+ * The stamp is read from the database each time, which makes a write through another server count too.
+ */
+const remembered = { day: 0, entries: new Map<string, { stamp: string; entry: RosterEntry }>() };
+
+export async function readRoster(
+  { db, now, epoch }: Services,
+  coachId: string,
+  { after = '', limit }: PageQuery,
+): Promise<Page<RosterEntry>> {
+  const rows = await db
+    .selectFrom('account')
+    .innerJoin('profile', 'profile.id', 'account.id')
+    .select(['account.id', 'account.cursor', 'profile.timeZone'])
+    .where('coachId', '=', coachId)
+    .where('account.id', '>', after)
+    .orderBy('account.id')
+    .limit(limit + 1)
+    .execute();
+  const page = toPage(rows, limit, ({ id }) => id);
+  const todayIn = fromKeys([...new Set(rows.map(({ timeZone }) => timeZone))], (zone) =>
+    localDate(now(), zone),
+  );
+  const members = page.items.map(({ id, cursor, timeZone }) => {
+    const today = todayIn[timeZone] ?? '';
+    return { id, today, stamp: `${epoch} ${cursor} ${today}` };
+  });
+
+  const day = Math.floor(now() / DAY_MS);
+  if (remembered.day !== day) Object.assign(remembered, { day, entries: new Map() });
+  const { entries } = remembered;
+  const changed = members.filter(({ id, stamp }) => entries.get(id)?.stamp !== stamp);
+  while (changed.length > 0) {
+    const batch = changed.splice(0, MEMBERS_AT_ONCE);
+    for (const entry of await readRosterEntries(db, batch))
+      entries.set(entry.id, { entry, stamp: batch.find(({ id }) => id === entry.id)?.stamp ?? '' });
+    // SQLite answers synchronously, so a long list would keep other requests waiting.
+    await setImmediate();
+  }
+  return { ...page, items: members.flatMap(({ id }) => entries.get(id)?.entry ?? []) };
 }

@@ -163,3 +163,32 @@ test('a coach cannot pause one member’s plan in another’s name', async () =>
   const pause = { planId: await assign(), startDate: TODAY };
   expect((await coach.call('PUT', `/members/${other.id}/pauses/${randomUUID()}`, pause)).status).toBe(404);
 });
+
+test('the coach’s list shows rapid loss and the latest log, and follows each write', async () => {
+  const { server, coach, member } = await world();
+  const entry = async () => (await coach.get('/members')).items[0];
+  expect(await entry()).toMatchObject({ lastLoggedOn: TODAY, rapidLossKgAWeek: null });
+
+  server.setTime(`${addDays(TODAY, 45)}T09:00:00Z`);
+  await Promise.all([coach.refresh(), member.refresh()]);
+  expect((await entry()).lastLoggedOn).toBe(TODAY);
+  for (const week of [3, 4, 5, 6])
+    await member.save('measurement', {
+      date: addDays(TODAY, week * 7),
+      kind: 'weight',
+      valueMetric: 90 - week * 2,
+    });
+  expect(await entry()).toMatchObject({
+    lastLoggedOn: addDays(TODAY, 42),
+    rapidLossKgAWeek: expect.closeTo(2),
+  });
+
+  await member.save('mealEntry', {
+    date: addDays(TODAY, 44),
+    slot: 'lunch',
+    name: 'Soup',
+    portion: '1 bowl',
+    kcal: 300,
+  });
+  expect((await entry()).lastLoggedOn).toBe(addDays(TODAY, 44));
+});

@@ -1,45 +1,26 @@
-import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { id } from '@/domain/fields';
 import { parse, refuse } from '@/domain/problem';
 import { planPauseSchema } from '@/domain/training/adjustments';
 import { assignmentSchema, planStartSchema, rosterEntrySchema } from '@/domain/training/assignment';
-import { listOf, pageQuery, toPage } from '../http/paging';
+import { listOf, pageQuery } from '../http/paging';
 import { route } from '../http/route';
 import { readRow } from '../records/read';
 import { withRecords } from '../records/write';
 import { judge } from '../sync/judge';
 import { assignPlan, endPlan } from './assign';
-import { readRosterEntry } from './roster';
+import { readRoster } from './roster';
 import { readSchedule } from './schedule';
 
 const assignedSchema = listOf(z.object({ memberId: id, planId: id }));
 
 export const planRoutes = [
   route('GET /members', {
-    summary: "The coach's members, and where each stands in her plan",
+    summary: "The coach's members, where each stands in her plan, and what may need attention",
     access: 'coach',
     query: pageQuery,
     reply: listOf(rosterEntrySchema),
-    async handle({ services: { db, now }, caller, query: { after = '', limit } }) {
-      const members = await db
-        .selectFrom('account')
-        .innerJoin('profile', 'profile.id', 'account.id')
-        .select(['account.id', 'profile.name'])
-        .where('coachId', '=', caller.id)
-        .where('account.id', '>', after)
-        .orderBy('account.id')
-        .limit(limit + 1)
-        .execute();
-      const page = toPage(members, limit, (member) => member.id);
-      const items = [];
-      for (const member of page.items) {
-        items.push(await readRosterEntry({ db, now: now() }, member));
-        // SQLite answers synchronously, so a long list would keep other requests waiting.
-        await setImmediate();
-      }
-      return { ...page, items };
-    },
+    handle: ({ services, caller, query }) => readRoster(services, caller.id, query),
   }),
 
   route('POST /plan-assignments', {

@@ -1,12 +1,11 @@
-import { addDays, localDate, type IsoDate } from '@/domain/calendar';
-import type { History } from '@/domain/records/history';
+import { localDate, type IsoDate } from '@/domain/calendar';
+import { groupBy } from '@/domain/collections';
+import type { History, RecordType, Stored } from '@/domain/records/history';
 import { MOVABLE_WEEKS_PAST_END } from '@/domain/training/adjustments';
 import { schedulePlans, type ScheduledPlan } from '@/domain/training/schedule';
-import { readHistory, readProfile, toStored } from '../records/read';
+import type { Db } from '../db/schema';
+import { readProfile, toStored } from '../records/read';
 import type { Tx } from '../services';
-
-// A workout may be done, or moved, a little before its plan starts.
-const EARLIEST_DAYS_BEFORE = 31;
 
 export interface Schedule {
   today: IsoDate;
@@ -14,50 +13,91 @@ export interface Schedule {
   plans: ScheduledPlan[];
   /** Plans that ended long ago. */
   older: History['plan'];
-  /** The workouts logged since the earliest of `plans` began. */
-  logs: History['workoutLog'];
 }
 
-/** Where a member stands in her plans, read without loading years of them. */
-export async function readSchedule({ db, now }: Pick<Tx, 'db' | 'now'>, userId: string): Promise<Schedule> {
-  const today = localDate(now, (await readProfile(db, userId))?.timeZone ?? 'UTC');
-  const { plan: all, planPause } = await readHistory(db, userId, ['plan', 'planPause']);
-  const bare = schedulePlans(
-    { plan: all, planPause, planWorkout: [], workoutChange: [], workoutLog: [] },
-    today,
-  );
-  const plan = bare
+export interface MemberDay {
+  id: string;
+  today: IsoDate;
+}
+
+/** Decodes rows, and gives the function that finds one member's. */
+export function byOwner<T extends RecordType>(
+  type: T,
+  rows: { id: string; userId: string }[],
+): (userId: string) => Stored<T>[] {
+  const owned = groupBy(rows, ({ userId }) => userId);
+  return (userId) => owned.get(userId)?.map((row) => toStored(type, row)) ?? [];
+}
+
+function stillOfInterest(
+  plan: History['plan'],
+  planPause: History['planPause'],
+  today: IsoDate,
+): History['plan'] {
+  return schedulePlans({ plan, planPause, planWorkout: [], workoutChange: [], workoutLog: [] }, today)
     .filter(({ state, calendar, plan: { weeks } }, index) => {
       const mayBeRunning =
         state !== 'archived' && calendar.daysRunBy(today) <= (weeks + MOVABLE_WEEKS_PAST_END) * 7;
       return index === 0 || mayBeRunning;
     })
     .map((scheduled) => scheduled.plan);
-  const earliest = plan.at(-1);
-  if (!earliest) return { today, plans: [], older: [], logs: [] };
+}
 
-  const workouts = await db
-    .selectFrom('planWorkout')
-    .select(['id', 'planId', 'dayIndex', 'title', 'easier'])
-    .where(
-      'planId',
-      'in',
-      plan.map(({ id }) => id),
-    )
-    .execute();
-  const logRows = await db
-    .selectFrom('workoutLog')
-    .select(['id', 'planWorkoutId', 'date', 'startedAt', 'endedAt', 'sets'])
-    .where('userId', '=', userId)
-    .where('date', '>=', addDays(earliest.startDate, -EARLIEST_DAYS_BEFORE))
-    .execute();
-  const evidence = {
-    plan,
-    planPause,
-    ...(await readHistory(db, userId, ['workoutChange'])),
-    planWorkout: workouts.map((workout) => ({ ...workout, easier: Boolean(workout.easier), items: [] })),
-    workoutLog: logRows.map((row) => toStored('workoutLog', row)),
-  };
-  const older = all.filter((candidate) => !plan.includes(candidate));
-  return { today, plans: schedulePlans(evidence, today), older, logs: evidence.workoutLog };
+/** Where members stand in their plans, in five queries and without loading years of them. */
+export async function readSchedules<Member extends MemberDay>(
+  db: Db,
+  members: readonly Member[],
+): Promise<(Member & Schedule)[]> {
+  const ids = members.map(({ id }) => id);
+  const plansOf = byOwner(
+    'plan',
+    await db.selectFrom('plan').selectAll().where('userId', 'in', ids).execute(),
+  );
+  const pausesOf = byOwner(
+    'planPause',
+    await db.selectFrom('planPause').selectAll().where('userId', 'in', ids).execute(),
+  );
+  const sorted = members.map((member) => {
+    const [all, planPause] = [plansOf(member.id), pausesOf(member.id)];
+    const plan = stillOfInterest(all, planPause, member.today);
+    return { member, plan, planPause, older: all.filter((each) => !plan.includes(each)) };
+  });
+  const planIds = sorted.flatMap(({ plan }) => plan.map(({ id }) => id));
+  if (planIds.length === 0) return members.map((member) => ({ ...member, plans: [], older: [] }));
+
+  const inPlans = db.selectFrom('planWorkout').where('planId', 'in', planIds);
+  const workouts = await inPlans.select(['id', 'userId', 'planId', 'dayIndex', 'title', 'easier']).execute();
+  const changes = inPlans
+    .innerJoin('workoutChange as change', 'change.planWorkoutId', 'planWorkout.id')
+    .selectAll('change');
+  const logs = inPlans
+    .innerJoin('workoutLog as log', 'log.planWorkoutId', 'planWorkout.id')
+    .select(['log.id', 'log.userId', 'planWorkoutId', 'date', 'startedAt', 'endedAt', 'sets']);
+  const workoutsOf = groupBy(workouts, ({ userId }) => userId);
+  const changesOf = byOwner('workoutChange', await changes.execute());
+  const logsOf = byOwner('workoutLog', await logs.execute());
+
+  return sorted.map(({ member, plan, planPause, older }) => {
+    const evidence = {
+      plan,
+      planPause,
+      planWorkout: (workoutsOf.get(member.id) ?? []).map(({ id, planId, dayIndex, title, easier }) => ({
+        id,
+        planId,
+        dayIndex,
+        title,
+        easier: Boolean(easier),
+        items: [],
+      })),
+      workoutChange: changesOf(member.id),
+      workoutLog: logsOf(member.id),
+    };
+    return { ...member, older, plans: schedulePlans(evidence, member.today) };
+  });
+}
+
+export async function readSchedule({ db, now }: Pick<Tx, 'db' | 'now'>, id: string): Promise<Schedule> {
+  const today = localDate(now, (await readProfile(db, id))?.timeZone ?? 'UTC');
+  const [schedule = { today, plans: [], older: [] }] = await readSchedules(db, [{ id, today }]);
+  return schedule;
 }

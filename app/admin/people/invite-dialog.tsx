@@ -7,17 +7,21 @@ import { Notice } from '@/components/ui/notice';
 import { EmailField } from '@/components/ui/text-field';
 import { useAccount } from '@/context/account';
 import { useToast } from '@/context/toast';
-import { inviteSchema, STAFF_ROLES, type StaffRole } from '@/domain/people/account';
+import { inviteSchema, STAFF_ROLES, type Specialty, type StaffRole } from '@/domain/people/account';
 import { useForm } from '@/hooks/use-form';
 import { useServiceInfo } from '@/hooks/use-server-data';
+import { SpecialtyField } from '../../account/specialty-field';
 import { PEOPLE_KEY } from './use-people';
 
 interface Props {
-  invitee?: { email: string; role: StaffRole };
+  invitee?: { email: string; role: StaffRole; specialty: Specialty | null };
   onClose(): void;
 }
 
-export function InviteDialog({ invitee = { email: '', role: 'coach' }, onClose }: Props): ReactNode {
+export function InviteDialog({
+  invitee = { email: '', role: 'coach', specialty: null },
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const { api, queries } = useAccount();
@@ -41,6 +45,7 @@ export function InviteDialog({ invitee = { email: '', role: 'coach' }, onClose }
         label={t('fields.role')}
         options={STAFF_ROLES.map((value) => ({ value, title: t(`people.role.${value}`) }))}
       />
+      {form.values.role === 'coach' && <SpecialtyField {...form.field('specialty')} />}
       {sendsMail === false && <Notice tone="accent" text={t('admin.noMail')} />}
       <FormProblem form={form} />
     </FormDialog>

@@ -17,7 +17,7 @@ import type { Person } from '@/domain/people/account';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { InviteDialog } from './invite-dialog';
 import { PersonDetail } from './person-screen';
-import { nameOf, usePeople } from './use-people';
+import { coachLine, nameOf, usePeople } from './use-people';
 
 type Group = 'team' | 'members';
 const groupOf = ({ role }: Person): Group => (role === 'member' ? 'members' : 'team');
@@ -41,11 +41,11 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
       (person) =>
         groupOf(person) === group && `${person.name ?? ''} ${person.email}`.toLowerCase().includes(wanted),
     )
-    .sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
+    .sort((a, b) => Number(b.active) - Number(a.active) || nameOf(a).localeCompare(nameOf(b)));
 
-  function detailOf({ id, role, coachId, name }: Person): string {
+  function detailOf({ id, role, coachId, name, specialty }: Person): string {
     if (role === 'admin') return t('people.role.admin');
-    if (role === 'coach') return t('admin.coachWith', { count: membersOf.get(id)?.length ?? 0 });
+    if (role === 'coach') return coachLine(specialty, membersOf.get(id)?.length ?? 0);
     const coach = everyone.get(coachId ?? '');
     if (coach) return t('admin.coachedBy', { name: nameOf(coach) });
     return t(name ? 'admin.waitingForCoach' : 'admin.notOnboarded');
@@ -71,7 +71,13 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
           leading={<Avatar name={nameOf(person)} />}
           title={nameOf(person)}
           detail={detailOf(person)}
-          trailing={!person.hasSignedIn && <Chip tone="accent" text={t('admin.invited')} />}
+          trailing={
+            person.active ? (
+              !person.hasSignedIn && <Chip tone="accent" text={t('admin.invited')} />
+            ) : (
+              <Chip text={t('admin.deactivated')} />
+            )
+          }
           selected={isWide && person.id === selected}
           onPress={() => open(person.id)}
         />

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, Chips } from '@/components/ui/chip';
 import { ChooseOne } from '@/components/ui/choices';
@@ -16,15 +15,15 @@ import { useAccount } from '@/context/account';
 import type { Person } from '@/domain/people/account';
 import { useAction } from '@/hooks/use-action';
 import { formatDate } from '@/locales/dates';
-import { InviteDialog } from './invite-dialog';
-import { nameOf, PEOPLE_KEY, usePeople } from './use-people';
+import { StaffTools } from './staff-tools';
+import { coachLine, nameOf, PEOPLE_KEY, usePeople } from './use-people';
 
 function CoachChoice({ member, people }: { member: Person; people: Person[] }): ReactNode {
   const { t } = useTranslation();
   const { api, queries } = useAccount();
   const { run, busy } = useAction();
   const [chosen, setChosen] = useState<Person>();
-  const coaches = people.filter(({ role, hasSignedIn }) => role === 'coach' && hasSignedIn);
+  const coaches = people.filter(({ role, hasSignedIn, active }) => role === 'coach' && hasSignedIn && active);
   if (coaches.length === 0) return <Notice tone="accent" text={t('admin.noCoaches')} />;
 
   async function reassign(coachId: string): Promise<void> {
@@ -43,9 +42,7 @@ function CoachChoice({ member, people }: { member: Person; people: Person[] }): 
         options={coaches.map((coach) => ({
           value: coach.id,
           title: nameOf(coach),
-          detail: t('admin.coachWith', {
-            count: people.filter(({ coachId }) => coachId === coach.id).length,
-          }),
+          detail: coachLine(coach.specialty, people.filter(({ coachId }) => coachId === coach.id).length),
         }))}
       />
       {chosen && (
@@ -67,8 +64,7 @@ function CoachChoice({ member, people }: { member: Person; people: Person[] }): 
 
 function PersonCards({ person, people }: { person: Person; people: Person[] }): ReactNode {
   const { t } = useTranslation();
-  const [inviting, setInviting] = useState(false);
-  const { role, email, specialty, acceptingMembers, hasSignedIn, createdAt } = person;
+  const { role, email, specialty, acceptingMembers, hasSignedIn, active, createdAt } = person;
   return (
     <>
       <Card>
@@ -82,7 +78,7 @@ function PersonCards({ person, people }: { person: Person; people: Person[] }): 
         <Chips>
           <Chip text={t(`people.role.${role}`)} />
           {specialty && <Chip text={t(`people.specialty.${specialty}`)} />}
-          {role === 'coach' && hasSignedIn && (
+          {role === 'coach' && hasSignedIn && active && (
             <Chip
               tone={acceptingMembers ? 'success' : 'neutral'}
               text={t(acceptingMembers ? 'admin.accepting' : 'admin.notAccepting')}
@@ -90,12 +86,10 @@ function PersonCards({ person, people }: { person: Person; people: Person[] }): 
           )}
         </Chips>
       </Card>
-      {role === 'member' && <CoachChoice member={person} people={people} />}
-      {!hasSignedIn && (
-        <Button variant="secondary" title={t('admin.inviteAgain')} onPress={() => setInviting(true)} />
-      )}
-      {inviting && role !== 'member' && (
-        <InviteDialog invitee={{ email, role }} onClose={() => setInviting(false)} />
+      {role === 'member' ? (
+        <CoachChoice member={person} people={people} />
+      ) : (
+        <StaffTools {...{ person, role, people }} />
       )}
     </>
   );

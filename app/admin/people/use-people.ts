@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Person } from '@/domain/people/account';
+import type { Person, Specialty } from '@/domain/people/account';
 import { useList } from '@/hooks/use-server-data';
+import { t } from '@/locales/i18n';
 
 export const PEOPLE_KEY = ['admin', 'people'];
 
@@ -8,3 +9,9 @@ export const usePeople = (): UseQueryResult<Person[]> => useList('/admin/people'
 
 /** Until she has set up her account, a person is known only by her address. */
 export const nameOf = ({ name, email }: Person): string => name ?? email;
+
+export const coachLine = (specialty: Specialty | null, count: number): string =>
+  t('admin.coachWith', {
+    count,
+    title: t(specialty ? `people.specialty.${specialty}` : 'people.role.coach'),
+  });

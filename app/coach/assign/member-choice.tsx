@@ -5,9 +5,10 @@ import { ChooseMany } from '@/components/ui/choices';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Input } from '@/components/ui/text-field';
+import { needsPlan } from '@/domain/people/attention';
 import type { RosterEntry } from '@/domain/training/assignment';
 import { facts } from '@/locales/prescription';
-import { caution, matching, needsPlan, planLine } from '../members/roster';
+import { caution, matching, planLine } from '../members/roster';
 
 interface Props {
   members: RosterEntry[];

@@ -5,7 +5,7 @@ import { PROGRESS_VIEWS, ProgressSwitch, type ProgressView } from '@/components/
 import { HistoryList } from '@/components/training/history-list';
 import { PlanList } from '@/components/training/plan-list';
 import { WeekView } from '@/components/training/week-view';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -47,11 +47,19 @@ function MemberViews(): ReactNode {
       scrolls={view !== 'history' && !(view === 'progress' && isList)}
       scrollKey={view + progressView}
       actions={
-        <Button
-          compact
-          title={t('coach.assignPlan')}
-          onPress={() => navigation.navigate('Assign', { memberId })}
-        />
+        <>
+          <IconButton
+            outlined
+            icon="chatbubble-outline"
+            label={t('chat.messageMember', { name })}
+            onPress={() => navigation.navigate('Thread', { memberId }, { pop: true })}
+          />
+          <Button
+            compact
+            title={t('coach.assignPlan')}
+            onPress={() => navigation.navigate('Assign', { memberId })}
+          />
+        </>
       }
       pinned={
         <>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
-import { Chip } from '@/components/ui/chip';
 import { ChooseOne } from '@/components/ui/choices';
 import { ListAndDetail } from '@/components/ui/list-and-detail';
 import { ListRow } from '@/components/ui/list-row';
@@ -14,26 +13,40 @@ import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
 import { useMe } from '@/context/account';
 import { addDays } from '@/domain/calendar';
+import { mostPressingFirst, type Reason } from '@/domain/people/attention';
 import type { RosterEntry } from '@/domain/training/assignment';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useToday } from '@/hooks/use-today';
+import { ReasonChips, useAssessed, type Assessed } from './attention';
 import { MemberPage } from './member-page';
-import { caution, matching, needsPlan, planLine, useRoster } from './roster';
+import { hasHealthFlag, matching, planLine, useRoster } from './roster';
 
-const FILTERS = { all: () => true, needsPlan, health: caution };
+const hasAny =
+  (...wanted: Reason[]) =>
+  ({ reasons }: Assessed): boolean =>
+    reasons.some((reason) => wanted.includes(reason));
+
+const FILTERS = {
+  all: () => true,
+  health: (member: Assessed) => hasAny('pain', 'rapidLoss')(member) || hasHealthFlag(member),
+  unread: hasAny('unread'),
+  slipping: hasAny('silent', 'lowAdherence'),
+  needsPlan: hasAny('noPlan', 'planEnding'),
+};
 type Filter = keyof typeof FILTERS;
 
 function MemberList({
-  members,
+  roster,
   selected,
 }: {
-  members: RosterEntry[];
+  roster: RosterEntry[];
   selected: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
   const { acceptingMembers } = useMe();
+  const members = useAssessed(roster);
   const weekAgo = addDays(useToday(), -7);
   const [filter, setFilter] = useState<Filter>('all');
   const [search, setSearch] = useState('');
@@ -59,9 +72,9 @@ function MemberList({
     <>
       <StatTiles>
         <StatTile
-          label={t('coach.onAPlan')}
+          label={t('coach.needAttention')}
           value={t('common.outOf', {
-            part: members.filter((member) => !needsPlan(member)).length,
+            part: members.filter(({ reasons }) => reasons.length > 0).length,
             total: members.length,
           })}
         />
@@ -94,22 +107,20 @@ function MemberList({
 
   return (
     <LongList
-      items={matching(members.filter(FILTERS[filter]), search)}
+      items={matching(members.filter(FILTERS[filter]), search).sort(mostPressingFirst)}
       header={header}
       empty={<EmptyState icon="search" title={t('admin.noMatch')} />}
-      renderItem={(member) => {
-        const mark = caution(member);
-        return (
-          <ListRow
-            leading={<Avatar name={member.name} />}
-            title={member.name}
-            detail={planLine(member)}
-            trailing={mark && <Chip tone="danger" text={mark} />}
-            selected={isWide && member.id === selected}
-            onPress={() => open(member.id)}
-          />
-        );
-      }}
+      renderItem={(member) => (
+        <ListRow
+          leading={<Avatar name={member.name} />}
+          title={member.name}
+          detail={member.plan && member.plan.state !== 'archived' ? planLine(member) : undefined}
+          selected={isWide && member.id === selected}
+          onPress={() => open(member.id)}
+        >
+          <ReasonChips member={member} />
+        </ListRow>
+      )}
     />
   );
 }
@@ -121,7 +132,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const list = (
     <Screen title={t('tabs.Members')} scrolls={false}>
       <QueryState query={roster}>
-        {(members) => <MemberList members={members} selected={selected} />}
+        {(members) => <MemberList roster={members} selected={selected} />}
       </QueryState>
     </Screen>
   );

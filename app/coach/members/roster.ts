@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { RosterEntry } from '@/domain/training/assignment';
-import { isCurrent } from '@/domain/training/schedule';
 import { useList } from '@/hooks/use-server-data';
 import { formatPercent } from '@/locales/amounts';
 import { t } from '@/locales/i18n';
@@ -8,7 +7,6 @@ import { facts } from '@/locales/prescription';
 
 export const useRoster = (): UseQueryResult<RosterEntry[]> => useList('/members');
 
-export const needsPlan = ({ plan }: RosterEntry): boolean => !plan || !isCurrent(plan);
 export const hasHealthFlag = ({ intake }: RosterEntry): boolean => Boolean(intake?.healthFlags.length);
 
 /** The one word that asks for her coach's care, if any does. */

@@ -13,6 +13,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { EmptyState } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { formatAmount } from '@/locales/amounts';
 import { facts } from '@/locales/prescription';
 import { HealthFlagNotice, IntakeAnswers } from './intake-answers';
@@ -26,6 +27,7 @@ function MemberViews(): ReactNode {
   const navigation = useNavigation();
   const { id: memberId, name, birthYear, sex, heightCm } = useProfile();
   const units = useUnits();
+  const isWide = useIsWide();
   const [intake] = useRecords('intake');
   const [view, setView] = useState<(typeof VIEWS)[number]>('plans');
   const [progressView, setProgressView] = useState<ProgressView>('goals');
@@ -56,7 +58,8 @@ function MemberViews(): ReactNode {
           />
           <Button
             compact
-            title={t('coach.assignPlan')}
+            title={t(isWide ? 'coach.assignPlan' : 'coach.assign')}
+            label={t('coach.assignPlan')}
             onPress={() => navigation.navigate('Assign', { memberId })}
           />
         </>

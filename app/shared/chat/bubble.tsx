@@ -28,7 +28,7 @@ export function Bubble({ line: { id, body, image, status, problem, time } }: { l
   const ink = problem ? 'danger' : 'secondary';
   return (
     <Column gap="xs" align={status ? 'flex-end' : 'flex-start'}>
-      <View style={[styles.bubble, status ? styles.own : styles.theirs]}>
+      <View style={[styles.bubble, status ? styles.own : styles.theirs, image && styles.withImage]}>
         {image && <ChatImage id={id} storageKey={image.storageKey} />}
         {body && (
           <Text selectable color={status ? 'onAccent' : 'text'} style={styles.body}>
@@ -80,6 +80,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.borderStrong,
     borderBottomLeftRadius: space.xs,
   },
+  withImage: { width: 260 },
   body: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   facts: { paddingHorizontal: space.xs },
 }));

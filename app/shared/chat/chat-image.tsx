@@ -66,8 +66,7 @@ export function ChatImage({ id, storageKey }: { id: string; storageKey: string |
 
 const useStyles = themedStyles((colors) => ({
   frame: {
-    minWidth: 220,
-    height: 220,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -11,7 +11,7 @@ export const PROGRESS_VIEWS = {
   goals: { Panel: GoalPanel, isList: false },
   body: { Panel: BodyPanel, isList: true },
   training: { Panel: TrainingPanel, isList: true },
-  badges: { Panel: BadgeGrid, isList: false },
+  badges: { Panel: BadgeGrid, isList: true },
 };
 export type ProgressView = keyof typeof PROGRESS_VIEWS;
 

@@ -30,9 +30,12 @@ export type SharedRoutes = {
   Goal: { goalId: string; memberId?: string };
   /** `week` is any date in it. */
   Review: { week?: string; memberId?: string };
-  Habits: { memberId?: string } | undefined;
+  /** `date` is the day to open on. */
+  Habits: { date?: string; memberId?: string } | undefined;
   ExerciseHistory: { exerciseId: string; memberId?: string };
   Photos: { memberId?: string };
+  Badge: { badgeId: string; memberId?: string };
+  RecordBoard: { memberId?: string };
 };
 
 export type LibraryRoutes = {
@@ -75,6 +78,7 @@ export type CoachTabs = {
 export type CoachRoutes = {
   Member: { memberId: string };
   Thread: { memberId: string };
+  Wins: undefined;
   /** With a member, it starts by choosing a plan. With a template, it starts by choosing members. */
   Assign: { memberId?: string; templateId?: string };
 };
@@ -86,12 +90,15 @@ export type BuilderRoutes = {
 
 export type AdminTabs = {
   People: { selected?: string } | undefined;
+  Badges: { selected?: string } | undefined;
   Exercises: { selected?: string } | undefined;
   More: undefined;
 };
 
 export type AdminRoutes = {
   Person: { personId: string };
+  /** With a new id, it adds a badge. */
+  EditBadge: { badgeId: string };
 };
 
 export type TabRoutes = MemberTabs & CoachTabs & AdminTabs;

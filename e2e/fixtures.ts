@@ -17,7 +17,16 @@ export async function signIn(page, { email, password }) {
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
 }
 
+/** Most tests are about something else, and close a celebration as she would. */
+function closeCelebrations(page) {
+  const dialog = page.getByRole('dialog', { name: /^You earned/ });
+  return page.addLocatorHandler(dialog, () => dialog.getByRole('button', { name: 'Lovely' }).click());
+}
+
 export const test = base.extend({
+  /** `test.use({ celebrations: 'stay' })` leaves badge celebrations open. */
+  celebrations: ['close', { option: true }],
+
   /** `test.use({ serverCommand: 'demo' })` runs the demo instead. */
   serverCommand: ['start', { option: true }],
 
@@ -53,8 +62,13 @@ export const test = base.extend({
     await use(context);
   },
 
+  async page({ page, celebrations }, use) {
+    if (celebrations === 'close') await closeCelebrations(page);
+    await use(page);
+  },
+
   /** Opens a page in a browser of its own, signed in as `person` if one is given. */
-  async open({ browser, baseURL, pageErrors }, use) {
+  async open({ browser, baseURL, pageErrors, celebrations }, use) {
     const contexts = [];
     await use(async (person, contextOptions) => {
       const context = await browser.newContext({ baseURL, ...contextOptions });
@@ -62,6 +76,7 @@ export const test = base.extend({
       pageErrors.watch(context);
       await controlNetwork(context);
       const page = await context.newPage();
+      if (celebrations === 'close') await closeCelebrations(page);
       if (person) await signIn(page, person);
       return page;
     });

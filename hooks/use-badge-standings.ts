@@ -1,14 +1,19 @@
-import { useBadges } from '@/context/catalogues';
-import { MEASURES } from '@/domain/badges/badge';
-import { BADGE_EVIDENCE, evaluateBadges, type BadgeStanding } from '@/domain/badges/evaluate';
+import { useBadges, useExercises } from '@/context/catalogues';
+import { BADGE_EVIDENCE, evaluateBadges, type BadgeStanding, type Memory } from '@/domain/badges/evaluate';
 import { useHistory } from './use-history';
 import { useRecordBook } from './use-record-book';
+import { useToday } from './use-today';
 
-/** Worked out from the logs on the device, so a badge shows at once, offline too. In order of family, then of size. */
+const TYPES = [...BADGE_EVIDENCE, 'userBadge'] as const;
+// Shared, so that every screen reuses one reading of each measure.
+const memory: Memory = new Map();
+
+/** Worked out from the logs on the device, so a badge shows at once, offline too. */
 export function useBadgeStandings(): BadgeStanding[] {
-  const ordered = [...useBadges()].sort(
-    (a, b) =>
-      MEASURES.indexOf(a.rule.measure) - MEASURES.indexOf(b.rule.measure) || a.rule.atLeast - b.rule.atLeast,
-  );
-  return evaluateBadges(ordered, useHistory(BADGE_EVIDENCE), useRecordBook());
+  const badges = useBadges();
+  const history = useHistory(TYPES);
+  const exercises = useExercises();
+  const book = useRecordBook();
+  const today = useToday();
+  return evaluateBadges(badges, { ...history, exercises, book, today }, memory);
 }

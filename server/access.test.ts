@@ -151,6 +151,11 @@ const ROUTE_ACCESS = {
   'POST /posts/:postId/reports': only(MEMBERS, 403, aPost()),
   'PUT /posts/:postId/hidden': only(STAFF, 403, aPost()),
   'GET /moderation': only(STAFF),
+  'GET /admin/badges': admin,
+  'GET /admin/badge-reach': admin,
+  'PUT /admin/badges/:badgeId': only(['admin'], 403, () => ({ params: { badgeId: randomUUID() } })),
+  'PUT /admin/badges/:badgeId/retired': only(['admin'], 403, () => ({ params: { badgeId: randomUUID() } })),
+  'GET /wins': only(COACHES),
   'POST /exercises': only([...COACHES, 'admin']),
   'PUT /exercises/:exerciseId': herExercise(NEW_EXERCISE),
   'PUT /exercises/:exerciseId/retired': herExercise({ retired: true }),
@@ -181,6 +186,7 @@ const RECORD_ACCESS = {
   goal: hers,
   goalEntry: hers,
   userBadge: givenToHer,
+  badgeSeen: hers,
 };
 
 async function makeWorld() {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { serviceInfoSchema } from '@/domain/people/account';
 import { authRoutes } from './auth/routes';
+import { badgeRoutes } from './badges/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { chatRoutes } from './chat/routes';
 import { classRoutes } from './classes/routes';
@@ -71,6 +72,7 @@ export const ROUTES: readonly Route[] = [
   ...postRoutes,
   ...moderationRoutes,
   ...catalogueRoutes,
+  ...badgeRoutes,
   ...exerciseRoutes,
   ...mediaRoutes,
 ];

@@ -76,7 +76,7 @@ export async function openServices(settings: Settings, options: ServiceOptions =
       `${settings.DATA_DIR} holds ${isDemo ? 'real' : 'demo'} data. Choose another DATA_DIR.`,
     );
   }
-  await seedCatalogues(db, service.catalogueHash);
+  await seedCatalogues(db, service.catalogueHash, now());
 
   const events = DATABASE_URL ? await createPostgresBus(db, DATABASE_URL, reportError) : createLocalBus();
   const passwords = createPasswords();

@@ -41,6 +41,7 @@ export const SAMPLES = {
   }),
   goalEntry: (ids) => ({ goalId: ids.goal, date, value: 3 }),
   userBadge: (ids) => ({ badgeId: builtInBadges[0].id, earnedAt: endedAt, date, evidenceId: ids.workoutLog }),
+  badgeSeen: () => ({ badgeId: builtInBadges[0].id }),
 };
 
 /** Gives a member one record of every type, and returns their rows by type. */

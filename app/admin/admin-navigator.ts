@@ -3,17 +3,21 @@ import { SettingsScreen } from '../account/settings-screen';
 import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
+import { BadgesScreen } from './badges/badges-screen';
+import { EditBadgeScreen } from './badges/edit-badge-screen';
 import { PeopleScreen } from './people/people-screen';
 import { PersonScreen } from './people/person-screen';
 
 const tabs: TabTable<keyof AdminTabs> = {
   People: { path: '', component: PeopleScreen, icon: 'people-outline', selectedIcon: 'people' },
   ...libraryTab,
+  Badges: { path: 'badges', component: BadgesScreen, icon: 'ribbon-outline', selectedIcon: 'ribbon' },
   More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
 };
 
 const screens: ScreenTable<keyof AdminRoutes> = {
   Person: { path: 'people/:personId', component: PersonScreen },
+  EditBadge: { path: 'badges/:badgeId', component: EditBadgeScreen },
 };
 
 export const AdminNavigator = createRoleNavigator({ tabs, screens: { ...screens, ...libraryScreens } });

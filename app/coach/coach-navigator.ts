@@ -11,6 +11,7 @@ import { MessagesScreen } from './messages/messages-screen';
 import { ThreadScreen } from './messages/thread-screen';
 import { TemplateScreen } from './templates/template-screen';
 import { TemplatesScreen } from './templates/templates-screen';
+import { WinsScreen } from './wins/wins-screen';
 
 export const CoachNavigator = createRoleNavigator({
   tabs: {
@@ -35,6 +36,7 @@ export const CoachNavigator = createRoleNavigator({
     ...libraryScreens,
     Member: { path: 'members/:memberId', component: MemberScreen },
     Thread: { path: 'members/:memberId/chat', component: ThreadScreen },
+    Wins: { path: 'wins', component: WinsScreen },
     Assign: { path: 'assign', component: AssignScreen },
     Template: { path: 'templates/:templateId', component: TemplateScreen },
     Builder: { path: 'builder', component: BuilderScreen },

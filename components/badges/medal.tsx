@@ -1,44 +1,40 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ColorName } from '@/constants/theme';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/theme';
-import type { Measure } from '@/domain/badges/badge';
+import type { Tier } from '@/domain/badges/badge';
 import type { BadgeStanding } from '@/domain/badges/evaluate';
-import { Icon, type IconName } from '../ui/icon';
-import { ProgressRing } from '../ui/progress';
+import type { Measure } from '@/domain/badges/rule';
+import { shareDone } from '@/domain/badges/standings';
+import { earnedMedal, lockedMedal, MEDAL_BOX } from './medal-art';
 
-const FAMILIES: Record<Measure, { icon: IconName; color: ColorName }> = {
-  workouts: { icon: 'barbell', color: 'accent' },
-  habitStreak: { icon: 'flame', color: 'coral' },
-  loadRecords: { icon: 'trophy', color: 'yellow' },
-  weightLostPercent: { icon: 'leaf', color: 'teal' },
-};
-
-/** In colour once earned. Until then it is dimmed, inside a ring that shows how near it is. */
-export function Medal({
-  standing: { badge, award, best },
-  size,
-}: {
-  standing: BadgeStanding;
+interface Props {
+  badge: { tier: Tier; rule: { measure: Measure } };
   size: number;
-}): ReactNode {
+  /** From 0 to 1, for a medal that is not yet earned. */
+  lockedAt?: number;
+}
+
+/** Decoration: say what it is in text beside it. */
+export function Medal({ badge: { tier, rule }, size, lockedAt }: Props): ReactNode {
   const { colors } = useTheme();
-  const { icon, color } = FAMILIES[badge.rule.measure];
-  const face = size - 16;
+  const layers =
+    lockedAt === undefined
+      ? earnedMedal(rule.measure, tier)
+      : lockedMedal(rule.measure, tier, lockedAt, colors);
   return (
-    <ProgressRing size={size} color={color} percent={award ? 100 : (best / badge.rule.atLeast) * 100}>
-      <View
-        style={{
-          width: face,
-          height: face,
-          borderRadius: face,
-          alignItems: 'center',
-          justifyContent: 'center',
-          backgroundColor: colors[award ? color : 'raised'],
-        }}
-      >
-        <Icon name={icon} size={face / 2} color={award ? 'onAccent' : 'outline'} />
-      </View>
-    </ProgressRing>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={MEDAL_BOX}>
+        {layers.map((layer, index) => (
+          <Path key={index} strokeLinecap="round" strokeLinejoin="round" {...layer} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+export function StandingMedal({ standing, size }: { standing: BadgeStanding; size: number }): ReactNode {
+  return (
+    <Medal badge={standing.badge} size={size} lockedAt={standing.award ? undefined : shareDone(standing)} />
   );
 }

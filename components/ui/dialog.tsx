@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
 import { IconButton } from './button';
+import { useCountAsOpen } from './open-dialogs';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -25,6 +26,7 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useCountAsOpen();
   return (
     <Modal
       transparent

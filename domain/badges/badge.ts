@@ -1,15 +1,24 @@
 import { z } from 'zod';
-import { amount, id, instant, isoDate, text } from '../fields';
+import { id, instant, isoDate, text } from '../fields';
 import { defineRecord } from '../records/definition';
+import { ruleSchema } from './rule';
 
-export const MEASURES = ['workouts', 'habitStreak', 'loadRecords', 'weightLostPercent'] as const;
-export type Measure = (typeof MEASURES)[number];
+export const TIERS = ['bronze', 'silver', 'gold', 'platinum'] as const;
+export type Tier = (typeof TIERS)[number];
 
-export const badgeSchema = z.object({
+/** What an admin chooses. */
+export const badgeDetailsSchema = z.object({
+  title: text(40),
+  tier: z.enum(TIERS).default('bronze'),
+  rule: ruleSchema,
+});
+export type BadgeDetails = z.output<typeof badgeDetailsSchema>;
+
+export const badgeSchema = badgeDetailsSchema.extend({
   id,
   code: text(60),
-  title: text(60),
-  rule: z.object({ measure: z.enum(MEASURES), atLeast: amount({ min: 1, max: 1e9 }) }),
+  builtIn: z.boolean(),
+  retired: z.boolean().describe('Those who hold it keep it, and nobody else can earn it.'),
 });
 export type Badge = z.output<typeof badgeSchema>;
 
@@ -26,6 +35,19 @@ export const userBadge = defineRecord<UserBadge>({
   writer: 'server',
   sharedWithCoach: true,
   key: ['userId', 'badgeId'],
+  shard: () => 'all',
+  settle: (input) => input,
+});
+
+/** She has been congratulated on this badge, on one of her devices. It awards nothing. */
+export const badgeSeenSchema = z.object({ badgeId: id });
+export type BadgeSeen = z.output<typeof badgeSeenSchema>;
+
+export const badgeSeen = defineRecord<BadgeSeen>({
+  schema: badgeSeenSchema,
+  writer: 'owner',
+  sharedWithCoach: true,
+  key: ['userId', 'badgeId', 'seen'],
   shard: () => 'all',
   settle: (input) => input,
 });

@@ -1,19 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { builtInBadges } from '@/server/catalogue/badges';
-import { habitDays, historyOf, upTo, weighIn, workout } from '@/test/records';
+import { earnedOn, standings } from '@/test/badges';
+import { habitDays, upTo, weighIn, workout } from '@/test/records';
 import { addDays } from '../calendar';
 import { toMetric } from '../units/convert';
-import { replayRecords } from '../training/personal-records';
-import { evaluateBadges } from './evaluate';
 
 const day = (index) => addDays('2027-06-01', index);
 const exerciseId = randomUUID();
 const lift = (index, weightKg, reps = 8) => workout(day(index), [{ exerciseId, weightKg, reps }]);
-const standings = (records) =>
-  evaluateBadges(builtInBadges, historyOf(records), replayRecords(records.workoutLog ?? [], new Map()));
-const earnedOn = (code, records) => standings(records).find(({ badge }) => badge.code === code).award?.date;
 
 /** The first weight is the onboarding one, unless it has been corrected from `typedKg`. */
 function weighing(weights, { heightCm = null, typedKg = weights[0] } = {}) {

@@ -1,85 +1,90 @@
-import { lowestHealthyWeightKg } from '../body/bmi';
-import { weighInsOf } from '../body/measurement';
-import { compareText, type IsoDate } from '../calendar';
-import { fromKeys, groupBy } from '../collections';
-import { streakDays } from '../habits/streak';
-import type { History } from '../records/history';
-import type { RecordBook } from '../training/personal-records';
-import { countsAsWorkout, oldestFirst } from '../training/workout-log';
+import { GOAL_EVIDENCE } from '../goals/readings';
 import { EPSILON } from '../units/convert';
-import { MEASURES, type Badge, type Measure, type UserBadge } from './badge';
+import type { Badge, UserBadge } from './badge';
+import * as body from './measures/body';
+import type { Facts, Log, Reader, Step } from './measures/course';
+import * as daily from './measures/daily';
+import { plansFinished, planWeeks } from './measures/plans';
+import * as training from './measures/training';
+import { compareRules, type Measure } from './rule';
 
-export const BADGE_EVIDENCE = ['profile', 'measurement', 'workoutLog', 'habitLog'] as const;
-type BadgeEvidence = Pick<History, (typeof BADGE_EVIDENCE)[number]>;
+/** The records that can earn a badge. */
+export const BADGE_EVIDENCE = [...GOAL_EVIDENCE, 'goal', 'plan', 'planWorkout'] as const;
+export type BadgeFacts = Pick<
+  Facts,
+  (typeof BADGE_EVIDENCE)[number] | 'userBadge' | 'exercises' | 'book' | 'today'
+>;
 
-/** A value that a measure reached, and the log that took it there. */
-interface Step {
-  value: number;
-  log: { id: string; date: IsoDate };
-  at: string;
-}
-
-// A log that is backdated, or has no time of its own, is dated at midday UTC.
-const midday = (date: IsoDate): string => `${date}T12:00:00.000Z`;
-
-function weightLostSteps({ profile: [profile], measurement }: BadgeEvidence): Step[] {
-  if (!profile?.baseline) return [];
-  const { baseline } = profile;
-  const weighIns = weighInsOf(measurement);
-  const startKg = weighIns.find(({ id }) => id === baseline.measurementId)?.valueMetric ?? baseline.weightKg;
-  const floorKg = lowestHealthyWeightKg(profile.heightCm);
-  return weighIns
-    .filter(({ date, valueMetric }) => date >= baseline.date && valueMetric >= floorKg)
-    .map((log) => ({
-      value: (1 - log.valueMetric / startKg) * 100,
-      log,
-      at: log.takenAt.startsWith(log.date) ? log.takenAt : midday(log.date),
-    }));
-}
-
-/** Each measure's steps, oldest first. */
-const STEPS: Record<Measure, (evidence: BadgeEvidence, book: RecordBook) => Step[]> = {
-  workouts: ({ workoutLog }) =>
-    oldestFirst(workoutLog.filter(countsAsWorkout)).map((log, index) => ({
-      value: index + 1,
-      log,
-      at: log.endedAt,
-    })),
-  loadRecords: (_evidence, { records }) =>
-    records
-      .filter(({ kind }) => kind === 'load')
-      .map(({ log }, index) => ({ value: index + 1, log, at: log.endedAt })),
-  habitStreak: ({ habitLog }) =>
-    [...groupBy(habitLog, ({ habitId }) => habitId).values()]
-      .flatMap((logs) => streakDays(logs))
-      .map(({ log, streak }) => ({ value: streak, log, at: midday(log.date) }))
-      .sort((a, b) => compareText(a.at, b.at) || compareText(a.log.id, b.log.id)),
-  weightLostPercent: weightLostSteps,
+const READERS: Record<Measure, Reader> = {
+  ...body,
+  ...daily,
+  workouts: training.workouts,
+  activeWeeks: training.activeWeeks,
+  weekStreak: training.weekStreak,
+  planWeeks,
+  plansFinished,
+  loadRecords: training.recordsOf('load'),
+  repsRecords: training.recordsOf('reps'),
+  holdRecords: training.recordsOf('hold'),
+  liftedKg: training.liftedKg,
+  minutesMoved: training.minutesMoved,
+  comebacks: training.comebacks,
 };
+
+export interface Reading {
+  /** The steps that went further than any before, oldest first. */
+  highs: Step[];
+  best: number;
+  now: number;
+}
+
+/** Remembers each measure until what it reads changes, so that ticking a habit does not replay her workouts. */
+export type Memory = Map<Measure, Reading & { inputs: unknown[] }>;
+
+export function readMeasure(measure: Measure, facts: BadgeFacts, memory: Memory): Reading {
+  const { reads, follow } = READERS[measure];
+  const inputs = reads.map((name) => (facts as Facts)[name]);
+  const known = memory.get(measure);
+  if (known?.inputs.every((input, index) => input === inputs[index])) return known;
+
+  const { steps, now } = follow(facts as Facts);
+  let best = 0;
+  const highs = steps.filter(({ value }) => value > best && (best = value));
+  const reading = { inputs, highs, best, now: now ?? best };
+  memory.set(measure, reading);
+  return reading;
+}
+
+/** A log that is backdated, or has no time of its own, is dated at midday UTC. */
+const momentOf = ({ date, endedAt, takenAt }: Log): string =>
+  endedAt ?? (takenAt?.startsWith(date) ? takenAt : `${date}T12:00:00.000Z`);
 
 export interface BadgeStanding {
   badge: Badge;
   award: UserBadge | null;
-  /** The most that the badge's measure has reached. */
-  best: number;
+  /** Where she stands today, in the rule's own measure. */
+  progress: number;
 }
 
-/** The phone and the server both award badges with this, from the logs alone and in any order of arrival. */
+/**
+ * The phone and the server both award badges with this, from the logs alone and in any order of arrival.
+ * It gives them by family and size, without the retired ones that she does not hold.
+ */
 export function evaluateBadges(
   badges: readonly Badge[],
-  evidence: BadgeEvidence,
-  book: RecordBook,
+  facts: BadgeFacts,
+  memory: Memory = new Map(),
 ): BadgeStanding[] {
-  const stepsOf = fromKeys(MEASURES, (measure) => STEPS[measure](evidence, book));
-  return badges.map((badge) => {
-    const steps = stepsOf[badge.rule.measure];
-    const step = steps.find(({ value }) => value >= badge.rule.atLeast - EPSILON);
-    return {
-      badge,
-      award: step
-        ? { badgeId: badge.id, earnedAt: step.at, date: step.log.date, evidenceId: step.log.id }
-        : null,
-      best: steps.reduce((most, { value }) => Math.max(most, value), 0),
-    };
-  });
+  const held = new Set(facts.userBadge.map(({ badgeId }) => badgeId));
+  // A server that is newer than this app may know more measures.
+  const known = badges.filter(({ rule }) => Object.hasOwn(READERS, rule.measure));
+  return known
+    .sort((a, b) => compareRules(a.rule, b.rule))
+    .map((badge) => {
+      const { highs, now } = readMeasure(badge.rule.measure, facts, memory);
+      const log = highs.find(({ value }) => value >= badge.rule.atLeast - EPSILON)?.log;
+      const award = log && { badgeId: badge.id, earnedAt: momentOf(log), date: log.date, evidenceId: log.id };
+      return { badge, award: award ?? null, progress: now };
+    })
+    .filter(({ badge, award }) => !badge.retired || (award && held.has(badge.id)));
 }

@@ -24,13 +24,16 @@ export const stepCount = defineRecord<StepCount>({
   },
 });
 
+const outranks = (a: StepCount, b: StepCount): boolean =>
+  b.source !== 'manual' &&
+  (a.source === 'manual' || (a.steps - b.steps || compareText(a.source, b.source)) > 0);
+
 /** Oldest first. Her own count wins, and otherwise the highest: a watch and a phone count the same steps. */
-export function dailySteps(counts: readonly StepCount[]): { date: IsoDate; value: number }[] {
-  return [...groupBy(counts, ({ date }) => date)]
-    .map(([date, day]) => ({
-      date,
-      value:
-        day.find(({ source }) => source === 'manual')?.steps ?? Math.max(...day.map(({ steps }) => steps)),
-    }))
+export function dailySteps<T extends StepCount>(
+  counts: readonly T[],
+): { date: IsoDate; value: number; count: T }[] {
+  return [...groupBy(counts, ({ date }) => date).values()]
+    .map((day) => day.reduce((kept, other) => (outranks(other, kept) ? other : kept)))
+    .map((count) => ({ date: count.date, value: count.steps, count }))
     .sort((a, b) => compareText(a.date, b.date));
 }

@@ -21,7 +21,7 @@ export const isOngoing = ({ repeats, maintains }: Goal): boolean => repeats || m
 
 export const isDaily = ({ type }: Pick<Goal, 'type'>): boolean => type === 'steps' || type === 'habitStreak';
 
-const isInBand = ({ target }: Pick<Goal, 'target'>, kg: number): boolean =>
+export const isInBand = ({ target }: Pick<Goal, 'target'>, kg: number): boolean =>
   Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
 
 /** The goal judged alone, whatever other goals she has. */

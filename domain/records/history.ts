@@ -1,4 +1,4 @@
-import type { UserBadge } from '../badges/badge';
+import type { BadgeSeen, UserBadge } from '../badges/badge';
 import type { Measurement } from '../body/measurement';
 import type { ProgressPhoto } from '../body/photo';
 import type { StepCount } from '../body/steps';
@@ -32,6 +32,7 @@ export interface RecordValues {
   goal: Goal;
   goalEntry: GoalEntry;
   userBadge: UserBadge;
+  badgeSeen: BadgeSeen;
 }
 
 export type RecordType = keyof RecordValues;

@@ -1,4 +1,4 @@
-import { userBadge } from '../badges/badge';
+import { badgeSeen, userBadge } from '../badges/badge';
 import { measurement } from '../body/measurement';
 import { progressPhoto } from '../body/photo';
 import { stepCount } from '../body/steps';
@@ -37,6 +37,7 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   goal,
   goalEntry,
   userBadge,
+  badgeSeen,
 };
 
 export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];

@@ -2,16 +2,18 @@ import { addDays, daysBetween, startOfWeek, type IsoDate } from '../calendar';
 import { sum } from '../collections';
 import { setsPerMuscle } from './estimate';
 import type { ExerciseLookup, Muscle } from './exercise';
+import type { ExerciseKinds } from './personal-records';
 import { countsAsWorkout, isWorkSet, workoutMinutes, type WorkoutLog } from './workout-log';
 
 /** Load times reps, over the sets that were really work. A per-side set counts both sides, and assistance is not lifted. */
-export function volumeKg({ sets }: Pick<WorkoutLog, 'sets'>, exercises: ExerciseLookup): number {
-  return sum(
-    sets.filter(isWorkSet).map(({ exerciseId, weightKg, reps }) => {
-      const exercise = exercises.get(exerciseId);
-      return exercise?.kind === 'assisted' ? 0 : (weightKg ?? 0) * (reps ?? 0) * (exercise?.perSide ? 2 : 1);
-    }),
-  );
+export function volumeKg({ sets }: Pick<WorkoutLog, 'sets'>, exercises: ExerciseKinds): number {
+  let total = 0;
+  for (const set of sets) {
+    if (!set.weightKg || !set.reps || !isWorkSet(set)) continue;
+    const exercise = exercises.get(set.exerciseId);
+    if (exercise?.kind !== 'assisted') total += set.weightKg * set.reps * (exercise?.perSide ? 2 : 1);
+  }
+  return total;
 }
 
 export interface TrainingWeek {

@@ -4,7 +4,7 @@ import { EPSILON } from '../units/convert';
 import type { ExerciseKind } from './exercise';
 import { isWorkSet, oldestFirst, type LoggedSet, type WorkoutLog } from './workout-log';
 
-export type ExerciseKinds = ReadonlyMap<string, { kind: ExerciseKind }>;
+export type ExerciseKinds = ReadonlyMap<string, { kind: ExerciseKind; perSide?: boolean }>;
 
 export const RECORD_KINDS = ['load', 'assistance', 'single', 'reps', 'hold', 'distance'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];

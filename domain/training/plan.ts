@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, id, isoDate, LOAD_KG, optionalText, orNull, text, whole } from '../fields';
+import { amount, id, instant, isoDate, LOAD_KG, optionalText, orNull, text, whole } from '../fields';
 import { defineRecord } from '../records/definition';
 
 export const MAX_WEEKS = 52;
@@ -42,6 +42,12 @@ export const planSchema = z.object({
   weeks: whole(1, MAX_WEEKS),
   templateId: orNull(id),
   archivedOn: orNull(isoDate).describe('Nothing is due from this date on.'),
+  earlierDays: z
+    .array(z.object({ until: instant, days: z.array(dayIndex) }))
+    .default([])
+    .describe(
+      'The workout days before each edit that changed them, oldest first. Badges are judged on these.',
+    ),
 });
 export type Plan = z.output<typeof planSchema>;
 

@@ -45,5 +45,6 @@ export const tabs = {
   Templates: 'Plans',
   Exercises: 'Exercises',
   People: 'People',
+  Badges: 'Badges',
   More: 'More',
 };

@@ -1,6 +1,7 @@
 import { account, people } from './account';
 import { admin } from './admin';
 import { auth } from './auth';
+import { badges } from './badges';
 import { builder } from './builder';
 import { chat } from './chat';
 import { coach } from './coach';
@@ -18,7 +19,7 @@ import { photos } from './photos';
 import { plans } from './plans';
 import { player } from './player';
 import { problems } from './problems';
-import { badges, body } from './progress';
+import { body } from './progress';
 import { sync } from './sync';
 import { today } from './today';
 import { training } from './training';

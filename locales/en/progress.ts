@@ -1,5 +1,3 @@
-import type { Measure } from '@/domain/badges/badge';
-
 export const body = {
   tab: 'Body',
   kind: { weight: 'Weight', waist: 'Waist', hips: 'Hips', chest: 'Chest', arm: 'Arm' },
@@ -44,22 +42,4 @@ export const body = {
   allTime: 'All',
   chartSummary: 'From {{from}} on {{fromDate}} to {{to}} on {{toDate}}.',
   onePoint: 'Just one day in this period: {{from}} on {{fromDate}}. The chart appears with a second.',
-};
-
-export const badges = {
-  tab: 'Badges',
-  new: 'New badges',
-  earnedNow_one: 'You earned a badge',
-  earnedNow_other: 'You earned {{count}} badges',
-  earnedCount: '{{earned}} of {{total}} earned',
-  earned: '{{title}}, earned on {{date}}',
-  locked: '{{title}}, not yet earned, {{progress}}',
-  earnedOn: 'Earned on {{date}}',
-  rule: {
-    workouts: 'Finish {{count}} workouts.',
-    habitStreak: 'Keep up a habit for {{count}} days running.',
-    loadRecords: 'Lift more than before on the same exercise, {{count}} times.',
-    weightLostPercent: 'Lose {{count}}% of your starting weight.',
-    ...{ workouts_one: 'Finish a workout.', loadRecords_one: 'Lift more than before on the same exercise.' },
-  } satisfies Record<Measure, string>,
 };

@@ -36,5 +36,6 @@ export const sync = {
     goal: 'Goal',
     goalEntry: 'Goal entry',
     userBadge: 'Badge',
+    badgeSeen: 'Badge celebration',
   } satisfies Record<RecordType, string>,
 };

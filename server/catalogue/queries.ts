@@ -1,5 +1,4 @@
 import { badgeSchema, type Badge } from '@/domain/badges/badge';
-import { byId } from '@/domain/collections';
 import { refuse } from '@/domain/problem';
 import { exerciseSchema, type Exercise } from '@/domain/training/exercise';
 import type { ExerciseKinds } from '@/domain/training/personal-records';
@@ -16,7 +15,8 @@ export async function readExercises(db: Db): Promise<Exercise[]> {
 }
 
 export async function readExerciseKinds(db: Db): Promise<ExerciseKinds> {
-  return byId(await db.selectFrom('exercise').select(['id', 'kind']).execute());
+  const rows = await db.selectFrom('exercise').select(['id', 'kind', 'perSide']).execute();
+  return new Map(rows.map(({ id, kind, perSide }) => [id, { kind, perSide: Boolean(perSide) }]));
 }
 
 export async function readBadges(db: Db): Promise<Badge[]> {

@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import { exerciseDetailsSchema } from '@/domain/training/exercise';
 import { fromInserted } from '../db/batches';
 import type { Db } from '../db/schema';
+import { deriveEveryone } from '../records/derive';
 import { builtInBadges } from './badges';
 import { builtInExercises } from './exercises';
 import { badgeCodec, exerciseCodec, templateCodec } from './queries';
 import { starterTemplates } from './templates';
 
 /** Brings built-in content up to this version's, keeping what staff set on it: videos, retirements and badge titles. */
-export async function seedCatalogues(db: Db, storedHash: string): Promise<void> {
+export async function seedCatalogues(db: Db, storedHash: string, now: number): Promise<void> {
   const content = JSON.stringify([builtInExercises, starterTemplates, builtInBadges]);
   const catalogueHash = createHash('sha256').update(content).digest('hex');
   if (catalogueHash === storedHash) return;
@@ -29,5 +30,7 @@ export async function seedCatalogues(db: Db, storedHash: string): Promise<void> 
       .values(builtInBadges.map(badgeCodec.encode))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    // Members may already have earned a new badge. Jobs look for work as they start, so no event is needed.
+    if (storedHash) await deriveEveryone({ db: trx, now, publish: () => undefined });
   });
 }

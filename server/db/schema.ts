@@ -9,6 +9,7 @@ import type { Template } from '@/domain/training/template';
 import type { MessageRow } from '../chat/tables';
 import type { CommunityTables } from './community-tables';
 import type { MeetingTables } from './meeting-tables';
+import type { BadgeTables } from '../badges/tables';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -80,7 +81,7 @@ export type LinkPurpose = 'confirm' | 'signIn' | 'reset' | 'invite' | 'firstAdmi
 
 type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string; userId: string } };
 
-export interface Tables extends RecordTables, MeetingTables, CommunityTables {
+export interface Tables extends RecordTables, BadgeTables, MeetingTables, CommunityTables {
   service: { id: 1; epoch: string; catalogueHash: string; isDemo: Flag };
   account: AccountTable;
   signIn: { id: string; userId: string; byLink: Flag; createdAt: number };

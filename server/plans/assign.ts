@@ -68,6 +68,7 @@ export async function assignPlan(
         templateId,
         coachId: isOwn ? null : callerId,
         archivedOn: null,
+        earlierDays: [],
       };
       await records.put([
         ...(whenRunning === 'replace'

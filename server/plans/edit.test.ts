@@ -51,6 +51,28 @@ async function world({ timeZone = 'Europe/London', ...planned } = {}) {
   return { server, coach, member, ids, edit, rows, days, log };
 }
 
+test('a full week and a finished plan stay earned when the coach adds to them', async () => {
+  const { server, member, ids, edit, log } = await world();
+  const planBadges = async () =>
+    (await server.settle().then(() => member.list('badges'))).filter(({ code }) => code.startsWith('plan'));
+  for (const day of [0, 2, 4, 9]) await log(day);
+  const earned = await planBadges();
+  expect(earned.map(({ code }) => code).sort()).toEqual(['plan-weeks-1', 'plans-finished-1']);
+
+  const added = [5, 10, 15, 16].map((day) => on(day));
+  const kept = Object.entries(ids).map(([day, id]) => on(Number(day), 'Old', id));
+  expect((await edit([...kept, ...added], { weeks: 3 })).status).toBe(204);
+  expect(await planBadges()).toEqual(earned);
+});
+
+test('moving every workout that is left does not finish the plan', async () => {
+  const { server, member, edit, log } = await world();
+  for (const day of [0, 2]) await log(day);
+  expect((await edit([on(0), on(2), on(8), on(12)])).status).toBe(204);
+  await server.settle();
+  expect((await member.list('badges')).map(({ code }) => code)).toEqual(['workouts-1']);
+});
+
 test('an edit changes, moves, adds and removes from today on, and leaves the past alone', async () => {
   const { ids, edit, days, rows } = await world();
   const reply = await edit([on(0), on(1), on(2), on(5, 'Moved', ids[4]), on(15)], {

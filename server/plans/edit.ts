@@ -6,8 +6,9 @@ import { refuse } from '@/domain/problem';
 import type { Stored } from '@/domain/records/history';
 import { checkOutline } from '@/domain/training/building/check';
 import { keepLocked, lockedDays, type PlanEdit } from '@/domain/training/building/live';
-import { SCHEDULE_EVIDENCE, schedulePlans } from '@/domain/training/schedule';
+import { SCHEDULE_EVIDENCE, schedulePlans, type ScheduledPlan } from '@/domain/training/schedule';
 import { readExerciseKinds } from '../catalogue/queries';
+import { deriveAfter } from '../records/derive';
 import { readHistory, readProfile } from '../records/read';
 import type { Change, RecordWriter } from '../records/write';
 import type { Tx } from '../services';
@@ -42,6 +43,22 @@ function workoutChanges(
   ];
 }
 
+const daysOf = (workouts: { dayIndex: number }[]): number[] =>
+  workouts.map(({ dayIndex }) => dayIndex).sort((a, b) => a - b);
+
+/** Whatever she has done so far stays judged on the days that she was given. */
+function earlierDaysOf(
+  { plan, state, workouts }: ScheduledPlan,
+  wanted: PlanEdit['workouts'],
+  now: number,
+): Stored<'plan'>['earlierDays'] {
+  const days = daysOf(workouts.map(({ workout }) => workout));
+  const started = workouts.flatMap(({ log }) => (log ? Date.parse(log.startedAt) : []));
+  const isUntouched = state === 'upcoming' && started.length === 0;
+  if (isUntouched || isDeepStrictEqual(days, daysOf(wanted))) return plan.earlierDays;
+  return [...plan.earlierDays, { until: new Date(Math.max(now, ...started)).toISOString(), days }];
+}
+
 /** Writes only what differs, so her devices fetch only that. */
 export async function editPlan(tx: Tx, records: RecordWriter, planId: string, edit: PlanEdit): Promise<void> {
   const today = localDate(tx.now, (await readProfile(tx.db, records.userId))?.timeZone ?? 'UTC');
@@ -57,9 +74,16 @@ export async function editPlan(tx: Tx, records: RecordWriter, planId: string, ed
   checkOutline({ weeks, workouts }, await readExerciseKinds(tx.db));
 
   const { id, ...before } = scheduled.plan;
-  const value = { ...before, title, description, weeks };
+  const value = {
+    ...before,
+    title,
+    description,
+    weeks,
+    earlierDays: earlierDaysOf(scheduled, workouts, tx.now),
+  };
   await records.put([
     ...(isDeepStrictEqual(before, value) ? [] : [{ type: 'plan', id, value } as const]),
     ...workoutChanges(planId, saved, workouts),
   ]);
+  await deriveAfter(tx, records.userId, ['planWorkout']);
 }

@@ -1,43 +1,24 @@
-import { isDeepStrictEqual } from 'node:util';
-import { BADGE_EVIDENCE, evaluateBadges } from '@/domain/badges/evaluate';
-import { localDate } from '@/domain/calendar';
-import { byId } from '@/domain/collections';
+import { setImmediate } from 'node:timers/promises';
+import { BADGE_EVIDENCE, type BadgeFacts, type Memory } from '@/domain/badges/evaluate';
 import { goalProgress } from '@/domain/goals/progress';
-import { GOAL_EVIDENCE } from '@/domain/goals/readings';
-import { keyedId } from '@/domain/records/admit';
-import type { History, RecordType } from '@/domain/records/history';
-import { replayRecords } from '@/domain/training/personal-records';
-import { readBadges, readExerciseKinds } from '../catalogue/queries';
+import type { RecordType } from '@/domain/records/history';
+import { awardChanges, readBadgeFacts } from '../badges/awards';
+import { changedHighlights, saveHighlights } from '../badges/highlights';
+import { readBadges } from '../catalogue/queries';
+import type { Db } from '../db/schema';
 import { enqueue, type Job } from '../jobs/queue';
-import type { Tx } from '../services';
-import { readHistory, readRow } from './read';
+import type { Services, Tx } from '../services';
+import { readRow } from './read';
 import { withRecords, type Change } from './write';
-
-const EVIDENCE = [...BADGE_EVIDENCE, ...GOAL_EVIDENCE];
-type Evidence = Pick<History, (typeof EVIDENCE)[number] | 'goal' | 'userBadge'>;
 
 // Long enough for a burst of saves to share one run, and short enough to land within a second.
 const SETTLE_MS = 250;
+const MEMBERS_A_RUN = 20;
 
-async function badgeChanges({ db }: Tx, userId: string, history: Evidence): Promise<Change[]> {
-  const held = byId(history.userBadge);
-  const standings = evaluateBadges(
-    await readBadges(db),
-    history,
-    replayRecords(history.workoutLog, await readExerciseKinds(db)),
-  );
-  return standings.flatMap(({ badge, award }): Change[] => {
-    const id = keyedId('userBadge', userId, { badgeId: badge.id }) ?? '';
-    const unchanged = award ? isDeepStrictEqual({ ...award, id }, held.get(id)) : !held.has(id);
-    return unchanged ? [] : [{ type: 'userBadge', id, value: award }];
-  });
-}
-
-async function goalChanges({ db, now }: Tx, userId: string, history: Evidence): Promise<Change[]> {
-  const today = localDate(now, history.profile[0]?.timeZone ?? 'UTC');
+async function goalChanges(db: Db, userId: string, facts: BadgeFacts): Promise<Change[]> {
   const changes: Change[] = [];
-  for (const { id, ...goal } of history.goal) {
-    const { status } = goalProgress({ ...goal, id }, history, today);
+  for (const { id, ...goal } of facts.goal) {
+    const { status } = goalProgress({ ...goal, id }, facts, facts.today);
     if (status === goal.status) continue;
     // The stamp stays, so that this never beats an edit that is still on its way from a device.
     const editedAt = (await readRow(db, userId, 'goal', id))?.editedAt;
@@ -46,21 +27,65 @@ async function goalChanges({ db, now }: Tx, userId: string, history: Evidence): 
   return changes;
 }
 
-/** Saves what follows from a member's logs: her badges and her goals' status. */
+/**
+ * Saves what follows from a member's logs: her badges, her highlights and her goals' status. It reads without her
+ * lock, so that no save waits for it, and starts again if a save came in between.
+ */
+async function derive({ db, now, transact }: Services, userId: string): Promise<void> {
+  const account = await db.selectFrom('account').select('cursor').where('id', '=', userId).executeTakeFirst();
+  if (!account) return;
+  // SQLite answers synchronously, so years of history in one go would keep requests waiting.
+  const facts = await readBadgeFacts({ db, now: now() }, userId, setImmediate);
+  await setImmediate();
+  const memory: Memory = new Map();
+  const changes = [
+    ...awardChanges(userId, await readBadges(db), facts, memory),
+    ...(await goalChanges(db, userId, facts)),
+  ];
+  const highlights = await changedHighlights(db, userId, facts, memory);
+  if (changes.length + highlights.bests.length + highlights.recent.length === 0) return;
+
+  await transact((tx) =>
+    withRecords(tx, userId, async (records) => {
+      if (records.cursor !== account.cursor) return enqueue(tx, deriveJob, { userId });
+      await records.put(changes);
+      await saveHighlights(tx.db, highlights);
+    }),
+  );
+}
+
 export const deriveJob: Job<{ userId: string }> = {
   kind: 'derive',
-  run: ({ transact }, { userId }) =>
-    transact((tx) =>
-      withRecords(tx, userId, async (records) => {
-        const history = await readHistory(tx.db, userId, [...EVIDENCE, 'goal', 'userBadge']);
-        await records.put([
-          ...(await badgeChanges(tx, userId, history)),
-          ...(await goalChanges(tx, userId, history)),
-        ]);
-      }),
-    ),
+  run: (services, { userId }) => derive(services, userId),
 };
 
 export async function deriveAfter(tx: Tx, userId: string, changed: readonly RecordType[]): Promise<void> {
-  if (EVIDENCE.some((type) => changed.includes(type))) await enqueue(tx, deriveJob, { userId }, SETTLE_MS);
+  if (BADGE_EVIDENCE.some((type) => changed.includes(type)))
+    await enqueue(tx, deriveJob, { userId }, SETTLE_MS);
 }
+
+/** Applies a changed catalogue to every member's history. Each run queues the next, so a restart loses one at most. */
+export const deriveEveryoneJob: Job<{ after: string }> = {
+  kind: 'deriveEveryone',
+  async run(services, { after }) {
+    const members = await services.db
+      .selectFrom('account')
+      .select('id')
+      .where('role', '=', 'member')
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(MEMBERS_A_RUN)
+      .execute();
+    for (const { id } of members) {
+      await derive(services, id).catch(async (error: unknown) => {
+        // Her own job retries, so that one member cannot hold up the rest.
+        services.reportError(error);
+        await services.transact((tx) => enqueue(tx, deriveJob, { userId: id }, SETTLE_MS));
+      });
+    }
+    const last = members[MEMBERS_A_RUN - 1];
+    if (last) await services.transact((tx) => enqueue(tx, deriveEveryoneJob, { after: last.id }));
+  },
+};
+
+export const deriveEveryone = (tx: Tx): Promise<void> => enqueue(tx, deriveEveryoneJob, { after: '' });

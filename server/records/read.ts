@@ -18,9 +18,13 @@ export async function readHistory<T extends RecordType>(
   db: Db,
   userId: string,
   types: readonly T[],
+  afterEach?: () => Promise<void>,
 ): Promise<Pick<History, T>> {
   const history: Partial<Record<T, unknown>> = {};
-  for (const type of new Set(types)) history[type] = await readAll(db, userId, type);
+  for (const type of new Set(types)) {
+    history[type] = await readAll(db, userId, type);
+    await afterEach?.();
+  }
   return history as Pick<History, T>;
 }
 

@@ -14,6 +14,8 @@ export type Change = {
 export interface RecordWriter {
   userId: string;
   coachId: string | null;
+  /** As it stood when the lock was taken. */
+  cursor: number;
   /** Ids must be new or this user's, and appear once in a call. */
   put(changes: readonly Change[]): Promise<Row[]>;
 }
@@ -68,6 +70,7 @@ export async function withRecords<T>(
   const result = await work({
     userId,
     coachId,
+    cursor,
     async put(changes) {
       const rows = changes.map((change): Row => ({
         ...change,

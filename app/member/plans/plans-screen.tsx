@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { HistoryList } from '@/components/training/history-list';
 import { PlanList } from '@/components/training/plan-list';
 import { WeekView } from '@/components/training/week-view';
@@ -53,6 +54,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
       {view === 'week' && <WeekView />}
       {view === 'plans' && <PlanList whenNone={noPlan} />}
       {view === 'history' && <HistoryList />}
+      <BadgeCelebration />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeRows } from '@/components/badges/badge-grid';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
+import { BadgeRows } from '@/components/badges/badge-rows';
 import { LogFigures, LogRecords } from '@/components/training/log-figures';
 import { logTitle } from '@/components/training/workout-row';
 import { Button } from '@/components/ui/button';
@@ -39,11 +40,12 @@ export function SummaryScreen({ route }: ScreenProps<'WorkoutSummary'>): ReactNo
       </Column>
       <LogFigures log={log} />
       {earned.length > 0 && (
-        <Section title={t('badges.earnedNow', { count: earned.length })}>
+        <Section title={t('badges.new')}>
           <BadgeRows standings={earned} />
         </Section>
       )}
       <LogRecords log={log} />
+      <BadgeCelebration />
     </Screen>
   );
 }

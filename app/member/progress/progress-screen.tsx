@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { PROGRESS_VIEWS, ProgressSwitch } from '@/components/progress-views';
 import { Button } from '@/components/ui/button';
@@ -29,6 +30,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
     >
       <Panel />
       {weighing && <MeasurementDialog kind="weight" onClose={() => setWeighing(false)} />}
+      <BadgeCelebration />
     </Screen>
   );
 }

@@ -1,19 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeRows } from '@/components/badges/badge-grid';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { loadCharts } from '@/components/charts/chart';
 import { CelebrationCard } from '@/components/goals/celebration-card';
 import { ActiveGoals } from '@/components/goals/goal-panel';
 import { WeightNotes } from '@/components/goals/weight-notes';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { weighInsOf } from '@/domain/body/measurement';
 import { addDays, startOfWeek } from '@/domain/calendar';
 import { countsAsWorkout } from '@/domain/training/workout-log';
-import { useBadgeStandings } from '@/hooks/use-badge-standings';
 import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
@@ -22,6 +19,7 @@ import { OtherWorkoutButton } from '../history/other-workout-button';
 import { AgendaCards } from './agenda-cards';
 import { Greeting } from './greeting';
 import { HabitChecklist } from './habit-checklist';
+import { NewBadges } from './new-badges';
 import { RecentComments } from './recent-comments';
 
 const NEW_FOR_DAYS = 7;
@@ -60,12 +58,7 @@ function Tiles(): ReactNode {
 }
 
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const since = addDays(useToday(), -NEW_FOR_DAYS);
-  const newBadges = useBadgeStandings().filter(({ award }) => award && award.date > since);
-  const openBadges = (): void =>
-    navigation.navigate('Tabs', { screen: 'Progress', params: { view: 'badges' } });
 
   useEffect(() => void loadCharts(), []);
 
@@ -78,12 +71,9 @@ export function TodayScreen(): ReactNode {
       <HabitChecklist />
       <ActiveGoals />
       <RecentComments since={since} />
-      {newBadges.length > 0 && (
-        <Section title={t('badges.new')} action={{ title: t('common.seeAll'), onPress: openBadges }}>
-          <BadgeRows standings={newBadges} />
-        </Section>
-      )}
+      <NewBadges since={since} />
       <OtherWorkoutButton />
+      <BadgeCelebration />
     </Screen>
   );
 }

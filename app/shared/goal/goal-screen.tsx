@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { BodyChartCard } from '@/components/body/body-chart-card';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { CelebrationCard } from '@/components/goals/celebration-card';
@@ -116,6 +117,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
           onPress={toggleArchived}
         />
       )}
+      {isOwn && <BadgeCelebration />}
     </Screen>
   );
 }

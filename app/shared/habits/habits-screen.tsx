@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { HabitRow, useActiveHabits } from '@/components/habits/habit-row';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -7,11 +8,13 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Stepper } from '@/components/ui/stepper';
 import { Hint } from '@/components/ui/text';
+import type { ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/context/account';
 import { useSubject } from '@/context/subject';
 import { useMemberName } from '@/hooks/use-history';
 import { useToast } from '@/context/toast';
-import { addDays } from '@/domain/calendar';
+import { addDays, daysBetween } from '@/domain/calendar';
+import { isoDate } from '@/domain/fields';
 import type { Stored } from '@/domain/records/history';
 import { lazyModule } from '@/hooks/lazy-module';
 import { useRun } from '@/hooks/use-action';
@@ -23,7 +26,7 @@ import { HabitDialog } from './habit-dialog';
 
 const { useModule: useSwipe } = lazyModule(() => import('@/components/habits/swipe-to-delete'));
 
-export function HabitsScreen(): ReactNode {
+export function HabitsScreen({ route }: ScreenProps<'Habits'>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const run = useRun();
@@ -33,9 +36,11 @@ export function HabitsScreen(): ReactNode {
   const memberName = useMemberName();
   const habits = useActiveHabits();
   const goals = useGoals();
-  const [daysBack, setDaysBack] = useState(0);
+  const today = useToday();
+  const wanted = isoDate.safeParse(route.params?.date).data ?? today;
+  const [daysBack, setDaysBack] = useState(Math.max(0, daysBetween(wanted, today)));
   const [editing, setEditing] = useState<{ habit?: Stored<'habit'> }>();
-  const date = addDays(useToday(), -daysBack);
+  const date = addDays(today, -daysBack);
   const edited = editing?.habit;
 
   // Its logs stay, and so do the badges that they earned.
@@ -103,6 +108,7 @@ export function HabitsScreen(): ReactNode {
           onClose={() => setEditing(undefined)}
         />
       )}
+      {isOwn && <BadgeCelebration />}
     </Screen>
   );
 }

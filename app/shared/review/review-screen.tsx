@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeRows } from '@/components/badges/badge-grid';
+import { BadgeRows } from '@/components/badges/badge-rows';
 import { RecordRows } from '@/components/training/log-figures';
 import { Card, ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';

@@ -49,5 +49,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     },
     { indexes: [['coachId']] },
   );
-  await createTable(db, 'badge', { id: primaryKey, code: uniqueText, title: text, rule: text });
+  await createTable(db, 'badge', {
+    id: primaryKey,
+    code: uniqueText,
+    title: text,
+    tier: text,
+    rule: text,
+    builtIn: integer,
+    retired: integer,
+  });
 }

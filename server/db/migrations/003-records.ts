@@ -86,6 +86,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     weeks: integer,
     templateId: maybeText,
     archivedOn: maybeText,
+    earlierDays: text,
   });
   await createRecordTable(
     db,

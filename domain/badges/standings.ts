@@ -1,0 +1,37 @@
+import { compareText } from '../calendar';
+import { groupBy } from '../collections';
+import type { BadgeSeen, UserBadge } from './badge';
+import type { BadgeStanding } from './evaluate';
+import { VOCABULARY } from './rule';
+
+export type EarnedBadge = BadgeStanding & { award: UserBadge };
+
+/** From 0 to 1. */
+export const shareDone = ({ badge, award, progress }: BadgeStanding): number =>
+  award ? 1 : Math.min(1, progress / badge.rule.atLeast);
+
+/** Newest first, and of those earned together the biggest first. */
+export const earnedOf = (standings: readonly BadgeStanding[]): EarnedBadge[] =>
+  standings
+    .filter((standing): standing is EarnedBadge => standing.award !== null)
+    .sort(
+      ({ award: a, badge: x }, { award: b, badge: y }) =>
+        compareText(b.date, a.date) ||
+        compareText(b.earnedAt, a.earnedAt) ||
+        (x.rule.measure === y.rule.measure ? y.rule.atLeast - x.rule.atLeast : 0),
+    );
+
+/** The locked badges that she is closest to, one to a family. A comeback needs a break, so it is never suggested. */
+export function nearestBadges(standings: readonly BadgeStanding[], count: number): BadgeStanding[] {
+  const closestFirst = standings
+    .filter(({ badge, award }) => !award && badge.rule.measure !== 'comebacks')
+    .sort((a, b) => shareDone(b) - shareDone(a));
+  return [...groupBy(closestFirst, ({ badge }) => VOCABULARY[badge.rule.measure].family).values()]
+    .flatMap((family) => family.slice(0, 1))
+    .slice(0, count);
+}
+
+export function uncelebrated(standings: readonly BadgeStanding[], seen: readonly BadgeSeen[]): EarnedBadge[] {
+  const seenIds = new Set(seen.map(({ badgeId }) => badgeId));
+  return earnedOf(standings.filter(({ badge }) => !seenIds.has(badge.id)));
+}

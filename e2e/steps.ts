@@ -16,7 +16,7 @@ export const londonDate = (daysFromNow = 0) =>
   DateTime.now().setZone('Europe/London').plus({ days: daysFromNow }).toISODate();
 
 export async function weighIn(page, typed) {
-  await button(page, /Weigh in/).click();
+  await button(page, /Weigh in$/).click();
   await field(page, 'Weight').fill(typed);
   await button(page, 'Save').click();
 }

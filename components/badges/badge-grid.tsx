@@ -1,17 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { space } from '@/constants/theme';
 import { useSubject } from '@/context/subject';
 import type { BadgeStanding } from '@/domain/badges/evaluate';
-import { VOCABULARY } from '@/domain/badges/rule';
-import { earnedOf, nearestBadges } from '@/domain/badges/standings';
+import { VOCABULARY, type Family } from '@/domain/badges/rule';
+import { earnedOf, nearestBadges, withoutFarRungs } from '@/domain/badges/standings';
 import { groupBy } from '@/domain/collections';
 import { useBadgeStandings } from '@/hooks/use-badge-standings';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { formatCount } from '@/locales/amounts';
 import { t as translate } from '@/locales/i18n';
+import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 import { Column } from '../ui/stack';
 import { StatTile, StatTiles } from '../ui/stat-tile';
@@ -19,6 +20,7 @@ import { BadgeRows } from './badge-rows';
 import { BadgeTiles } from './badge-tiles';
 
 const ON_TOP = 3;
+const LOCKED_SHOWN = 6;
 
 const earnedOutOf = (standings: readonly BadgeStanding[]): string =>
   translate('common.outOf', { part: earnedOf(standings).length, total: standings.length });
@@ -58,9 +60,30 @@ function Overview({ standings }: { standings: BadgeStanding[] }): ReactNode {
   );
 }
 
+function FamilySection({ family, standings }: { family: Family; standings: BadgeStanding[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isWhole, setWhole] = useState(false);
+  const near = withoutFarRungs(standings, LOCKED_SHOWN);
+  const folded = standings.length - near.length;
+  // Folding away less than a row would save no room.
+  const isFolded = !isWhole && folded >= 3;
+  return (
+    <Section title={t(`badges.family.${family}`)} note={earnedOutOf(standings)}>
+      <BadgeTiles standings={isFolded ? near : standings} />
+      {isFolded && (
+        <Button
+          compact
+          variant="quiet"
+          title={t('badges.showMore', { count: folded })}
+          onPress={() => setWhole(true)}
+        />
+      )}
+    </Section>
+  );
+}
+
 /** Every badge by family, under the nearest. It scrolls by itself, and draws a family only as it comes near. */
 export function BadgeGrid(): ReactNode {
-  const { t } = useTranslation();
   const standings = useBadgeStandings();
   return (
     <FlatList
@@ -70,11 +93,7 @@ export function BadgeGrid(): ReactNode {
       maxToRenderPerBatch={1}
       contentContainerStyle={{ gap: space.xl, paddingTop: space.xs, paddingBottom: space.xxl }}
       ListHeaderComponent={<Overview standings={standings} />}
-      renderItem={({ item: [family, ofFamily] }) => (
-        <Section title={t(`badges.family.${family}`)} note={earnedOutOf(ofFamily)}>
-          <BadgeTiles standings={ofFamily} />
-        </Section>
-      )}
+      renderItem={({ item: [family, ofFamily] }) => <FamilySection family={family} standings={ofFamily} />}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { Badge } from '@/domain/badges/badge';
 import { Medal } from './medal';
 
 const SIZE = 128;
-const REACH = 118;
+const REACH = 100;
 const SPARKS = Array.from({ length: 16 }, (_, index) => index);
 const INKS = ['accent', 'teal', 'coral', 'yellow'] as const;
 
@@ -47,10 +47,7 @@ export function MedalBurst({ badge }: { badge: Badge }): ReactNode {
           ]}
         />
       ))}
-      <Animated.View
-        testID="medal-burst"
-        style={{ transform: [{ scale: over([0, 0.45, 0.7, 1], [0, 1.14, 1, 1]) }] }}
-      >
+      <Animated.View style={{ transform: [{ scale: over([0, 0.45, 0.7, 1], [0, 1.14, 1, 1]) }] }}>
         <Medal badge={badge} size={SIZE} />
       </Animated.View>
     </View>
@@ -58,6 +55,6 @@ export function MedalBurst({ badge }: { badge: Badge }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { height: SIZE + 32, alignItems: 'center', justifyContent: 'center' },
+  stage: { height: SIZE + 56, alignItems: 'center', justifyContent: 'center' },
   spark: { position: 'absolute', width: 6, height: 14, borderRadius: 3 },
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { builtInBadges } from '@/server/catalogue/badges';
 import { factsOf, standings } from '@/test/badges';
-import { habitDays, upTo, workout } from '@/test/records';
+import { habitDays, upTo, weighIn, workout } from '@/test/records';
 import { addDays } from '../calendar';
 import { evaluateBadges } from './evaluate';
 import { nearestBadges, uncelebrated } from './standings';
@@ -17,6 +17,7 @@ test('the nearest badges come from different families, and never suggest a break
   const all = standings({ workoutLog, habitLog }, { today: day(8) });
   expect(codes(nearestBadges(all, 3))).toEqual(['workouts-10', 'habit-streak-7', 'minutes-360']);
   expect(codes(nearestBadges(all, 99))).not.toContain('comeback-1');
+  expect(codes(nearestBadges(standings({ measurement: [weighIn(day(0), 90)] }), 1))).toEqual(['workouts-1']);
 });
 
 test('what she has not yet seen is celebrated, newest first', () => {

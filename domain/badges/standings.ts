@@ -21,11 +21,22 @@ export const earnedOf = (standings: readonly BadgeStanding[]): EarnedBadge[] =>
         (x.rule.measure === y.rule.measure ? y.rule.atLeast - x.rule.atLeast : 0),
     );
 
+// A first workout is one step away, though nothing counts towards it yet.
+const closeness = (standing: BadgeStanding): number =>
+  standing.badge.rule.measure === 'workouts' && standing.badge.rule.atLeast === 1 ? 1 : shareDone(standing);
+
+/** Leaves out the far rungs of each ladder: all but the next `count` that are locked. They come in order. */
+export function withoutFarRungs(standings: readonly BadgeStanding[], count: number): BadgeStanding[] {
+  return [...groupBy(standings, ({ badge }) => badge.rule.measure).values()].flatMap((ladder) =>
+    ladder.slice(0, earnedOf(ladder).length + count),
+  );
+}
+
 /** The locked badges that she is closest to, one to a family. A comeback needs a break, so it is never suggested. */
 export function nearestBadges(standings: readonly BadgeStanding[], count: number): BadgeStanding[] {
   const closestFirst = standings
     .filter(({ badge, award }) => !award && badge.rule.measure !== 'comebacks')
-    .sort((a, b) => shareDone(b) - shareDone(a));
+    .sort((a, b) => closeness(b) - closeness(a));
   return [...groupBy(closestFirst, ({ badge }) => VOCABULARY[badge.rule.measure].family).values()]
     .flatMap((family) => family.slice(0, 1))
     .slice(0, count);

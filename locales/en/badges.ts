@@ -10,6 +10,7 @@ export const badges = {
   earnedNow_one: 'You earned a badge',
   earnedNow_other: 'You earned {{count}} badges',
   andMore: 'and {{count}} more',
+  showMore: 'Show {{count}} more',
   lovely: 'Lovely',
   seeBadges: 'See badges',
   earnedCount: 'Badges earned',

@@ -46,7 +46,7 @@ test('a new badge is forecast, then applied to history and dated by the log that
 
 test('applying a badge to many members carries on after a restart', async () => {
   const { server, admin, put, id } = await setUp();
-  for (const _ of upTo(44)) await (await server.member()).sync([workout(3), workout(2)]);
+  for (let count = 0; count < 44; count++) await (await server.member()).sync([workout(3), workout(2)]);
   await server.settle();
   await put(TWO);
   await server.stop();

@@ -62,8 +62,8 @@ export const builtInBadges = [
   }),
   ...ladder('repsRecords', 'reps-best', {
     bronze: { 1: 'One more rep' },
-    silver: { 10: '10 rep bests' },
-    gold: { 50: '50 rep bests' },
+    silver: { 25: '25 rep bests' },
+    gold: { 100: '100 rep bests' },
   }),
   ...ladder('holdRecords', 'hold-best', {
     bronze: { 1: 'Held longer' },

@@ -68,7 +68,7 @@ test('a coach edits and retires her own, and an admin any, but built-in details 
 test("a built-in exercise keeps its video through a release's seeding", async () => {
   const { server, coach } = await setUp();
   const { videoUrl } = await film(server, coach, BUILT_IN);
-  await seedCatalogues(server.db, 'an older release');
+  await seedCatalogues(server.db, 'an older release', server.now());
   expect(await seenBy(coach, BUILT_IN)).toMatchObject({
     videoUrl,
     durationSec: 3,

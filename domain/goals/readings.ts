@@ -62,6 +62,7 @@ function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence
 function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
   const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
   const past = streakDays(logs).flatMap(({ log, streak }, index, days) => {
+    if (days[index + 1]?.streak === streak + 1) return { date: log.date, value: streak };
     const next = days[index + 1]?.log.date;
     const missed = addDays(log.date, 1);
     // Both ends of a lapse are marked, so that a chart stays at 0 throughout. Today is still open.

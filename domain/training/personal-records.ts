@@ -104,9 +104,12 @@ function isOutdone({ frontier }: Bests, set: LoggedSet, kind: ExerciseKind): boo
 
 /** Whether a set could change her bests. In a long history few can, and this is quick to rule out the rest. */
 function mayMatter(bests: Bests | undefined, set: LoggedSet): boolean {
-  if (!bests || set.durationSec !== null || set.distanceM !== null || !isOutdone(bests, set, bests.kind))
-    return true;
-  const { load, assistance, single } = bests.scores;
+  if (!bests) return true;
+  const { load, assistance, single, hold, distance } = bests.scores;
+  if (bests.kind === 'timed' && (set.durationSec ?? 0) > (hold?.value ?? 0)) return true;
+  if ((set.distanceM ?? 0) > (distance?.value ?? 0)) return true;
+  if (!set.reps) return false;
+  if (!isOutdone(bests, set, bests.kind)) return true;
   // What outdid it may have had no load, or too many reps to estimate from.
   return (
     (set.weightKg !== null && !load && !assistance) || (estimatedSingle(set) ?? 0) > (single?.value ?? 0)

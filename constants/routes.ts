@@ -46,6 +46,7 @@ export type CoachView = 'chat';
 
 export type MemberTabs = {
   Today: undefined;
+  Meals: { date?: string } | undefined;
   Plans: { view?: 'week' | 'plans' | 'history' } | undefined;
   Progress: { view?: 'goals' | 'body' | 'training' | 'badges' } | undefined;
   Coach: { view?: CoachView } | undefined;

@@ -14,6 +14,7 @@ import { exerciseRoutes } from './exercises/routes';
 import { describeApi } from './http/openapi';
 import { route, type Route } from './http/route';
 import { mediaRoutes } from './media/routes';
+import { nutritionRoutes } from './nutrition/routes';
 import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
 import { planRoutes } from './plans/routes';
@@ -65,6 +66,7 @@ export const ROUTES: readonly Route[] = [
   ...planRoutes,
   ...chatRoutes,
   ...commentRoutes,
+  ...nutritionRoutes,
   ...sessionRoutes,
   ...classRoutes,
   ...roomRoutes,

@@ -7,6 +7,7 @@ import { serveSocket } from './events/socket';
 import { createApp } from './http/app';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
+import { targetBasisJob } from './nutrition/basis';
 import { clearRoomJob } from './rooms/presence';
 import { deriveEveryoneJob, deriveJob } from './records/derive';
 import { ROUTES } from './routes';
@@ -14,7 +15,15 @@ import type { Services } from './services';
 import { sessionTimeoutJob } from './sessions/bookings';
 import { OperatorError, publicUrlOf } from './settings';
 
-const JOBS = [mailLinkJob, deriveJob, deriveEveryoneJob, sessionTimeoutJob, clearRoomJob, sweepMediaJob];
+const JOBS = [
+  mailLinkJob,
+  deriveJob,
+  targetBasisJob,
+  deriveEveryoneJob,
+  sessionTimeoutJob,
+  clearRoomJob,
+  sweepMediaJob,
+];
 const GRACE_MS = 5000;
 // Node's own five minutes would cut off a large video on a slow line.
 const LONGEST_REQUEST_MS = HOUR_MS;

@@ -12,6 +12,7 @@ import { EditGoalScreen } from './goals/edit-goal-screen';
 import { NewGoalScreen } from './goals/new-goal-screen';
 import { EditWorkoutScreen } from './history/edit-workout-screen';
 import { IntakeScreen } from './intake/intake-screen';
+import { MealsScreen } from './meals/meals-screen';
 import { PlansScreen } from './plans/plans-screen';
 import { SuggestionScreen } from './plans/suggestion-screen';
 import { SuggestionsScreen } from './plans/suggestions-screen';
@@ -25,6 +26,7 @@ import { TodayScreen } from './today/today-screen';
 
 const tabs: TabTable<keyof MemberTabs> = {
   Today: { path: '', component: TodayScreen, icon: 'home-outline', selectedIcon: 'home' },
+  Meals: { path: 'meals', component: MealsScreen, icon: 'restaurant-outline', selectedIcon: 'restaurant' },
   Plans: { path: 'plans', component: PlansScreen, icon: 'barbell-outline', selectedIcon: 'barbell' },
   Progress: {
     path: 'progress',

@@ -1,18 +1,15 @@
 import { z } from 'zod';
-import { amount, isoDate, optionalText, orNull, text } from '../fields';
+import { isoDate, orNull, text } from '../fields';
 import { defineRecord, refuseFuture } from '../records/definition';
+import { foodSchema } from './food';
 
-const grams = orNull(amount({ min: 0, max: 1250 }));
+export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export type MealSlot = (typeof MEAL_SLOTS)[number];
 
 export const mealEntrySchema = z.object({
   date: isoDate,
-  slot: z.enum(['breakfast', 'lunch', 'dinner', 'snack']),
-  name: text(200),
-  portion: optionalText(100).default(''),
-  kcal: amount({ min: 0, max: 5000 }),
-  proteinG: grams,
-  carbsG: grams,
-  fatG: grams,
+  slot: z.enum(MEAL_SLOTS),
+  ...foodSchema.shape,
   source: z.enum(['manual', 'import']).default('manual'),
   externalId: orNull(text(200)),
 });

@@ -5,7 +5,9 @@ import { stepCount } from '../body/steps';
 import { goalEntry } from '../goals/entry';
 import { goal } from '../goals/record';
 import { habit, habitLog } from '../habits/habit';
+import { savedFood } from '../nutrition/food';
 import { mealEntry } from '../nutrition/meal-entry';
+import { coachTarget, mealTip, nutritionAnswers, targetBasis } from '../nutrition/target-records';
 import { profile } from '../people/profile';
 import { planPause, workoutChange } from '../training/adjustments';
 import { intake } from '../training/intake';
@@ -26,6 +28,11 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   progressPhoto,
   stepCount,
   mealEntry,
+  savedFood,
+  nutritionAnswers,
+  targetBasis,
+  coachTarget,
+  mealTip,
   habit,
   habitLog,
   plan,

@@ -28,7 +28,7 @@ export const coach = {
   chooseMember: 'Choose a member',
   chooseMemberText: 'See their plan, workouts and progress, or assign what comes next.',
 
-  view: { plans: 'Plans', week: 'Week', history: 'History', progress: 'Progress' },
+  view: { plans: 'Plans', week: 'Week', history: 'History', meals: 'Meals', progress: 'Progress' },
   born: 'Born {{year}}',
   noPlan: 'No plan',
   noPlanText: 'Assign plan suggests the ones that fit best.',

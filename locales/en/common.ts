@@ -37,6 +37,7 @@ export const common = {
 
 export const tabs = {
   Today: 'Today',
+  Meals: 'Meals',
   Plans: 'Plans',
   Progress: 'Progress',
   Coach: 'Coach',

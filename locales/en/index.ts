@@ -14,6 +14,7 @@ import { history, records } from './history';
 import { intake } from './intake';
 import { library } from './library';
 import { mail } from './mail';
+import { meals } from './meals';
 import { onboarding } from './onboarding';
 import { photos } from './photos';
 import { plans } from './plans';
@@ -44,6 +45,7 @@ export const en = {
   intake,
   library,
   mail,
+  meals,
   onboarding,
   people,
   photos,

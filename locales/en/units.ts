@@ -12,6 +12,8 @@ export const units = {
     s: 's',
     min: 'min',
     h: 'h',
+    g: 'g',
+    kcal: 'kcal',
   },
   name: { kg: 'kilograms', lb: 'pounds', st: 'stone', cm: 'centimetres', in: 'inches', ft: 'feet' },
   amount: '{{value}} {{unit}}',

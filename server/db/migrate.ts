@@ -5,6 +5,7 @@ import * as records from './migrations/003-records';
 import * as media from './migrations/004-media';
 import * as photos from './migrations/005-photos';
 import * as badges from './migrations/006-badges';
+import * as meals from './migrations/007-meals';
 import * as chat from './migrations/009-chat';
 import * as meetings from './migrations/010-meetings';
 import * as communities from './migrations/011-communities';
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-media': media,
   '005-photos': photos,
   '006-badges': badges,
+  '007-meals': meals,
   '009-chat': chat,
   '010-meetings': meetings,
   '011-communities': communities,

@@ -6,6 +6,7 @@ import type { Verdict, Write } from '@/domain/sync';
 import { unitsOf } from '@/domain/units/convert';
 import type { Tables } from '../db/schema';
 import { toApiError } from '../http/errors';
+import { keepBasisAfter } from '../nutrition/basis';
 import { deriveAfter } from '../records/derive';
 import { readProfile, readRow } from '../records/read';
 import { withRecords } from '../records/write';
@@ -62,6 +63,7 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
     const fresh = [...receipts.values()].slice(earlier.length);
     if (fresh.length > 0) await tx.db.insertInto('receipt').values(fresh).execute();
     await deriveAfter(tx, userId, changed);
+    await keepBasisAfter(tx, userId, changed);
     return verdicts;
   });
 }

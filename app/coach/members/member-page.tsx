@@ -17,10 +17,11 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { formatAmount } from '@/locales/amounts';
 import { facts } from '@/locales/prescription';
 import { HealthFlagNotice, IntakeAnswers } from './intake-answers';
+import { MemberMeals } from './member-meals';
 import { MemberRecords } from './member-records';
 import { PainNotice } from './pain-notice';
 
-const VIEWS = ['plans', 'week', 'history', 'progress'] as const;
+const VIEWS = ['plans', 'week', 'history', 'meals', 'progress'] as const;
 
 function MemberViews(): ReactNode {
   const { t } = useTranslation();
@@ -88,6 +89,7 @@ function MemberViews(): ReactNode {
       )}
       {view === 'week' && <WeekView />}
       {view === 'history' && <HistoryList />}
+      {view === 'meals' && <MemberMeals />}
       {view === 'progress' && <Panel />}
     </Screen>
   );

@@ -19,6 +19,7 @@ import { OtherWorkoutButton } from '../history/other-workout-button';
 import { AgendaCards } from './agenda-cards';
 import { Greeting } from './greeting';
 import { HabitChecklist } from './habit-checklist';
+import { MealsCard } from './meals-card';
 import { NewBadges } from './new-badges';
 import { RecentComments } from './recent-comments';
 
@@ -68,6 +69,7 @@ export function TodayScreen(): ReactNode {
       <AgendaCards />
       <Tiles />
       <WeightNotes />
+      <MealsCard />
       <HabitChecklist />
       <ActiveGoals />
       <RecentComments since={since} />

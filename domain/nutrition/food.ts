@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { amount, optionalText, orNull, text } from '../fields';
+import { defineRecord } from '../records/definition';
+
+export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
+export type Macro = (typeof MACROS)[number];
+
+/** Null is unknown, which is not zero. */
+export const grams = orNull(amount({ min: 0, max: 1250 }));
+
+export const foodSchema = z.object({
+  name: text(200),
+  portion: optionalText(100).default(''),
+  kcal: amount({ min: 0, max: 5000 }),
+  proteinG: grams,
+  carbsG: grams,
+  fatG: grams,
+});
+export type Food = z.output<typeof foodSchema>;
+
+export const savedFood = defineRecord<Food>({
+  schema: foodSchema,
+  writer: 'owner',
+  sharedWithCoach: true,
+  shard: () => 'all',
+  settle: (input) => input,
+});
+
+export const foodIn = ({ name, portion, kcal, proteinG, carbsG, fatG }: Food): Food => ({
+  ...{ name, portion, kcal },
+  ...{ proteinG, carbsG, fatG },
+});
+
+const folded = (words: string): string =>
+  words
+    .normalize('NFD')
+    .replace(/\p{Diacritic}/gu, '')
+    .toLowerCase();
+
+/** Two foods are the same when their names and portions are, whatever the capitals and accents. */
+export const foodKey = ({ name, portion }: Food): string => folded(`${name}\n${portion}`);
+
+export function searchFoods<T extends Food>(foods: readonly T[], query: string): T[] {
+  const words = folded(query).split(/\s+/);
+  return foods.filter(({ name }) => words.every((word) => folded(name).includes(word)));
+}

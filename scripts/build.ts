@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { exitWith, EXPO_CLI, EXPO_ENV, runNode } from './run';
 
@@ -9,7 +9,7 @@ interface Target {
   build(folder: string): Promise<unknown>;
 }
 
-const SHARED = ['package-lock.json', 'scripts/build.ts', 'domain', 'locales'];
+const SHARED = ['package.json', 'package-lock.json', 'scripts/build.ts', 'domain', 'locales'];
 const APP = ['app', 'assets', 'components', 'constants', 'context', 'hooks', 'public', 'services', 'store'];
 
 const TARGETS: Target[] = [
@@ -22,6 +22,8 @@ const TARGETS: Target[] = [
         outdir,
         outExtension: { '.js': '.mjs' },
         bundle: true,
+        // Keeps what is imported on demand, such as the S3 client, out of the start.
+        splitting: true,
         packages: 'external',
         platform: 'node',
         format: 'esm',
@@ -63,6 +65,7 @@ async function main(names: string[]): Promise<void> {
     console.error(
       name === 'web' ? 'Building the web app. The first time takes about a minute…' : 'Building the server…',
     );
+    rmSync(folder, { recursive: true, force: true });
     await build(folder);
     writeFileSync(stamp, wanted);
   }

@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import pg from 'pg';
+import { freePort } from './ports';
 import { findOnPath, isRoot } from './programs';
 import { run } from './run';
 
@@ -19,18 +19,27 @@ export function findPostgres(): string | undefined {
   return initdb && dirname(initdb);
 }
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 const idOfNobody = (flag: '-u' | '-g'): number => Number(execFileSync('id', [flag, 'nobody']).toString());
 
+export interface Postgres {
+  url: string;
+  /** Makes an empty database, and gives its URL. */
+  newDatabase(): Promise<string>;
+  /** An immediate stop is a crash: the next start recovers from the log. */
+  stop(mode: 'fast' | 'immediate'): Promise<void>;
+  start(): Promise<void>;
+}
+
+export async function newDatabase(serverUrl: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
+  return Object.assign(new URL(serverUrl), { pathname: name }).href;
+}
+
 /** Runs `work` beside a throwaway cluster on loopback. */
-export async function withPostgres(work: (url: string) => Promise<void>): Promise<void> {
+export async function withPostgres(work: (postgres: Postgres) => Promise<void>): Promise<void> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed: initdb was not found.');
   const folder = mkdtempSync(join(tmpdir(), 'coaching-postgres-'));
@@ -48,9 +57,17 @@ export async function withPostgres(work: (url: string) => Promise<void>): Promis
     const [port, password] = [await freePort(), randomUUID()];
     writeFileSync(join(folder, 'password'), password);
     await postgres('initdb', '-U', 'test', '-A', 'password', '--pwfile=password', '-E', 'UTF8', '--no-sync');
-    await postgres('pg_ctl', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k "" -c fsync=off`, 'start');
-    await work(`postgres://test:${password}@127.0.0.1:${port}/postgres`).finally(() =>
-      postgres('pg_ctl', '--mode=immediate', 'stop'),
+    const url = `postgres://test:${password}@127.0.0.1:${port}/postgres`;
+    const cluster: Postgres = {
+      url,
+      newDatabase: () => newDatabase(url),
+      start: () =>
+        postgres('pg_ctl', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k "" -c fsync=off`, 'start'),
+      stop: (mode) => postgres('pg_ctl', `--mode=${mode}`, 'stop'),
+    };
+    await cluster.start();
+    await work(cluster).finally(
+      () => existsSync(join(folder, 'data/postmaster.pid')) && cluster.stop('immediate'),
     );
   } finally {
     rmSync(folder, { recursive: true, force: true });

@@ -51,6 +51,7 @@ test('a bad setting, folder, port or command stops the start with a message and 
     [{ DATA_DIR: 'package.json' }, 'start', /^Cannot open the database. Check DATA_DIR/],
     [{ ...environment, PORT: new URL(url).port }, 'start', /^Cannot listen on/],
     [{}, 'stat', /^Usage/],
+    [{}, 'backup', /^Usage/],
   ]) {
     const { code, stderr } = await cli(env, command);
     expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);

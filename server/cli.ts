@@ -1,26 +1,45 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { inviteSchema } from '@/domain/people/account';
 import { parse, ProblemError } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
+import { version } from '../package.json';
 import { createLink } from './auth/links';
+import { backUp } from './backup/backup';
+import { restore } from './backup/restore';
 import { seedDemo } from './demo/seed';
 import { ensureStaffAccount, hasAdmin } from './people/accounts';
 import { serve } from './serve';
 import { openServices, type Services } from './services';
 import { OperatorError, readSettings } from './settings';
 
-const USAGE = `Usage: npm run cli -- <command>
+const USAGE = `Usage: weight-loss-coaching <command>
 
   start                          Serve the API and the web app
   demo                           The same, on a separate folder of fictional people
-  invite <coach|admin> <email>   Make the account, and print its sign-in link`;
+  invite <coach|admin> <email>   Make the account, and print its sign-in link
+  backup <file>                  Save the database and media, even beside running servers
+  restore <file>                 Fill an empty database from a backup
+  --version, --help
+
+Settings are environment variables: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL and more.
+The manual is in ${fileURLToPath(new URL('../../docs', import.meta.url))}`;
+
+// A job that is cut short runs again, here or on another server.
+const LONGEST_STOP_MS = 25_000;
 
 // Relative to the bundle, dist/server/cli.mjs.
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
 
 async function run(services: Services): Promise<void> {
   const server = await serve(services, WEB_FOLDER);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  let stopping: Promise<void> | undefined;
+  function stop(): void {
+    setTimeout(() => fail(new OperatorError('Stopped with work unfinished.')), LONGEST_STOP_MS).unref();
+    stopping ??= server.stop().catch(fail);
+  }
+  // Not once: under npm, Ctrl+C arrives twice.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
   console.log(`Weight Loss Coaching is running at ${services.publicUrl}`);
   if (await hasAdmin(services.db)) return;
   const link = await services.transact((tx) => createLink(tx, services.publicUrl, 'firstAdmin', null));
@@ -29,11 +48,12 @@ async function run(services: Services): Promise<void> {
 
 async function demo(): Promise<void> {
   const real = readSettings(process.env);
-  // Nothing of the real service is reached: not its folder, its database or its mail server.
+  // Nothing of the real service is reached: not its folder, its database, its bucket or its mail server.
   const settings = {
     ...real,
     DATA_DIR: `${real.DATA_DIR}-demo`,
     DATABASE_URL: undefined,
+    S3_BUCKET: undefined,
     SMTP_URL: undefined,
   };
   const services = await openServices(settings, { isDemo: true });
@@ -42,8 +62,7 @@ async function demo(): Promise<void> {
   console.log(`Everyone in this demo is fictional. To start afresh, delete ${settings.DATA_DIR}`);
 }
 
-async function invite(role: string | undefined, email: string | undefined): Promise<void> {
-  if (!role || !email) throw new OperatorError(USAGE);
+async function invite(role: string, email: string): Promise<void> {
   const invitee = parse(inviteSchema, { role, email });
   const services = await openServices(readSettings(process.env));
   try {
@@ -58,16 +77,39 @@ async function invite(role: string | undefined, email: string | undefined): Prom
   }
 }
 
-async function main([command, ...rest]: string[]): Promise<void> {
-  if (command === 'start') return run(await openServices(readSettings(process.env)));
-  if (command === 'demo') return demo();
-  if (command === 'invite') return invite(rest[0], rest[1]);
-  if (command === '--help') return console.log(USAGE);
+async function backUpTo(file: string): Promise<void> {
+  const { rows, files, missing } = await backUp(readSettings(process.env), file);
+  console.log(`Saved ${rows} rows and ${files} files to ${file}`);
+  if (missing.length > 0)
+    throw new OperatorError(
+      `The backup lacks these files, which the media store has lost:\n${missing.join('\n')}`,
+    );
+}
+
+async function restoreFrom(file: string): Promise<void> {
+  const { rows, files, takenAt } = await restore(readSettings(process.env), file);
+  console.log(`Restored ${rows} rows and ${files} files, as of ${takenAt}. Everyone must sign in again.`);
+}
+
+async function main(args: string[]): Promise<void> {
+  const [command, first = '', second = ''] = args;
+  const is = (name: string, count = 0): boolean => command === name && args.length === count + 1;
+  if (args.includes('--help') || args.includes('-h')) return console.log(USAGE);
+  if (is('--version')) return console.log(version);
+  if (is('start')) return run(await openServices(readSettings(process.env)));
+  if (is('demo')) return demo();
+  if (is('invite', 2)) return invite(first, second);
+  if (is('backup', 1)) return backUpTo(first);
+  if (is('restore', 1)) return restoreFrom(first);
   throw new OperatorError(USAGE);
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => {
+function fail(error: unknown): never {
   if (error instanceof ProblemError) console.error(describeProblem(error.problem));
   else console.error(error instanceof OperatorError ? error.message : error);
   process.exit(1);
-});
+}
+
+// A log that cannot be written, as on a full disk, must not end the server.
+process.stdout.on('error', () => undefined);
+main(process.argv.slice(2)).catch(fail);

@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/calendar';
 import { mailLinkJob } from './auth/links';
 import { serveSocket } from './events/socket';
 import { createApp } from './http/app';
+import { stoppable } from './http/stoppable';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
 import { targetBasisJob } from './nutrition/basis';
@@ -24,7 +25,8 @@ const JOBS = [
   clearRoomJob,
   sweepMediaJob,
 ];
-const GRACE_MS = 5000;
+// Longer than a proxy keeps an idle connection, so that it never sends a request down one that is closing.
+const KEEP_ALIVE_MS = 125_000;
 // Node's own five minutes would cut off a large video on a slow line.
 const LONGEST_REQUEST_MS = HOUR_MS;
 
@@ -36,7 +38,10 @@ export interface RunningServer {
 
 export async function serve(services: Services, webFolder: string): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
-  const server = createServer({ requestTimeout: LONGEST_REQUEST_MS }).listen(PORT, HOST);
+  const server = createServer({ requestTimeout: LONGEST_REQUEST_MS, keepAliveTimeout: KEEP_ALIVE_MS }).listen(
+    PORT,
+    HOST,
+  );
   try {
     await once(server, 'listening');
   } catch (error) {
@@ -47,6 +52,7 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
   const { port } = server.address() as AddressInfo;
   services.publicUrl = publicUrlOf({ ...services.settings, PORT: port });
 
+  const stopRequests = stoppable(server);
   server.on('request', createApp(services, ROUTES, webFolder));
   const stopSocket = serveSocket(server, services);
   const stopJobs = runJobs(services, JOBS);
@@ -55,9 +61,7 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
     port,
     async stop() {
       stopSocket();
-      const impatience = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-      await Promise.all([new Promise((resolve) => server.close(resolve)), stopJobs()]);
-      clearTimeout(impatience);
+      await Promise.all([stopRequests(), stopJobs()]);
       await services.close();
     },
   };

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { pino, type Logger } from 'pino';
 import { createPasswords, type Passwords } from './auth/passwords';
 import { seedCatalogues } from './catalogue/seed';
-import { openPostgres, openSqlite } from './db/connect';
+import { openDatabase } from './db/connect';
 import { groupCommits } from './db/group-commit';
 import { migrate } from './db/migrate';
 import type { Db } from './db/schema';
 import { createLocalBus, type EventBus, type ServerEvent } from './events/bus';
 import { createPostgresBus } from './events/postgres-bus';
+import { createLimiter, type Limiter } from './http/rate-limits';
 import { createMailer, type Mailer } from './mail/mailer';
-import { createDiskStore, type MediaStore } from './media/store';
+import { openMediaStore, type MediaStore } from './media/store';
 import { OperatorError, publicUrlOf, type Settings } from './settings';
 
 /** One transaction. Its events are published only after it commits. Do no hashing or network inside it. */
@@ -34,6 +34,7 @@ export interface Services {
   events: EventBus;
   mailer: Mailer;
   media: MediaStore;
+  limit: Limiter;
   passwords: Passwords;
   log: Logger;
   reportError(error: unknown): void;
@@ -49,21 +50,14 @@ export interface ServiceOptions {
 
 /** Opens the database, and brings it up to date. */
 export async function openServices(settings: Settings, options: ServiceOptions = {}): Promise<Services> {
-  const { now = Date.now, sqliteFile = join(settings.DATA_DIR, 'coaching.sqlite'), isDemo = false } = options;
-  const log = pino({ level: settings.LOG_LEVEL, base: undefined });
+  const { now = Date.now, sqliteFile, isDemo = false } = options;
+  const log = pino({ level: settings.LOG_LEVEL, base: undefined }, process.stdout);
   // Only the stack is logged: a database error's other fields can quote the row.
   const reportError = (error: unknown): void =>
     log.error(error instanceof Error ? error.stack : String(error));
 
   const { DATABASE_URL } = settings;
-  let db: Db;
-  try {
-    db = DATABASE_URL ? openPostgres(DATABASE_URL, reportError) : openSqlite(sqliteFile);
-    await migrate(db);
-  } catch (error) {
-    const setting = DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
-    throw new OperatorError(`Cannot open the database. Check ${setting}. (${String(error)})`);
-  }
+  const db = await openDatabase(settings, reportError, migrate, sqliteFile);
   await db
     .insertInto('service')
     .values({ id: 1, epoch: randomUUID(), catalogueHash: '', isDemo: isDemo ? 1 : 0 })
@@ -103,7 +97,8 @@ export async function openServices(settings: Settings, options: ServiceOptions =
     now,
     events,
     mailer: createMailer(settings),
-    media: createDiskStore(join(settings.DATA_DIR, 'media')),
+    media: await openMediaStore(settings),
+    limit: createLimiter(settings.RATE_LIMIT_SCALE, DATABASE_URL ? db : undefined),
     passwords,
     log,
     reportError,

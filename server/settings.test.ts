@@ -23,6 +23,14 @@ test.each([
   ['SMTP_URL', 'https://example.test'],
   ['RATE_LIMIT_SCALE', '0'],
   ['TRUST_PROXY', 'yes'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['S3_ENDPOINT', 's3.example.test'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
+});
+
+test('S3 needs its address and both keys', () => {
+  expect(() => readSettings({ S3_BUCKET: 'media', S3_ACCESS_KEY_ID: 'key' })).toThrow(
+    /^S3_ENDPOINT must be set.*\nS3_SECRET_ACCESS_KEY must be set/,
+  );
 });

@@ -4,8 +4,26 @@ import { z } from 'zod';
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 const PORT_RULE = 'must be a whole number from 0 to 65535';
-const PROXY_RULE = 'must be the number of proxies in front of the server, such as 1';
+const PROXY_RULE =
+  'must be the number of proxies in front, such as 1, or their addresses, such as 10.0.0.0/8';
 const SCALE_RULE = 'must be a number above 0';
+
+const proxyCount = z
+  .string()
+  .regex(/^\d{1,2}$/, PROXY_RULE)
+  .transform(Number);
+const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyAddresses = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  // A subnet of /0 would let any visitor name her own address.
+  .refine(
+    (list) => list.every((one) => proxyAddress.safeParse(one).success && !one.endsWith('/0')),
+    PROXY_RULE,
+  );
+
+/** All or none, so that the S3 client never goes looking for an address or keys of its own. */
+const S3_REQUIRED = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
@@ -23,7 +41,15 @@ const environmentSchema = z.object({
     .optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
-  TRUST_PROXY: z.coerce.number(PROXY_RULE).int(PROXY_RULE).min(0, PROXY_RULE).default(0),
+  S3_ENDPOINT: url(/^https?$/, 'https://s3.example.com').optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name")
+    .optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  TRUST_PROXY: z.union([proxyCount, proxyAddresses], PROXY_RULE).default(0),
   RATE_LIMIT_SCALE: z.coerce.number(SCALE_RULE).positive(SCALE_RULE).default(1),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
@@ -44,6 +70,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
     );
     throw new OperatorError([...reasons].map(([name, reason]) => `${name} ${reason}.`).join('\n'));
   }
+  const missing = S3_REQUIRED.filter((name) => !result.data[name]);
+  if (missing.length > 0 && missing.length < S3_REQUIRED.length)
+    throw new OperatorError(
+      missing.map((name) => `${name} must be set too, to keep media in S3.`).join('\n'),
+    );
   return { ...result.data, DATA_DIR: resolve(result.data.DATA_DIR) };
 }
 

@@ -1,13 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { newDatabase } from '@/scripts/postgres';
+import { newBucket } from '@/scripts/seaweed';
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
+export const hasS3 = Boolean(process.env.TEST_S3);
+
+/** Settings for a bucket of the test's own, or none where no S3 store is running. */
+export const emptyBucket = async () => (hasS3 ? newBucket(JSON.parse(process.env.TEST_S3)) : {});
 
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
@@ -21,8 +26,7 @@ export async function emptyStorage() {
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }));
   if (!onPostgres) return { DATA_DIR };
 
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  onTestFinished(() => administer(`drop database ${name} with (force)`));
-  return { DATA_DIR, DATABASE_URL: Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href };
+  const DATABASE_URL = await newDatabase(TEST_DATABASE_URL);
+  onTestFinished(() => administer(`drop database ${new URL(DATABASE_URL).pathname.slice(1)} with (force)`));
+  return { DATA_DIR, DATABASE_URL };
 }

@@ -1,12 +1,15 @@
 import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import pg from 'pg';
+import { OperatorError, type Settings } from '../settings';
 import type { Db, Tables } from './schema';
 
 export const IN_MEMORY = ':memory:';
 const MOST_CACHED_STATEMENTS = 500;
+const PATIENCE_MS = 10_000;
+const LONGEST_IDLE_TRANSACTION_MS = 60_000;
 
 /** SQLite can roll back a schema change, but Kysely migrates in a transaction only when told so. */
 class AtomicSqliteDialect extends SqliteDialect {
@@ -17,7 +20,7 @@ class AtomicSqliteDialect extends SqliteDialect {
 
 export function openSqlite(file: string): Db {
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const sqlite = new Sqlite(file, { timeout: 10_000 });
+  const sqlite = new Sqlite(file, { timeout: PATIENCE_MS });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -39,12 +42,47 @@ export function openSqlite(file: string): Db {
   });
 }
 
-export function openPostgres(connectionString: string, onError: (error: Error) => void): Db {
+/** So that a database which has gone silent is an error and not a wait, and a frozen server loses its locks. */
+export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
+  connectionString,
+  connectionTimeoutMillis: PATIENCE_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: PATIENCE_MS,
+  idle_in_transaction_session_timeout: LONGEST_IDLE_TRANSACTION_MS,
+});
+
+function openPostgres(connectionString: string, onError: (error: Error) => void): Db {
   const types = new pg.TypeOverrides();
   // Our bigints are counts and epoch milliseconds, which fit a number.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({ ...connectionOptions(connectionString), types });
   // Without listeners, a connection that drops while idle or in use would end the process.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export const sqliteFileOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'coaching.sqlite');
+
+export const isPostgres = (db: Pick<Db, 'getExecutor'>): boolean =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Connects, and hands the database to `prepare`. A failure of either is the operator's to mend. */
+export async function openDatabase(
+  settings: Settings,
+  onError: (error: Error) => void,
+  prepare: (db: Db) => Promise<unknown>,
+  sqliteFile = sqliteFileOf(settings),
+): Promise<Db> {
+  const { DATABASE_URL } = settings;
+  let db: Db | undefined;
+  try {
+    db = DATABASE_URL ? openPostgres(DATABASE_URL, onError) : openSqlite(sqliteFile);
+    await prepare(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof OperatorError) throw error;
+    const setting = DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new OperatorError(`Cannot open the database. Check ${setting}. (${String(error)})`);
+  }
 }

@@ -6,7 +6,9 @@ export type ServerEvent =
   /** Without a `userId` the frame goes to everyone. */
   | { type: 'frame'; userId?: string; exceptSocket?: string; frame: ServerFrame }
   | { type: 'revoked'; signInId: string }
-  | { type: 'jobQueued'; runAt: number };
+  | { type: 'jobQueued'; runAt: number }
+  /** This server was cut off from the others for a while. */
+  | { type: 'missed' };
 
 export interface EventBus {
   publish(event: ServerEvent): void;
@@ -15,7 +17,7 @@ export interface EventBus {
 }
 
 export function createLocalBus(): EventBus {
-  const emitter = new EventEmitter<{ event: [ServerEvent] }>();
+  const emitter = new EventEmitter<{ event: [ServerEvent] }>().setMaxListeners(0);
   return {
     publish: (event) => void emitter.emit('event', event),
     subscribe: (listener) => void emitter.on('event', listener),

@@ -7,7 +7,6 @@ import { SOCKET_UNAUTHORIZED, socketAuthSchema } from '@/domain/sync';
 import { authenticate } from '../auth/sign-ins';
 import { answerFrame, type Speaker } from '../chat/frames';
 import { toApiError } from '../http/errors';
-import { createLimiter } from '../http/rate-limits';
 import type { Services } from '../services';
 import { readFrame, send, takeInOrder } from './frames';
 
@@ -16,13 +15,13 @@ const AUTH_DEADLINE_MS = 10_000;
 const HEARTBEAT_MS = 30_000;
 const POLICY_VIOLATION = 1008;
 const INTERNAL_ERROR = 1011;
+const SERVICE_RESTART = 1012;
 
 type Listener = Speaker & { signInId: string };
 
 /** Serves `/ws`, and returns the function that stops it. */
 export function serveSocket(server: Server, services: Services): () => void {
   const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
-  const limit = createLimiter(services.settings.RATE_LIMIT_SCALE);
   /** For each user, her open sockets. */
   const listeners = new Map<string, Map<WebSocket, Listener>>();
   const awaitingPong = new WeakSet<WebSocket>();
@@ -57,7 +56,7 @@ export function serveSocket(server: Server, services: Services): () => void {
     const frame = readFrame(clientFrameSchema, data);
     if (!frame) return dismiss(socket, POLICY_VIOLATION, 'That frame is malformed.');
     try {
-      const reply = await answerFrame(services, limit, speaker, frame);
+      const reply = await answerFrame(services, services.limit, speaker, frame);
       if (reply) send(socket, reply);
     } catch (error) {
       const problem = problemIn(error);
@@ -101,6 +100,9 @@ export function serveSocket(server: Server, services: Services): () => void {
         for (const [socket, { signInId }] of own)
           if (signInId === event.signInId) dismiss(socket, SOCKET_UNAUTHORIZED);
       }
+    } else if (event.type === 'missed') {
+      // Connecting again checks her token afresh, and makes the app catch up.
+      for (const socket of sockets.clients) dismiss(socket, SERVICE_RESTART);
     }
   });
 
@@ -115,6 +117,7 @@ export function serveSocket(server: Server, services: Services): () => void {
   return () => {
     stopped = true;
     clearInterval(heartbeat);
+    sockets.close();
     for (const socket of sockets.clients) socket.terminate();
   };
 }

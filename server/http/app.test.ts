@@ -85,6 +85,8 @@ test('one busy user does not use up another’s allowance', async () => {
 test.each([
   ['0', 429],
   ['1', 200],
+  ['10.0.0.0/8, loopback', 200],
+  ['10.0.0.0/8', 429],
 ])('with TRUST_PROXY=%s, a second forwarded visitor gets a %i', async (TRUST_PROXY, status) => {
   const { anonymous } = await startServer({ env: { TRUST_PROXY, RATE_LIMIT_SCALE: '0.0001' } });
   const visit = (address) => anonymous.call('GET', '/service', undefined, { 'X-Forwarded-For': address });

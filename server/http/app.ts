@@ -8,7 +8,6 @@ import { authorize } from '../access';
 import { authenticate } from '../auth/sign-ins';
 import type { Services } from '../services';
 import { answerErrors } from './errors';
-import { createLimiter, type Limiter } from './rate-limits';
 import type { Method, Route } from './route';
 import { webApp } from './web-app';
 
@@ -24,11 +23,8 @@ async function readJson(request: Request, response: Response): Promise<object> {
     : refuse('malformedRequest');
 }
 
-function handlerFor(
-  route: Route,
-  services: Services,
-  limit: Limiter,
-): RequestHandler<Record<string, string>> {
+function handlerFor(route: Route, services: Services): RequestHandler<Record<string, string>> {
+  const { limit } = services;
   return async (request, response) => {
     const token = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
     const caller = token ? await authenticate(services, token) : undefined;
@@ -53,7 +49,6 @@ function handlerFor(
 export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
   // Behind a proxy that is not trusted, every visitor has its address and shares one rate limit.
   const app = express().set('trust proxy', services.settings.TRUST_PROXY);
-  const limit = createLimiter(services.settings.RATE_LIMIT_SCALE);
   const secure = services.publicUrl.startsWith('https:');
 
   app.use(
@@ -78,7 +73,7 @@ export function createApp(services: Services, routes: readonly Route[], webFolde
   );
   app.use('/auth', cookieParser());
   for (const route of routes) {
-    app[route.method.toLowerCase() as Lowercase<Method>](route.path, handlerFor(route, services, limit));
+    app[route.method.toLowerCase() as Lowercase<Method>](route.path, handlerFor(route, services));
   }
   app.use(webApp(webFolder));
   app.use(() => refuse('notFound'));

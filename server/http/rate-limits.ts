@@ -1,6 +1,9 @@
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { CompiledQuery } from 'kysely';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { fromKeys } from '@/domain/collections';
 import { ProblemError } from '@/domain/problem';
+import { hashOf } from '../auth/secrets';
+import type { Db } from '../db/schema';
 
 /** So many calls in so many seconds. */
 const LIMITS = {
@@ -29,14 +32,29 @@ export class RateLimitError extends ProblemError {
 
 export type Limiter = (name: LimitName, key: string | undefined) => Promise<void>;
 
-export function createLimiter(scale: number): Limiter {
+const inDatabase = (db: Db) => ({
+  storeType: 'pool',
+  storeClient: {
+    query: ({ text, values }: { text: string; values: unknown[] }) =>
+      db.executeQuery(CompiledQuery.raw(text, values)),
+  },
+  tableName: 'rateLimit',
+  tableCreated: true,
+});
+
+/** Servers that share a PostgreSQL database count in it, together. Call the limiter outside a transaction. */
+export function createLimiter(scale: number, sharedDb?: Db): Limiter {
   const limiters = fromKeys(Object.keys(LIMITS) as LimitName[], (name) => {
     const { points, duration } = LIMITS[name];
-    return new RateLimiterMemory({ points: Math.ceil(points * scale), duration });
+    const rule = { keyPrefix: name, points: Math.ceil(points * scale), duration };
+    return sharedDb
+      ? new RateLimiterPostgres({ ...rule, ...inDatabase(sharedDb) })
+      : new RateLimiterMemory(rule);
   });
   return async (name, key = '') => {
     try {
-      await limiters[name].consume(key);
+      // Hashed, so that no address is stored and no key is too long.
+      await limiters[name].consume(hashOf(key));
     } catch (refusal) {
       throw refusal instanceof RateLimiterRes
         ? new RateLimitError(Math.ceil(refusal.msBeforeNext / 1000))

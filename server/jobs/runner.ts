@@ -16,6 +16,7 @@ function work(services: Services, job: Job<never>): () => Promise<void> {
   const { db, now } = services;
   let draining: Promise<void> | undefined;
   let stopped = false;
+  let failing = false;
 
   async function lease(): Promise<JobRow | undefined> {
     const due = await db
@@ -32,11 +33,28 @@ function work(services: Services, job: Job<never>): () => Promise<void> {
       .updateTable('job')
       .set({ leasedUntil: now() + LEASE_MS })
       .where('key', '=', due.key)
+      .where('runAt', '<=', now())
       .where('leasedUntil', '<=', now())
       .returningAll()
       .executeTakeFirst();
     // Another server took it first.
     return leased ?? lease();
+  }
+
+  /** Renews the lease, so that another server takes a long job over only if this one has died. */
+  async function whileLeased(key: string, run: () => Promise<void>): Promise<void> {
+    const held = db.updateTable('job').where('key', '=', key).where('leasedUntil', '>', 0);
+    const renew = () =>
+      held
+        .set({ leasedUntil: now() + LEASE_MS })
+        .execute()
+        .catch(services.reportError);
+    const renewal = setInterval(() => void renew(), LEASE_MS / 3);
+    try {
+      await run();
+    } finally {
+      clearInterval(renewal);
+    }
   }
 
   async function attempt({ key, payload, version, attempts }: JobRow): Promise<void> {
@@ -47,7 +65,7 @@ function work(services: Services, job: Job<never>): () => Promise<void> {
         .where('key', '=', key)
         .execute();
     try {
-      await job.run(services, JSON.parse(payload) as never);
+      await whileLeased(key, () => job.run(services, JSON.parse(payload) as never));
     } catch (error) {
       services.reportError(error);
       if (attempts + 1 < (job.maxAttempts ?? Infinity)) {
@@ -78,7 +96,14 @@ function work(services: Services, job: Job<never>): () => Promise<void> {
   function wake(): void {
     if (stopped) return;
     draining ??= drain()
-      .catch(services.reportError)
+      .then(
+        () => void (failing = false),
+        (error: unknown) => {
+          // A database that is down is reported once, and not at every poll.
+          if (!failing) services.reportError(error);
+          failing = true;
+        },
+      )
       .finally(() => (draining = undefined));
   }
 

@@ -69,7 +69,8 @@ export async function storeUpload(
       .execute();
     return { key, url: mediaUrl(key), ...facts };
   } catch (error) {
-    await media.remove(key);
+    // If the store is down, the sweep removes it later.
+    await media.remove(key).catch(services.reportError);
     throw error;
   }
 }

@@ -42,7 +42,24 @@ export type LibraryRoutes = {
   Exercise: { exerciseId: string };
 };
 
-export type CoachView = 'chat';
+export type CoachView = 'chat' | 'sessions' | 'classes' | 'communities';
+
+/** Members and coaches have these. */
+export type MeetingRoutes = {
+  Room: { roomId: string };
+  Class: { classId: string };
+};
+
+export type CommunityRoutes = {
+  Community: { communityId: string };
+  Post: { postId: string };
+};
+
+/** An admin's tabs, which a coach opens from More. */
+export type CurationRoutes = {
+  Exercises: { selected?: string } | undefined;
+  Communities: { view?: 'reported' | 'hidden' } | undefined;
+};
 
 export type MemberTabs = {
   Today: undefined;
@@ -72,7 +89,7 @@ export type CoachTabs = {
   Members: { selected?: string } | undefined;
   Templates: { selected?: string } | undefined;
   Messages: { selected?: string } | undefined;
-  Exercises: { selected?: string } | undefined;
+  Schedule: { view?: 'sessions' | 'slots' | 'classes' } | undefined;
   More: undefined;
 };
 
@@ -89,10 +106,9 @@ export type BuilderRoutes = {
   Template: { templateId: string };
 };
 
-export type AdminTabs = {
+export type AdminTabs = CurationRoutes & {
   People: { selected?: string } | undefined;
   Badges: { selected?: string } | undefined;
-  Exercises: { selected?: string } | undefined;
   More: undefined;
 };
 
@@ -109,6 +125,9 @@ export type Routes = AuthRoutes &
   AccountRoutes &
   SharedRoutes &
   LibraryRoutes &
+  MeetingRoutes &
+  CommunityRoutes &
+  CurationRoutes &
   BuilderRoutes &
   MemberRoutes &
   CoachRoutes &

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, optionalText, orNull, text } from './fields';
 import { ROLES, SPECIALTIES } from './people/account';
-import { failsWith } from './problem';
+import { refuse } from './problem';
 
 export const REPORTS_TO_HIDE = 3;
 export const MOST_COMMUNITIES = 200;
@@ -16,13 +16,12 @@ export type Community = z.output<typeof communitySchema>;
 export const postTextSchema = z.object({ body: optionalText(2000).default('') });
 
 /** The writer chooses the id, so that sending it again adds nothing. */
-export const postInputSchema = postTextSchema
-  .extend({ id, imageKey: orNull(id) })
-  .refine(({ body, imageKey }) => body !== '' || imageKey !== null, {
-    ...failsWith('emptyPost'),
-    path: ['body'],
-  });
+export const postInputSchema = postTextSchema.extend({ id, imageKey: orNull(id) });
 export type PostInput = z.output<typeof postInputSchema>;
+
+export function refuseEmptyPost(body: string, photo: string | null | undefined): void {
+  if (!body && !photo) refuse('emptyPost', 'body');
+}
 
 export const commentInputSchema = z.object({ id, body: text(1000) });
 export const reportInputSchema = z.object({ reason: z.enum(REPORT_REASONS) });

@@ -14,6 +14,12 @@ export function useList<Item>(path: string, { keep = false } = {}): UseQueryResu
   });
 }
 
+/** The same, for a route that gives one thing. */
+export function useItem<Item>(path: string): UseQueryResult<Item> {
+  const { api } = useAccount();
+  return useQuery({ queryKey: path.split('/').slice(1), queryFn: () => api.request<Item>('GET', path) });
+}
+
 export const useTemplates = (): UseQueryResult<Template[]> => useList('/plan-templates', { keep: true });
 
 export function useServiceInfo(): ServiceInfo | undefined {

@@ -2,8 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { MediaLink } from '@/domain/media';
 import { createAccountApi, type AccountApi } from '@/services/account-api';
 import { http } from '@/services/api';
+import { createLocalCallService, type CallService } from '@/services/call-service';
 import { newId } from '@/services/ids';
 import { removeUnder } from '@/services/key-value-store';
+import { watchConnection } from '@/services/network';
 import { openPhotoFiles } from '@/services/photo-files';
 import { serverUrl } from '@/services/server-url';
 import { storage } from '@/services/storage';
@@ -22,6 +24,7 @@ export interface Account {
   store: AccountStore;
   queries: QueryClient;
   videos: Videos;
+  calls: CallService;
   photos: Photos;
   chat: Chat;
   close(options: { wipe: boolean }): Promise<void>;
@@ -50,6 +53,7 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
     store,
     queries,
     videos,
+    calls: createLocalCallService(api.request, watchConnection),
     photos,
     chat,
     async close({ wipe }) {

@@ -1,8 +1,10 @@
 import type { AdminRoutes, AdminTabs } from '@/constants/routes';
 import { SettingsScreen } from '../account/settings-screen';
 import { libraryScreens, libraryTab } from '../library/staff/routes';
+import { CommunitiesScreen } from '../moderation/communities-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
+import { COMMUNITY_SCREENS } from '../shared/communities/routes';
 import { BadgesScreen } from './badges/badges-screen';
 import { EditBadgeScreen } from './badges/edit-badge-screen';
 import { PeopleScreen } from './people/people-screen';
@@ -12,6 +14,12 @@ const tabs: TabTable<keyof AdminTabs> = {
   People: { path: '', component: PeopleScreen, icon: 'people-outline', selectedIcon: 'people' },
   ...libraryTab,
   Badges: { path: 'badges', component: BadgesScreen, icon: 'ribbon-outline', selectedIcon: 'ribbon' },
+  Communities: {
+    path: 'communities',
+    component: CommunitiesScreen,
+    icon: 'chatbox-ellipses-outline',
+    selectedIcon: 'chatbox-ellipses',
+  },
   More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
 };
 
@@ -20,4 +28,7 @@ const screens: ScreenTable<keyof AdminRoutes> = {
   EditBadge: { path: 'badges/:badgeId', component: EditBadgeScreen },
 };
 
-export const AdminNavigator = createRoleNavigator({ tabs, screens: { ...screens, ...libraryScreens } });
+export const AdminNavigator = createRoleNavigator({
+  tabs,
+  screens: { ...screens, ...libraryScreens, ...COMMUNITY_SCREENS },
+});

@@ -1,7 +1,10 @@
 import { AllUnread } from '@/components/unread-badge';
-import { SettingsScreen } from '../account/settings-screen';
-import { libraryScreens, libraryTab } from '../library/staff/routes';
+import { ExercisesScreen } from '../library/staff/exercises-screen';
+import { libraryScreens } from '../library/staff/routes';
+import { CommunitiesScreen } from '../moderation/communities-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
+import { COMMUNITY_SCREENS } from '../shared/communities/routes';
+import { RoomScreen } from '../shared/meetings/room-screen';
 import { AssignScreen } from './assign/assign-screen';
 import { BuilderScreen } from './builder/builder-screen';
 import { MemberScreen } from './members/member-page';
@@ -9,6 +12,9 @@ import { MEMBER_SCREENS } from './members/member-screens';
 import { MembersScreen } from './members/members-screen';
 import { MessagesScreen } from './messages/messages-screen';
 import { ThreadScreen } from './messages/thread-screen';
+import { MoreScreen } from './more-screen';
+import { HostClassScreen } from './schedule/host-class-screen';
+import { ScheduleScreen } from './schedule/schedule-screen';
 import { TemplateScreen } from './templates/template-screen';
 import { TemplatesScreen } from './templates/templates-screen';
 import { WinsScreen } from './wins/wins-screen';
@@ -29,11 +35,21 @@ export const CoachNavigator = createRoleNavigator({
       selectedIcon: 'chatbubbles',
       Badge: AllUnread,
     },
-    ...libraryTab,
-    More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
+    Schedule: {
+      path: 'schedule',
+      component: ScheduleScreen,
+      icon: 'calendar-outline',
+      selectedIcon: 'calendar',
+    },
+    More: { path: 'more', component: MoreScreen, icon: 'menu-outline', selectedIcon: 'menu' },
   },
   screens: {
     ...libraryScreens,
+    Exercises: { path: 'exercises', component: ExercisesScreen },
+    Communities: { path: 'communities', component: CommunitiesScreen },
+    ...COMMUNITY_SCREENS,
+    Room: { path: 'rooms/:roomId', component: RoomScreen },
+    Class: { path: 'classes/:classId', component: HostClassScreen },
     Member: { path: 'members/:memberId', component: MemberScreen },
     Thread: { path: 'members/:memberId/chat', component: ThreadScreen },
     Wins: { path: 'wins', component: WinsScreen },

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { AllUnread } from '@/components/unread-badge';
-import type { MemberRoutes, MemberTabs } from '@/constants/routes';
+import type { MeetingRoutes, MemberRoutes, MemberTabs } from '@/constants/routes';
 import { ExerciseScreen } from '../library/exercise-screen';
 import { LibraryScreen } from '../library/library-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
+import { COMMUNITY_SCREENS } from '../shared/communities/routes';
+import { ClassScreen } from '../shared/meetings/class-screen';
+import { RoomScreen } from '../shared/meetings/room-screen';
 import { SHARED_SCREENS } from '../shared/shared-screens';
 import { CoachScreen } from './coach/coach-screen';
 import { EarlierChatScreen } from './coach/earlier-chats';
@@ -43,7 +46,7 @@ const tabs: TabTable<keyof MemberTabs> = {
   },
 };
 
-const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
+const screens: ScreenTable<keyof MemberRoutes | keyof MeetingRoutes | 'Exercise' | 'Library'> = {
   Player: { path: 'player', component: PlayerScreen },
   WorkoutFeedback: { path: 'how-was-it/:logId', component: FeedbackScreen },
   EditWorkout: { path: 'log-workout', component: EditWorkoutScreen },
@@ -54,13 +57,15 @@ const screens: ScreenTable<keyof MemberRoutes | 'Exercise' | 'Library'> = {
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
   Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },
   EarlierChat: { path: 'coach/earlier/:threadId', component: EarlierChatScreen },
+  Room: { path: 'rooms/:roomId', component: RoomScreen },
+  Class: { path: 'classes/:classId', component: ClassScreen },
   Library: { path: 'exercises', component: LibraryScreen },
   Exercise: { path: 'exercises/:exerciseId', component: ExerciseScreen },
 };
 
 const Navigator = createRoleNavigator({
   tabs,
-  screens: { ...screens, ...SHARED_SCREENS },
+  screens: { ...screens, ...SHARED_SCREENS, ...COMMUNITY_SCREENS },
   bar: <ResumeBar />,
 });
 

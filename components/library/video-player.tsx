@@ -9,14 +9,16 @@ interface Props {
   uri: string;
   label: string;
   height: number;
+  /** For something to sit and watch: it waits for Play, and runs once. */
+  withSound?: boolean;
   onError(): void;
 }
 
 /** Loops in silence, so that her own music plays on. Its controls seek, unmute and fill the screen. */
-export function VideoPlayer({ uri, label, height, onError }: Props): ReactNode {
+export function VideoPlayer({ uri, label, height, withSound, onError }: Props): ReactNode {
   const player = useVideoPlayer(uri, (created) => {
-    created.muted = true;
-    created.loop = true;
+    created.muted = !withSound;
+    created.loop = !withSound;
     created.audioMixingMode = 'auto';
   });
   const isFocused = useIsFocused();

@@ -16,6 +16,7 @@ export const common = {
   notNow: 'Not now',
   choose: 'Choose',
   seeAll: 'See all',
+  showMore: 'Show more',
   today: 'Today',
   none: '–',
   loading: 'Loading',
@@ -47,5 +48,7 @@ export const tabs = {
   Exercises: 'Exercises',
   People: 'People',
   Badges: 'Badges',
+  Schedule: 'Schedule',
+  Communities: 'Communities',
   More: 'More',
 };

@@ -6,6 +6,7 @@ import { builder } from './builder';
 import { chat } from './chat';
 import { coach } from './coach';
 import { common, tabs } from './common';
+import { communities, moderation } from './communities';
 import { fields } from './fields';
 import { figure } from './figure';
 import { fitting } from './fitting';
@@ -15,6 +16,8 @@ import { intake } from './intake';
 import { library } from './library';
 import { mail } from './mail';
 import { meals } from './meals';
+import { classes, meetings, rooms, sessions, slots } from './meetings';
+import { more } from './more';
 import { onboarding } from './onboarding';
 import { photos } from './photos';
 import { plans } from './plans';
@@ -34,8 +37,10 @@ export const en = {
   body,
   builder,
   chat,
+  classes,
   coach,
   common,
+  communities,
   fields,
   figure,
   fitting,
@@ -46,6 +51,9 @@ export const en = {
   library,
   mail,
   meals,
+  meetings,
+  moderation,
+  more,
   onboarding,
   people,
   photos,
@@ -54,6 +62,9 @@ export const en = {
   problems,
   records,
   review,
+  rooms,
+  sessions,
+  slots,
   sync,
   tabs,
   today,

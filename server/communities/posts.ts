@@ -1,4 +1,4 @@
-import { REPORTS_TO_HIDE, type PostInput, type ReportReason } from '@/domain/community';
+import { refuseEmptyPost, REPORTS_TO_HIDE, type PostInput, type ReportReason } from '@/domain/community';
 import { refuse } from '@/domain/problem';
 import { lockRow } from '../db/lock-row';
 import type { Tables } from '../db/schema';
@@ -27,6 +27,7 @@ async function requireWriter({ db }: Tx, author: Reader, communityId: string): P
 
 export async function addPost(tx: Tx, author: Reader, communityId: string, input: PostInput): Promise<void> {
   const { id, body, imageKey } = input;
+  refuseEmptyPost(body, imageKey);
   await lockRow(tx.db, 'community', communityId);
   await requireWriter(tx, author, communityId);
   const sent = await tx.db.selectFrom('post').select('authorId').where('id', '=', id).executeTakeFirst();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseFilters } from '@/components/library/exercise-filters';
@@ -46,7 +46,7 @@ export function ExercisesScreen({ route }: ScreenProps<'Exercises'>): ReactNode 
 
   const open = ({ id }: Exercise): void =>
     isWide
-      ? navigation.navigate('Tabs', { screen: 'Exercises', params: { selected: id } })
+      ? navigation.dispatch(CommonActions.setParams({ selected: id }))
       : navigation.navigate('Exercise', { exerciseId: id });
 
   const list = (

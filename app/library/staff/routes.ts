@@ -2,7 +2,6 @@ import type { LibraryRoutes } from '@/constants/routes';
 import type { ScreenTable, TabTable } from '../../navigation/route-table';
 import { ExercisesScreen, StaffExerciseScreen } from './exercises-screen';
 
-/** Coaches and admins share these. */
 export const libraryTab: TabTable<'Exercises'> = {
   Exercises: {
     path: 'exercises',

@@ -2,10 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/account';
 import { useToast } from '@/context/toast';
+import type { MediaPurpose } from '@/domain/media';
 import { isPassing, problemIn, type Problem } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
 import { pickVideo, uploadVideo, type PickedVideo } from '@/services/video-upload';
-import { useSaveExercise } from './use-save-exercise';
+
+export interface VideoTarget {
+  purpose: MediaPurpose;
+  uploadedText: string;
+  /** Puts an upload to use, or with null removes the video. */
+  setKey(key: string | null): Promise<unknown>;
+}
 
 interface VideoUpload {
   /** Set while it runs. */
@@ -15,12 +22,11 @@ interface VideoUpload {
   cancel(): void;
 }
 
-/** An upload carries on when she opens another exercise, so a toast says how it ended. */
-export function useVideoUpload(exerciseId: string): VideoUpload {
+/** An upload carries on when she opens another screen, so a toast says how it ended. */
+export function useVideoUpload({ purpose, uploadedText, setKey }: VideoTarget): VideoUpload {
   const { t } = useTranslation();
   const { api } = useAccount();
   const toast = useToast();
-  const save = useSaveExercise();
   const running = useRef<AbortController>(undefined);
   const [state, setState] = useState<Pick<VideoUpload, 'percent' | 'failure'>>({});
   const shown = useRef(false);
@@ -37,10 +43,10 @@ export function useVideoUpload(exerciseId: string): VideoUpload {
     setState({ percent: 0 });
     try {
       const onProgress = (fraction: number): void => setState({ percent: 100 * fraction });
-      const { key } = await uploadVideo(api, video, { signal, onProgress });
-      await save('PUT', `/${exerciseId}/video`, { key });
+      const { key } = await uploadVideo(api, video, { signal, onProgress }, purpose);
+      await setKey(key);
       setState({});
-      toast({ text: t('library.uploaded') });
+      toast({ text: uploadedText });
     } catch (error) {
       if (signal.aborted) return setState({});
       const problem = problemIn(error);

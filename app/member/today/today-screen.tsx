@@ -21,6 +21,7 @@ import { Greeting } from './greeting';
 import { HabitChecklist } from './habit-checklist';
 import { MealsCard } from './meals-card';
 import { NewBadges } from './new-badges';
+import { NextAppointment } from './next-appointment';
 import { RecentComments } from './recent-comments';
 
 const NEW_FOR_DAYS = 7;
@@ -68,6 +69,7 @@ export function TodayScreen(): ReactNode {
       <CelebrationCard />
       <AgendaCards />
       <Tiles />
+      <NextAppointment />
       <WeightNotes />
       <MealsCard />
       <HabitChecklist />

@@ -6,11 +6,11 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, space } from '@/constants/theme';
-import { useAccount } from '@/context/account';
+import { useAccount, useMe } from '@/context/account';
 import { themedStyles } from '@/context/theme';
 import { useRun } from '@/hooks/use-action';
 import { describeProblem } from '@/locales/describe-problem';
-import { ChatImage } from './chat-image';
+import { SentPhoto } from '../photos/sent-photo';
 import type { Line } from './lines';
 
 const MARKS = {
@@ -25,11 +25,12 @@ export function Bubble({ line: { id, body, image, status, problem, time } }: { l
   const styles = useStyles();
   const { chat } = useAccount();
   const run = useRun();
+  const isMember = useMe().role === 'member';
   const ink = problem ? 'danger' : 'secondary';
   return (
     <Column gap="xs" align={status ? 'flex-end' : 'flex-start'}>
       <View style={[styles.bubble, status ? styles.own : styles.theirs, image && styles.withImage]}>
-        {image && <ChatImage id={id} storageKey={image.storageKey} />}
+        {image && <SentPhoto isOwn={isMember} id={id} storageKey={image.storageKey} />}
         {body && (
           <Text selectable color={status ? 'onAccent' : 'text'} style={styles.body}>
             {body}

@@ -12,7 +12,7 @@ import { messageText } from '@/domain/chat/message';
 import { check, problemIn, type Problem } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
 import type { Writing } from '@/store/chat/chat';
-import { PhotoSourceDialog } from './photo-source-dialog';
+import { PhotoSourceDialog } from '../photos/photo-source-dialog';
 import { typingBox } from './typing-box';
 
 const BLANK: Writing = { text: '' };

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { problemIn, type Problem } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
 import { pickPhoto, type PhotoSource } from '@/services/photo-picker';
-import { CameraDenied } from '../photos/camera-denied';
+import { CameraDenied } from './camera-denied';
 
 interface Props {
   onPicked(uri: string): void;

@@ -11,18 +11,24 @@ import { LoadingState } from '@/components/ui/states';
 import { Hint } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/theme';
-import { useAccount, useMe } from '@/context/account';
+import { useAccount } from '@/context/account';
 import { themedStyles } from '@/context/theme';
 import { MINUTE_MS } from '@/domain/calendar';
-import { FullScreen } from '../photos/full-screen';
+import { FullScreen } from './full-screen';
 
-/** Opens full screen when pressed, or tries again if it did not load. */
-export function ChatImage({ id, storageKey }: { id: string; storageKey: string | undefined }): ReactNode {
+interface Props {
+  id: string;
+  storageKey: string | undefined;
+  /** Keeps a copy on the device. */
+  isOwn?: boolean;
+}
+
+/** A photo in a message or a post. Opens full screen when pressed, or tries again if it did not load. */
+export function SentPhoto({ id, storageKey, isOwn = false }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { photos } = useAccount();
-  const isOwn = useMe().role === 'member';
   const [opened, setOpened] = useState(false);
   const {
     data: uri,

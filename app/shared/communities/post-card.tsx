@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { Chip, Chips } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import type { Post } from '@/domain/community';
+import { SentPhoto } from '../photos/sent-photo';
+import { Byline } from './byline';
+
+export function PostCard({ post, children }: { post: Post; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Byline of={post} />
+      {post.hidden && (
+        <Chips>
+          <Chip tone="accent" icon="eye-off-outline" text={t('communities.hidden')} />
+        </Chips>
+      )}
+      {post.body ? <Text selectable>{post.body}</Text> : null}
+      {post.imageKey !== null && <SentPhoto id={post.imageKey} storageKey={post.imageKey} />}
+      {children}
+    </Card>
+  );
+}

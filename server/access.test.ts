@@ -79,6 +79,7 @@ const ROUTE_ACCESS = {
   'POST /auth/logout': signedIn,
   'PUT /me/password': signedIn,
   'GET /me': signedIn,
+  'PUT /me/push-token': signedIn,
   'POST /me/onboarding': only(MEMBERS),
   'PUT /me/staff-profile': only([...COACHES, 'admin']),
   'GET /admin/people': admin,
@@ -173,6 +174,7 @@ const givenToHer = { ...hers, editors: [], deleters: [] };
 const RECORD_ACCESS = {
   profile: { ...hers, deleters: [] },
   intake: hers,
+  reminderPref: { ...hers, readers: ['owner'] },
   measurement: hers,
   progressPhoto: hers,
   stepCount: hers,

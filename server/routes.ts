@@ -19,6 +19,7 @@ import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
 import { planRoutes } from './plans/routes';
 import { recordRoutes } from './records/routes';
+import { reminderRoutes } from './reminders/routes';
 import { roomRoutes } from './rooms/routes';
 import { sessionRoutes } from './sessions/routes';
 import { syncRoutes } from './sync/routes';
@@ -67,6 +68,7 @@ export const ROUTES: readonly Route[] = [
   ...chatRoutes,
   ...commentRoutes,
   ...nutritionRoutes,
+  ...reminderRoutes,
   ...sessionRoutes,
   ...classRoutes,
   ...roomRoutes,

@@ -5,8 +5,10 @@ import { http } from '@/services/api';
 import { createLocalCallService, type CallService } from '@/services/call-service';
 import { newId } from '@/services/ids';
 import { removeUnder } from '@/services/key-value-store';
+import { notifier } from '@/services/notifier';
 import { watchConnection } from '@/services/network';
 import { openPhotoFiles } from '@/services/photo-files';
+import { replaceReminders } from '@/services/reminders';
 import { serverUrl } from '@/services/server-url';
 import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
@@ -59,6 +61,7 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
     async close({ wipe }) {
       chat.close();
       queries.clear();
+      replaceReminders(notifier, []).catch(() => undefined);
       await store.close({ wipe });
       await photos.close({ wipe });
       if (wipe) await removeUnder(storage, cachePrefix(userId));

@@ -9,6 +9,8 @@ import type { QueuedMessage } from './chat/queue';
 export interface Drafts {
   onboarding: Partial<Onboarding>;
   workout: ActiveWorkout;
+  /** The reminders that she has opened or dismissed inside the app. */
+  seenReminders: string[];
   [plan: `builder/${string}`]: KeptDraft;
   [message: `message/${string}`]: QueuedMessage;
   /** A photo whose file has yet to be uploaded. With a `problem`, it was refused. */

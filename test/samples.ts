@@ -13,6 +13,7 @@ const [startedAt, endedAt] = [`${date}T07:00:00.000Z`, `${date}T07:30:00.000Z`];
 export const SAMPLES = {
   profile: () => ({ name: ONBOARDING.name, timeZone: ONBOARDING.timeZone }),
   intake: () => ({ experience: 'beginner', weekdays: [1, 4], minutes: 30 }),
+  reminderPref: () => ({ habits: false, quietStart: '21:30' }),
   measurement: () => ({ date, kind: 'weight', valueMetric: 89.81, takenAt: startedAt }),
   progressPhoto: () => ({ date, pose: 'front', storageKey: '7d0c1f0e-5b1a-4c56-9a53-0d6f2b8e4a11' }),
   stepCount: () => ({ date, source: 'manual', steps: 6000 }),

@@ -15,6 +15,7 @@ import { useMe } from '@/context/account';
 import { THEME_CHOICES, useTheme } from '@/context/theme';
 import { useAction } from '@/hooks/use-action';
 import { useProfile } from '@/hooks/use-history';
+import { ProfileDialog } from './profile-dialog';
 import { SignOutButton } from './sign-out-button';
 import { StaffFields, useStaffForm } from './staff-form';
 import { UnitSettings } from './unit-settings';
@@ -23,7 +24,7 @@ function StaffProfileDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useStaffForm(onClose);
   return (
-    <FormDialog title={t('account.staffProfile')} form={form} onClose={onClose}>
+    <FormDialog title={t('account.profile')} form={form} onClose={onClose}>
       <StaffFields form={form} />
     </FormDialog>
   );
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
   const theme = useTheme();
   const { run } = useAction();
   const [editing, setEditing] = useState(false);
+  const EditProfile = role === 'member' ? ProfileDialog : StaffProfileDialog;
 
   return (
     <Screen title={t('account.settings')}>
@@ -68,6 +70,22 @@ export function SettingsScreen(): ReactNode {
             }
           />
         )}
+        {role === 'member' && (
+          <ListRow
+            leading={<Icon name="person-outline" />}
+            title={t('account.profile')}
+            detail={t('account.profileHint')}
+            onPress={() => setEditing(true)}
+          />
+        )}
+        {role === 'member' && (
+          <ListRow
+            leading={<Icon name="notifications-outline" />}
+            title={t('common.reminders')}
+            detail={t('reminders.summary')}
+            onPress={() => navigation.navigate('Reminders')}
+          />
+        )}
         {role === 'member' ? (
           <ListRow
             leading={<Icon name="barbell-outline" />}
@@ -78,7 +96,7 @@ export function SettingsScreen(): ReactNode {
         ) : (
           <ListRow
             leading={<Icon name="person-outline" />}
-            title={t('account.staffProfile')}
+            title={t('account.profile')}
             detail={specialty ? t(`people.specialty.${specialty}`) : undefined}
             onPress={() => setEditing(true)}
           />
@@ -102,7 +120,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
 
       <SignOutButton />
-      {editing && <StaffProfileDialog onClose={() => setEditing(false)} />}
+      {editing && <EditProfile onClose={() => setEditing(false)} />}
     </Screen>
   );
 }

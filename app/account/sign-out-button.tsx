@@ -18,7 +18,9 @@ export function SignOutButton({ variant = 'secondary' }: { variant?: 'secondary'
   async function signOutIfSafe(): Promise<void> {
     await Promise.race([account.store.sync(), new Promise((resolve) => setTimeout(resolve, LAST_TRY_MS))]);
     const { outbox, drafts } = account.store.redux.getState();
-    const count = outbox.length + Object.values({ ...drafts, onboarding: undefined }).filter(Boolean).length;
+    const count =
+      outbox.length +
+      Object.values({ ...drafts, onboarding: undefined, seenReminders: undefined }).filter(Boolean).length;
     if (count > 0) setAtRisk(count);
     else await session.signOut(account);
   }

@@ -8,6 +8,9 @@ import type { Profile } from '@/domain/people/profile';
 import { BODY_UNITS, LOAD_UNITS, UNIT_SYSTEMS } from '@/domain/units/convert';
 import { useAction } from '@/hooks/use-action';
 import { useProfile, useUnits } from '@/hooks/use-history';
+import { weekdayName } from '@/locales/dates';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function UnitSettings(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +41,12 @@ export function UnitSettings(): ReactNode {
           value={units.load}
           options={LOAD_UNITS.map((value) => ({ value, title: t(`account.weightUnit.${value}`) }))}
           onChange={(loadUnit) => change({ loadUnit })}
+        />
+        <Select
+          label={t('account.weekStart')}
+          value={profile.weekStart}
+          options={WEEKDAYS.map((value) => ({ value, title: weekdayName(value, 'long') }))}
+          onChange={(weekStart) => change({ weekStart })}
         />
       </Card>
     </Section>

@@ -25,6 +25,9 @@ import { ResumeBar } from './player/resume-bar';
 import { SummaryScreen } from './player/summary-screen';
 import { useTimerAlert } from './player/use-timer-alert';
 import { ProgressScreen } from './progress/progress-screen';
+import { ReminderBar, ReminderTaps } from './reminders/reminder-bar';
+import { RemindersProvider } from './reminders/reminders';
+import { RemindersScreen } from './reminders/reminders-screen';
 import { TodayScreen } from './today/today-screen';
 
 const tabs: TabTable<keyof MemberTabs> = {
@@ -54,6 +57,7 @@ const screens: ScreenTable<keyof MemberRoutes | keyof MeetingRoutes | 'Exercise'
   NewGoal: { path: 'new-goal', component: NewGoalScreen },
   EditGoal: { path: 'edit-goal', component: EditGoalScreen },
   Intake: { path: 'your-training', component: IntakeScreen },
+  Reminders: { path: 'settings/reminders', component: RemindersScreen },
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
   Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },
   EarlierChat: { path: 'coach/earlier/:threadId', component: EarlierChatScreen },
@@ -66,7 +70,13 @@ const screens: ScreenTable<keyof MemberRoutes | keyof MeetingRoutes | 'Exercise'
 const Navigator = createRoleNavigator({
   tabs,
   screens: { ...screens, ...SHARED_SCREENS, ...COMMUNITY_SCREENS },
-  bar: <ResumeBar />,
+  bar: (
+    <>
+      <ReminderBar />
+      <ResumeBar />
+    </>
+  ),
+  listener: <ReminderTaps />,
 });
 
 // On its own, so that a timer's changes do not redraw the navigator.
@@ -77,9 +87,9 @@ function TimerAlert(): null {
 
 export function MemberNavigator(): ReactNode {
   return (
-    <>
+    <RemindersProvider>
       <TimerAlert />
       <Navigator />
-    </>
+    </RemindersProvider>
   );
 }

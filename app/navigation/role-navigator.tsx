@@ -26,10 +26,12 @@ interface Role {
   screens: Record<string, Entry>;
   /** A bar to show at the foot of every screen, beside the sync status. */
   bar?: ReactNode;
+  /** Mounted once inside the navigator, for whatever opens screens from outside it. */
+  listener?: ReactNode;
 }
 
 /** Tabs on a phone and a side bar on a wide screen, with the role's other screens stacked over them. */
-export function createRoleNavigator({ tabs: table, screens, bar }: Role): ComponentType {
+export function createRoleNavigator({ tabs: table, screens, bar, listener }: Role): ComponentType {
   const tabs = Object.entries(table).map(([name, tab]) => ({ ...tab, name }) as Tab);
   const status = (
     <>
@@ -88,6 +90,7 @@ export function createRoleNavigator({ tabs: table, screens, bar }: Role): Compon
                 />
               )}
               {children}
+              {listener}
             </Row>
           );
         }}

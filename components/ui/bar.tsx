@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { layout, space, type ColorName } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -11,10 +12,12 @@ interface Props {
   color?: ColorName;
   text: string;
   action: { title: string; onPress(): void };
+  onDismiss?(): void;
 }
 
 /** A strip along the foot of a screen, for something that holds across the app. */
-export function Bar({ icon, color, text, action }: Props): ReactNode {
+export function Bar({ icon, color, text, action, onDismiss }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Column role="status" align="center" style={styles.strip}>
@@ -24,6 +27,9 @@ export function Bar({ icon, color, text, action }: Props): ReactNode {
           {text}
         </Text>
         <Button {...action} compact variant="quiet" />
+        {onDismiss && (
+          <IconButton icon="close" color="secondary" label={t('common.dismiss')} onPress={onDismiss} />
+        )}
       </Row>
     </Column>
   );

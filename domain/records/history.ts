@@ -9,6 +9,7 @@ import type { Food } from '../nutrition/food';
 import type { MealEntry } from '../nutrition/meal-entry';
 import type { CoachTarget, MealTip, NutritionAnswers, TargetBasis } from '../nutrition/target-records';
 import type { Profile } from '../people/profile';
+import type { ReminderPref } from '../reminders/prefs';
 import type { PlanPause, WorkoutChange } from '../training/adjustments';
 import type { Intake } from '../training/intake';
 import type { Plan, PlanWorkout } from '../training/plan';
@@ -19,6 +20,7 @@ import type { WithId } from './definition';
 export interface RecordValues {
   profile: Profile;
   intake: Intake;
+  reminderPref: ReminderPref;
   measurement: Measurement;
   progressPhoto: ProgressPhoto;
   stepCount: StepCount;

@@ -9,6 +9,7 @@ import { savedFood } from '../nutrition/food';
 import { mealEntry } from '../nutrition/meal-entry';
 import { coachTarget, mealTip, nutritionAnswers, targetBasis } from '../nutrition/target-records';
 import { profile } from '../people/profile';
+import { reminderPref } from '../reminders/prefs';
 import { planPause, workoutChange } from '../training/adjustments';
 import { intake } from '../training/intake';
 import { plan, planWorkout } from '../training/plan';
@@ -24,6 +25,7 @@ import type { History, RecordType, RecordValues } from './history';
 export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValues[T], History> } = {
   profile,
   intake,
+  reminderPref,
   measurement,
   progressPhoto,
   stepCount,

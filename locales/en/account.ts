@@ -3,8 +3,10 @@ import type { Role, Specialty } from '@/domain/people/account';
 export const account = {
   settings: 'Settings',
   settingsOf: 'Settings for {{name}}',
-  staffProfile: 'Your profile',
-  units: 'Units',
+  profile: 'Your profile',
+  profileHint: 'Name, birth year, sex and height',
+  units: 'Units and calendar',
+  weekStart: 'Week starts on',
   unitSystem: 'Measurements',
   system: { metric: 'Metric', imperial: 'Imperial' },
   bodyUnit: 'Body weight',

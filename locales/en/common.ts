@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   save: 'Save',
   done: 'Done',
   edit: 'Edit',

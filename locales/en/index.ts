@@ -24,6 +24,7 @@ import { plans } from './plans';
 import { player } from './player';
 import { problems } from './problems';
 import { body } from './progress';
+import { reminders } from './reminders';
 import { sync } from './sync';
 import { today } from './today';
 import { training } from './training';
@@ -61,6 +62,7 @@ export const en = {
   player,
   problems,
   records,
+  reminders,
   review,
   rooms,
   sessions,

@@ -21,6 +21,7 @@ export const sync = {
   record: {
     profile: 'Profile',
     intake: 'Training answers',
+    reminderPref: 'Reminders',
     measurement: 'Measurement',
     progressPhoto: 'Photo',
     stepCount: 'Steps',

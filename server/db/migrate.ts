@@ -7,6 +7,7 @@ import * as media from './migrations/004-media';
 import * as photos from './migrations/005-photos';
 import * as badges from './migrations/006-badges';
 import * as meals from './migrations/007-meals';
+import * as reminders from './migrations/008-reminders';
 import * as chat from './migrations/009-chat';
 import * as meetings from './migrations/010-meetings';
 import * as communities from './migrations/011-communities';
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-photos': photos,
   '006-badges': badges,
   '007-meals': meals,
+  '008-reminders': reminders,
   '009-chat': chat,
   '010-meetings': meetings,
   '011-communities': communities,

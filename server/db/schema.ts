@@ -3,6 +3,7 @@ import type { Badge } from '@/domain/badges/badge';
 import type { MediaPurpose } from '@/domain/media';
 import type { Role, Specialty } from '@/domain/people/account';
 import type { RecordType, RecordValues } from '@/domain/records/history';
+import type { PushToken } from '@/domain/reminders/prefs';
 import type { Verdict } from '@/domain/sync';
 import type { Exercise } from '@/domain/training/exercise';
 import type { Template } from '@/domain/training/template';
@@ -93,6 +94,7 @@ export interface Tables extends RecordTables, BadgeTables, MeetingTables, Commun
     expiresAt: number;
   };
   link: { hash: string; userId: string | null; purpose: LinkPurpose; expiresAt: number };
+  pushToken: PushToken & { userId: string; signInId: string };
   message: MessageRow;
   thread: { id: string; memberId: string; coachId: string };
   ledger: LedgerTable;

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Bar } from '@/components/ui/bar';
+import { useAccount, useAccountState } from '@/context/account';
+import { useRun } from '@/hooks/use-action';
+import { notifier } from '@/services/notifier';
+import type { Reminder } from '@/services/notifier-types';
+import { DueReminders } from './reminders';
+
+const MOST_REMEMBERED = 20;
+
+// With its time, so that something which is moved is announced again.
+const keyOf = ({ id, at }: Reminder): string => `${id}@${at}`;
+
+/** A reminder inside the app, until she opens or dismisses it. It never interrupts a workout. */
+export function ReminderBar(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const run = useRun();
+  const { store } = useAccount();
+  const seen = useAccountState(({ drafts }) => drafts.seenReminders);
+  const training = useAccountState(({ drafts }) => drafts.workout !== undefined);
+  const reminder = use(DueReminders).find((due) => !seen?.includes(keyOf(due)));
+  if (!reminder || training) return null;
+
+  const dismiss = (): void =>
+    run(() =>
+      store.changeDraft('seenReminders', (keys = []) => [...keys, keyOf(reminder)].slice(-MOST_REMEMBERED)),
+    );
+  const open = (): void => {
+    dismiss();
+    navigation.dispatch({ type: 'NAVIGATE', payload: reminder.opens });
+  };
+  return (
+    <Bar
+      icon="notifications"
+      color="accentText"
+      text={t('common.labelled', { label: reminder.title, value: reminder.body })}
+      action={{ title: t('reminders.view'), onPress: open }}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+/** Opens whatever a tapped notification is about. */
+export function ReminderTaps(): null {
+  const navigation = useNavigation();
+  useEffect(
+    () => notifier.onTap((payload) => navigation.dispatch({ type: 'NAVIGATE', payload })),
+    [navigation],
+  );
+  return null;
+}

@@ -93,3 +93,14 @@ test('ticking a set draws only that row and the next one again', async () => {
   expect(mockRenders.filter((label) => /set \d/i.test(label) && !/set [23]/i.test(label))).toEqual([]);
   expect(mockRenders.filter((label) => /^Log set/.test(label))).toEqual(['Log set 2', 'Log set 3']);
 });
+
+test('with no signal and no coach, a message waits on the phone', async () => {
+  await openOffline();
+  await press('tab', 'Coach');
+  fireEvent.changeText(await screen.findByLabelText('Message', {}, SLOW), 'Hello');
+  await press('button', 'Send');
+  await screen.findByText('Pending', {}, SLOW);
+  expect(Object.values(session.get().account.store.redux.getState().drafts)).toMatchObject([
+    { body: 'Hello' },
+  ]);
+});

@@ -80,6 +80,7 @@ export async function readRosterEntries(db: Db, members: readonly MemberDay[]): 
     .selectFrom('measurement')
     .select(['id', 'userId', 'date', 'kind', 'valueMetric', 'takenAt'])
     .where('userId', 'in', ids)
+    .where('kind', '=', 'weight')
     .where('date', '>', addDays(earliestToday, -PACE_WINDOW_DAYS));
   const weighInsOf = byOwner('measurement', await weighIns.execute());
   const intakesOf = byOwner(

@@ -1,7 +1,6 @@
 import { localDate, type IsoDate } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
 import type { History, RecordType, Stored } from '@/domain/records/history';
-import { MOVABLE_WEEKS_PAST_END } from '@/domain/training/adjustments';
 import { schedulePlans, type ScheduledPlan } from '@/domain/training/schedule';
 import type { Db } from '../db/schema';
 import { readProfile, toStored } from '../records/read';
@@ -11,7 +10,7 @@ export interface Schedule {
   today: IsoDate;
   /** Newest first: those that may still be running, and the latest. Their workouts come without `items`. */
   plans: ScheduledPlan[];
-  /** Plans that ended long ago. */
+  /** The other plans, which are over. */
   older: History['plan'];
 }
 
@@ -29,21 +28,33 @@ export function byOwner<T extends RecordType>(
   return (userId) => owned.get(userId)?.map((row) => toStored(type, row)) ?? [];
 }
 
+/** For each plan in which a workout was moved, the latest day that one was moved to. */
+async function readLatestMoves(db: Db, userIds: string[]): Promise<Map<string, number | null>> {
+  const moves = await db
+    .selectFrom('workoutChange as change')
+    .innerJoin('planWorkout', 'planWorkout.id', 'change.planWorkoutId')
+    .select((eb) => ['planId', eb.fn.max('movedToDay').as('day')])
+    .where('change.userId', 'in', userIds)
+    .where('movedToDay', 'is not', null)
+    .groupBy('planId')
+    .execute();
+  return new Map(moves.map(({ planId, day }) => [planId, day]));
+}
+
 function stillOfInterest(
-  plan: History['plan'],
-  planPause: History['planPause'],
+  held: Pick<History, 'plan' | 'planPause'>,
+  latestMoves: Map<string, number | null>,
   today: IsoDate,
 ): History['plan'] {
-  return schedulePlans({ plan, planPause, planWorkout: [], workoutChange: [], workoutLog: [] }, today)
-    .filter(({ state, calendar, plan: { weeks } }, index) => {
-      const mayBeRunning =
-        state !== 'archived' && calendar.daysRunBy(today) <= (weeks + MOVABLE_WEEKS_PAST_END) * 7;
-      return index === 0 || mayBeRunning;
+  return schedulePlans({ ...held, planWorkout: [], workoutChange: [], workoutLog: [] }, today)
+    .filter(({ state, calendar, plan: { id, weeks } }, index) => {
+      const lastDay = Math.max(weeks * 7 - 1, latestMoves.get(id) ?? 0);
+      return index === 0 || (state !== 'archived' && calendar.daysRunBy(today) <= lastDay);
     })
     .map((scheduled) => scheduled.plan);
 }
 
-/** Where members stand in their plans, in five queries and without loading years of them. */
+/** Where members stand in their plans, in a few queries and without loading years of them. */
 export async function readSchedules<Member extends MemberDay>(
   db: Db,
   members: readonly Member[],
@@ -57,9 +68,10 @@ export async function readSchedules<Member extends MemberDay>(
     'planPause',
     await db.selectFrom('planPause').selectAll().where('userId', 'in', ids).execute(),
   );
+  const latestMoves = await readLatestMoves(db, ids);
   const sorted = members.map((member) => {
     const [all, planPause] = [plansOf(member.id), pausesOf(member.id)];
-    const plan = stillOfInterest(all, planPause, member.today);
+    const plan = stillOfInterest({ plan: all, planPause }, latestMoves, member.today);
     return { member, plan, planPause, older: all.filter((each) => !plan.includes(each)) };
   });
   const planIds = sorted.flatMap(({ plan }) => plan.map(({ id }) => id));

@@ -126,7 +126,7 @@ test('typing is told sparingly, and is shown until it stops', async () => {
   const socket = chat.fakeSocket();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   onTestFinished(() => void vi.useRealTimers());
-  for (const _key of 'Hello') chat.typing.announce('thread');
+  for (let keys = 0; keys < 5; keys++) chat.typing.announce('thread');
   expect(socket.sent).toEqual([{ type: 'typing', threadId: 'thread' }]);
 
   chat.receive({ type: 'typing', threadId: 'thread' });

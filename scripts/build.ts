@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { makeInstallable } from './installable';
 import { exitWith, EXPO_CLI, EXPO_ENV, runNode } from './run';
 
 interface Target {
@@ -32,12 +33,20 @@ const TARGETS: Target[] = [
   },
   {
     name: 'web',
-    sources: [...SHARED, ...APP, 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
+    sources: [
+      ...SHARED,
+      ...APP,
+      'index.ts',
+      'app.config.ts',
+      'babel.config.js',
+      'metro.config.js',
+      'scripts/installable.ts',
+    ],
     build: (folder) =>
       runNode([EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder], {
         ...EXPO_ENV,
         WEB_BASE_URL: '/app',
-      }),
+      }).then(() => makeInstallable(folder)),
   },
 ];
 

@@ -2,6 +2,7 @@ import type { Tokens } from '@/domain/people/account';
 import { problemIn, type Problem } from '@/domain/problem';
 import { createTurns } from '@/services/in-turn';
 import { write } from '@/services/key-value-store';
+import { observable } from '@/services/observable';
 import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
 import { openAccount, type Account } from './account';
@@ -16,13 +17,7 @@ const KEY = 'signed-in-user';
 const SIGN_OUT_WAIT_MS = 3000;
 
 const inTurn = createTurns();
-const listeners = new Set<() => void>();
-let current: Session = { status: 'opening' };
-
-function become(next: Session): void {
-  current = next;
-  for (const listener of listeners) listener();
-}
+const { get, set: become, subscribe } = observable<Session>({ status: 'opening' });
 
 async function enter(userId: string): Promise<void> {
   const expire = (): void => void inTurn(() => leave(account, { expired: true }));
@@ -32,6 +27,7 @@ async function enter(userId: string): Promise<void> {
 
 /** An expired sign-in keeps her unsent changes, for when she signs in again. Signing out wipes them. */
 async function leave(account: Account, { expired }: { expired: boolean }): Promise<void> {
+  const current = get();
   if (current.status !== 'signedIn' || current.account !== account) return;
   become({ status: 'signedOut', expired });
   // Another tab may by now be signed in as someone else.
@@ -42,16 +38,13 @@ async function leave(account: Account, { expired }: { expired: boolean }): Promi
 
 /** Who is signed in on this device. */
 export const session = {
-  get: (): Session => current,
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  get,
+  subscribe,
 
   /** Needs no network: the app opens on what the device holds. */
   restore: (): Promise<void> =>
     inTurn(async () => {
-      if (current.status === 'signedIn') return;
+      if (get().status === 'signedIn') return;
       const userId = (await storage.read(KEY)).get(KEY);
       if (userId) await enter(userId);
       else become({ status: 'signedOut', expired: false });
@@ -65,6 +58,7 @@ export const session = {
 
   signIn: (tokens: Tokens): Promise<void> =>
     inTurn(async () => {
+      const current = get();
       const before = current.status === 'signedIn' ? current.account : undefined;
       const sameUser = before?.userId === tokens.userId;
       if (!sameUser) await before?.close({ wipe: false });

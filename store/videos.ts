@@ -2,6 +2,7 @@ import { sum } from '@/domain/collections';
 import { mediaKeyOf } from '@/domain/media';
 import { problemIn, type Problem } from '@/domain/problem';
 import type { Exercise, ExerciseLookup } from '@/domain/training/exercise';
+import { observable } from '@/services/observable';
 import { whileMoving } from '@/services/transfer';
 import type { VideoFiles, VideoSource } from '@/services/video-files-types';
 
@@ -46,16 +47,12 @@ export async function openVideos(
   files: VideoFiles,
   linkTo: (videoUrl: string) => Promise<string>,
 ): Promise<Videos> {
-  const listeners = new Set<() => void>();
   // Videos can always be streamed, so storage that cannot be read must not keep the app from opening.
   const readCopies = (): Promise<string[]> => files.list().catch(() => []);
-  let state: VideosState = { copies: await readCopies() };
+  const { get, set, subscribe } = observable<VideosState>({ copies: await readCopies() });
   let running: { controller: AbortController; done: Promise<void> } | undefined;
 
-  function change(changes: Partial<VideosState>): void {
-    state = { ...state, ...changes };
-    for (const listener of listeners) listener();
-  }
+  const change = (changes: Partial<VideosState>): void => set({ ...get(), ...changes });
 
   async function removeWhere(unwanted: (name: string) => boolean): Promise<void> {
     const names = (await readCopies()).filter(unwanted);
@@ -78,7 +75,7 @@ export async function openVideos(
     if (running) return running.done;
     const controller = new AbortController();
     change({ percent: 0, problem: undefined });
-    const wanted = exercises.filter((exercise) => copyStatus(state.copies, exercise) !== 'saved');
+    const wanted = exercises.filter((exercise) => copyStatus(get().copies, exercise) !== 'saved');
     const done = fetchAll(wanted, controller.signal)
       .catch((error: unknown) =>
         change({ problem: controller.signal.aborted ? undefined : problemIn(error) }),
@@ -92,11 +89,8 @@ export async function openVideos(
   }
 
   return {
-    get: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    get,
+    subscribe,
     open: async (exercise) =>
       (await files.open(nameOf(exercise)).catch(() => undefined)) ?? { uri: await linkTo(exercise.videoUrl) },
     download,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { SyncStatus } from '@/components/sync/sync-status';
+import { UpdateBar } from '@/components/sync/update-bar';
 import { Row } from '@/components/ui/stack';
 import type { AccountRoutes, TabRoutes } from '@/constants/routes';
 import { ScreenChrome } from '@/context/screen-chrome';
@@ -36,6 +37,7 @@ export function createRoleNavigator({ tabs: table, screens, bar, listener }: Rol
   const status = (
     <>
       {bar}
+      <UpdateBar />
       <SyncStatus />
     </>
   );

@@ -7,6 +7,8 @@ export const sync = {
   waiting_other: '{{count}} changes are waiting on this device.',
   rejected_one: "Couldn't save 1 change.",
   rejected_other: "Couldn't save {{count}} changes.",
+  updateReady: 'A new version is ready.',
+  update: 'Update',
   review: 'Review',
   rejectedText: 'The server refused these. They stay here until you fix or discard them.',
   allSaved: 'Nothing to fix',

@@ -10,6 +10,10 @@ export function webApp(folder: string): Router {
     const files = express.static(join(folder, hashed), { immutable: true, maxAge: '1y', fallthrough: false });
     router.use(`/app/${hashed}`, files);
   }
+  // So that the bare address opens offline too.
+  router.get('/app/sw.js', (_request, response) =>
+    response.set('Service-Worker-Allowed', '/').sendFile('sw.js', { root: folder }),
+  );
   router.use('/app', express.static(folder, { index: false, redirect: false }));
   router.get('/app{/*screen}', (_request, response) => response.sendFile('index.html', { root: folder }));
   return router;

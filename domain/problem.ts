@@ -1,7 +1,9 @@
 import type { z } from 'zod';
+import type { ImportProblemCode } from './imports/problems';
 
 /** Every reason for which input is refused. `locales/en/problems.ts` words each one. */
 export type ProblemCode =
+  | ImportProblemCode
   | 'required'
   | 'invalid'
   | 'notANumber'
@@ -90,6 +92,9 @@ export interface ProblemParams {
   max?: number;
   quantity?: Quantity;
   date?: string;
+  /** Where in a file, and what was found there. */
+  line?: number;
+  found?: string;
 }
 
 export interface Problem {

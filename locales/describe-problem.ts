@@ -15,11 +15,13 @@ function labelFor({ field = 'value', params }: Problem): string {
 
 /** One sentence that names the field and its limit, in the reader's units. */
 export function describeProblem(problem: Problem, units: Units = unitsOf()): string {
-  const { min = 0, max = 0, quantity, date } = problem.params ?? {};
+  const { min = 0, max = 0, quantity, date, line, found } = problem.params ?? {};
   return t(`problems.${problem.code}`, {
     field: labelFor(problem),
     min: quantity ? formatAmount(min, quantity, units, 'up') : min,
     max,
+    line,
+    found,
     range: quantity ? formatRange(min, max, quantity, units) : t('units.range', { min, max }),
     date: date && formatDate(date, 'full'),
   });

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { clientFrameSchema } from '@/domain/chat/frames';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { addCommunity, addPost } from '@/test/communities';
+import { imported } from '@/test/imports';
 import { addClass, book, CLASS, openSlot, timing } from '@/test/meetings';
 import { putSamples } from '@/test/samples';
 import { startServer } from '@/test/server';
@@ -163,6 +164,16 @@ const ROUTE_ACCESS = {
   'PUT /exercises/:exerciseId': herExercise(NEW_EXERCISE),
   'PUT /exercises/:exerciseId/retired': herExercise({ retired: true }),
   'PUT /exercises/:exerciseId/video': only([...COACHES, 'admin'], 403, filmedExercise),
+  'POST /imports': only(MEMBERS),
+  'POST /imports/files': only(MEMBERS),
+  'GET /me/file-imports': only(MEMBERS),
+  'DELETE /me/file-imports/:importId': only(['owner'], byRole(MEMBERS), async ({ owner, server }) => ({
+    params: await imported(server, owner, 'Date,Weight (kg)\n2027-01-05,88'),
+  })),
+  'POST /me/exercises/:ownExerciseId/merge': only(MEMBERS),
+  'GET /me/devices': only(MEMBERS),
+  'POST /me/devices/:provider': only(MEMBERS, 403, () => ({ params: { provider: 'watch' } })),
+  'DELETE /me/devices/:provider': only(MEMBERS, 403, () => ({ params: { provider: 'watch' } })),
   'POST /media': signedIn,
   'GET /media/:key': only(SIGNED_IN, 403, filmedExercise),
   'GET /media/:key/link': only(SIGNED_IN, 403, filmedExercise),
@@ -190,6 +201,7 @@ const RECORD_ACCESS = {
   planWorkout: givenToHer,
   planPause: hers,
   workoutChange: hers,
+  ownExercise: givenToHer,
   workoutLog: hers,
   workoutComment: givenToHer,
   goal: hers,

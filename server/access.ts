@@ -7,6 +7,8 @@ import type { Db } from './db/schema';
 const ROLES_ALLOWED = {
   signedIn: ['member', 'coach', 'admin'],
   member: ['member'],
+  /** The only access for which a device key counts as a token. */
+  memberOrDevice: ['member'],
   coach: ['coach'],
   admin: ['admin'],
   staff: ['coach', 'admin'],

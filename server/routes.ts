@@ -10,9 +10,11 @@ import { moderationRoutes } from './communities/moderation-routes';
 import { postRoutes } from './communities/post-routes';
 import { communityRoutes } from './communities/routes';
 import { demoSignIns } from './demo/people';
+import { deviceRoutes } from './devices/routes';
 import { exerciseRoutes } from './exercises/routes';
 import { describeApi } from './http/openapi';
 import { route, type Route } from './http/route';
+import { importRoutes } from './imports/routes';
 import { mediaRoutes } from './media/routes';
 import { nutritionRoutes } from './nutrition/routes';
 import { peopleRoutes } from './people/routes';
@@ -78,5 +80,7 @@ export const ROUTES: readonly Route[] = [
   ...catalogueRoutes,
   ...badgeRoutes,
   ...exerciseRoutes,
+  ...importRoutes,
+  ...deviceRoutes,
   ...mediaRoutes,
 ];

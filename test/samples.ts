@@ -34,6 +34,7 @@ export const SAMPLES = {
   }),
   planPause: (ids) => ({ planId: ids.plan, startDate: date }),
   workoutChange: (ids) => ({ planWorkoutId: ids.planWorkout, movedToDay: 1 }),
+  ownExercise: () => ({ title: 'Sled push', kind: 'load' }),
   workoutLog: (ids) => ({ planWorkoutId: ids?.planWorkout, date, startedAt, endedAt }),
   workoutComment: (ids) => ({ workoutLogId: ids.workoutLog, body: 'Well done', authorName: 'Cora', date }),
   goal: (ids) => ({

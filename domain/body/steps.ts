@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { compareText, type IsoDate } from '../calendar';
 import { groupBy } from '../collections';
 import { isoDate, whole } from '../fields';
+import { PROVIDERS } from '../imports/providers';
 import { defineRecord, refuseFuture } from '../records/definition';
 
 export const MAX_STEPS = 200_000;
 
 export const stepCountSchema = z.object({
   date: isoDate,
-  source: z.enum(['manual', 'watch', 'healthPlatform', 'file']).default('manual'),
+  source: z.enum(['manual', ...PROVIDERS]).default('manual'),
   steps: whole(0, MAX_STEPS),
 });
 export type StepCount = z.output<typeof stepCountSchema>;

@@ -5,6 +5,7 @@ import type { StepCount } from '../body/steps';
 import type { GoalEntry } from '../goals/entry';
 import type { Goal } from '../goals/goal';
 import type { Habit, HabitLog } from '../habits/habit';
+import type { OwnExercise } from '../imports/own-exercise';
 import type { Food } from '../nutrition/food';
 import type { MealEntry } from '../nutrition/meal-entry';
 import type { CoachTarget, MealTip, NutritionAnswers, TargetBasis } from '../nutrition/target-records';
@@ -36,6 +37,7 @@ export interface RecordValues {
   planWorkout: PlanWorkout;
   planPause: PlanPause;
   workoutChange: WorkoutChange;
+  ownExercise: OwnExercise;
   workoutLog: WorkoutLog;
   workoutComment: WorkoutComment;
   goal: Goal;

@@ -5,6 +5,7 @@ import { stepCount } from '../body/steps';
 import { goalEntry } from '../goals/entry';
 import { goal } from '../goals/record';
 import { habit, habitLog } from '../habits/habit';
+import { ownExercise } from '../imports/own-exercise';
 import { savedFood } from '../nutrition/food';
 import { mealEntry } from '../nutrition/meal-entry';
 import { coachTarget, mealTip, nutritionAnswers, targetBasis } from '../nutrition/target-records';
@@ -41,6 +42,7 @@ export const RECORDS: { [T in RecordType]: RecordDefinition<unknown, RecordValue
   planWorkout,
   planPause,
   workoutChange,
+  ownExercise,
   workoutLog,
   workoutComment,
   goal,

@@ -89,7 +89,10 @@ export const exerciseSchema = exerciseDetailsSchema.extend({
   createdBy: id.nullable(),
   retired: z.boolean(),
 });
-export type Exercise = z.output<typeof exerciseSchema>;
+export type Exercise = z.output<typeof exerciseSchema> & {
+  /** Marks a member's own exercise, which is not in the library. Only its title and kind mean anything. */
+  isOwn?: true;
+};
 
 export type ExerciseLookup = ReadonlyMap<string, Exercise>;
 

@@ -7,6 +7,7 @@ import { chat } from './chat';
 import { coach } from './coach';
 import { common, tabs } from './common';
 import { communities, moderation } from './communities';
+import { devices } from './devices';
 import { fields } from './fields';
 import { figure } from './figure';
 import { fitting } from './fitting';
@@ -42,6 +43,7 @@ export const en = {
   coach,
   common,
   communities,
+  devices,
   fields,
   figure,
   fitting,

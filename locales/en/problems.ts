@@ -1,6 +1,8 @@
 import type { ProblemCode } from '@/domain/problem';
+import { importProblems } from './import-problems';
 
 export const problems = {
+  ...importProblems,
   required: '{{field}} is needed.',
   invalid: '{{field}} is not valid.',
   notANumber: '{{field}} must be a number, such as 12 or 12.5.',

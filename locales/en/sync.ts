@@ -39,6 +39,7 @@ export const sync = {
     planWorkout: 'Planned workout',
     planPause: 'Plan pause',
     workoutChange: 'Change to a workout',
+    ownExercise: 'Exercise',
     workoutLog: 'Workout',
     workoutComment: 'Comment',
     goal: 'Goal',

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@/domain/calendar';
+import type { DeviceProvider } from '@/domain/imports/providers';
 import type { Role, Tokens } from '@/domain/people/account';
 import { refuse } from '@/domain/problem';
+import { unlink } from '../devices/links';
 import type { Services, Tx } from '../services';
 import { hashOf, newSecret } from './secrets';
 
@@ -12,6 +14,8 @@ export interface Caller {
   id: string;
   role: Role;
   signInId: string;
+  /** Given when the caller holds a device key, and is not signed in. */
+  device?: DeviceProvider;
 }
 
 async function issue(
@@ -78,8 +82,9 @@ export async function refresh(tx: Tx, refreshToken: string): Promise<Required<To
   return issue(tx, id, signInId, generation + 1);
 }
 
-/** Ends one sign-in, or all of a user's, and closes their sockets. */
+/** Ends one sign-in, or all of a user's with her device keys, and closes their sockets. */
 export async function revoke(tx: Tx, by: 'id' | 'userId', value: string): Promise<void> {
+  if (by === 'userId') await unlink(tx, value);
   const ended = await tx.db.deleteFrom('signIn').where(by, '=', value).returning('id').execute();
   for (const { id } of ended) tx.publish({ type: 'revoked', signInId: id });
 }

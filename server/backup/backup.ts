@@ -8,7 +8,7 @@ import { FORMAT, writeArchive, type Entry } from './archive';
 import { beginSnapshot, execute, pagesOf, tableNames } from './tables';
 
 /** A restore must not bring back a way in that has since been spent or revoked, so these are never saved. */
-export const LEFT_OUT: readonly string[] = ['signIn', 'token', 'link', 'rateLimit'] satisfies (
+export const LEFT_OUT: readonly string[] = ['signIn', 'token', 'link', 'deviceLink', 'rateLimit'] satisfies (
   keyof Tables | 'rateLimit'
 )[];
 

@@ -16,7 +16,7 @@ export async function readBadgeFacts(
   breathe?: () => Promise<void>,
 ): Promise<BadgeFacts> {
   const history = await readHistory(db, userId, [...BADGE_EVIDENCE, 'userBadge'], breathe);
-  const exercises = await readExerciseKinds(db);
+  const exercises = await readExerciseKinds(db, userId);
   return {
     ...history,
     exercises,

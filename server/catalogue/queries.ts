@@ -14,8 +14,15 @@ export async function readExercises(db: Db): Promise<Exercise[]> {
   return (await db.selectFrom('exercise').selectAll().orderBy('id').execute()).map(exerciseCodec.decode);
 }
 
-export async function readExerciseKinds(db: Db): Promise<ExerciseKinds> {
-  const rows = await db.selectFrom('exercise').select(['id', 'kind', 'perSide']).execute();
+/** The library's, and with `ownerId` her own exercises too. */
+export async function readExerciseKinds(db: Db, ownerId = ''): Promise<ExerciseKinds> {
+  const library = await db.selectFrom('exercise').select(['id', 'kind', 'perSide']).execute();
+  const own = await db
+    .selectFrom('ownExercise')
+    .select(['id', 'kind'])
+    .where('userId', '=', ownerId)
+    .execute();
+  const rows = [...library, ...own.map((row) => ({ ...row, perSide: 0 }))];
   return new Map(rows.map(({ id, kind, perSide }) => [id, { kind, perSide: Boolean(perSide) }]));
 }
 
@@ -31,10 +38,18 @@ export async function readTemplates(db: Db, callerId: string): Promise<Template[
   return (await visible.selectAll().orderBy('id').execute()).map(templateCodec.decode);
 }
 
-/** A retired exercise still counts, so that a workout done offline is never refused for it. */
-export async function requireExercises(db: Db, ids: readonly string[]): Promise<void> {
+/** A retired exercise still counts, so that a workout done offline is never refused for it. So do the owner's own. */
+export async function requireExercises(db: Db, ids: readonly string[], ownerId?: string): Promise<void> {
   const wanted = [...new Set(ids)];
   if (wanted.length === 0) return;
   const found = await db.selectFrom('exercise').select('id').where('id', 'in', wanted).execute();
-  if (found.length < wanted.length) refuse('notFound', 'exerciseId');
+  if (found.length === wanted.length) return;
+  const own = await db
+    .selectFrom('ledger')
+    .select('id')
+    .where('id', 'in', wanted)
+    .where('type', '=', 'ownExercise')
+    .where('userId', '=', ownerId ?? '')
+    .execute();
+  if (found.length + own.length < wanted.length) refuse('notFound', 'exerciseId');
 }

@@ -11,6 +11,8 @@ import * as reminders from './migrations/008-reminders';
 import * as chat from './migrations/009-chat';
 import * as meetings from './migrations/010-meetings';
 import * as communities from './migrations/011-communities';
+import * as imports from './migrations/012-imports';
+import * as devices from './migrations/013-devices';
 import * as rateLimits from './migrations/014-rate-limits';
 import type { Db } from './schema';
 
@@ -27,6 +29,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-chat': chat,
   '010-meetings': meetings,
   '011-communities': communities,
+  '012-imports': imports,
+  '013-devices': devices,
   '014-rate-limits': rateLimits,
 };
 

@@ -11,6 +11,7 @@ import type { MessageRow } from '../chat/tables';
 import type { CommunityTables } from './community-tables';
 import type { MeetingTables } from './meeting-tables';
 import type { BadgeTables } from '../badges/tables';
+import type { ImportTables } from '../imports/tables';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -82,7 +83,7 @@ export type LinkPurpose = 'confirm' | 'signIn' | 'reset' | 'invite' | 'firstAdmi
 
 type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string; userId: string } };
 
-export interface Tables extends RecordTables, BadgeTables, MeetingTables, CommunityTables {
+export interface Tables extends RecordTables, ImportTables, BadgeTables, MeetingTables, CommunityTables {
   service: { id: 1; epoch: string; catalogueHash: string; isDemo: Flag };
   account: AccountTable;
   signIn: { id: string; userId: string; byLink: Flag; createdAt: number };
@@ -101,7 +102,7 @@ export interface Tables extends RecordTables, BadgeTables, MeetingTables, Commun
   receipt: { userId: string; writeId: string; status: Verdict['status']; problem: string | null };
   job: JobTable;
   media: MediaTable;
-  exercise: Columns<Exercise>;
+  exercise: Columns<Omit<Exercise, 'isOwn'>>;
   planTemplate: Columns<Template>;
   badge: Columns<Badge>;
 }

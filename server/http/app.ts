@@ -6,6 +6,7 @@ import { parse, refuse } from '@/domain/problem';
 import { MAX_REQUEST_BYTES } from '@/domain/sync';
 import { authorize } from '../access';
 import { authenticate } from '../auth/sign-ins';
+import { authenticateDevice } from '../devices/links';
 import type { Services } from '../services';
 import { answerErrors } from './errors';
 import type { Method, Route } from './route';
@@ -27,7 +28,8 @@ function handlerFor(route: Route, services: Services): RequestHandler<Record<str
   const { limit } = services;
   return async (request, response) => {
     const token = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    const caller = token ? await authenticate(services, token) : undefined;
+    let caller = token ? await authenticate(services, token) : undefined;
+    if (token && route.access === 'memberOrDevice') caller ??= await authenticateDevice(services.db, token);
     await (caller ? limit('signedIn', caller.id) : limit('anonymous', request.ip));
 
     const params = { ...request.params };

@@ -32,6 +32,11 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   planRunning: 409,
   requestTooLarge: 413,
   videoTooLarge: 413,
+  fileTooLarge: 413,
+  fileTooLong: 413,
+  wrongProvider: 403,
+  needsUnit: 422,
+  needsDateOrder: 422,
   rateLimited: 429,
   serverError: 500,
 };

@@ -6,7 +6,7 @@ import { checkSize, maxBytesOf, type MediaPurpose } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 
 // Room for the multipart headers and a few short fields.
-const ENVELOPE_BYTES = 16_384;
+export const ENVELOPE_BYTES = 16_384;
 
 /** Streams the multipart field `file` to `path`. */
 export async function receiveFile(

@@ -3,9 +3,11 @@ import { ProblemError, type Problem } from '@/domain/problem';
 import type { RecordType } from '@/domain/records/history';
 import { isRecordType } from '@/domain/records/registry';
 import type { Verdict, Write } from '@/domain/sync';
+import type { WorkoutLog } from '@/domain/training/workout-log';
 import { unitsOf } from '@/domain/units/convert';
 import type { Tables } from '../db/schema';
 import { toApiError } from '../http/errors';
+import { displaceImports } from '../imports/overlaps';
 import { keepBasisAfter } from '../nutrition/basis';
 import { deriveAfter } from '../records/derive';
 import { readProfile, readRow } from '../records/read';
@@ -32,6 +34,7 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
     const receipts = new Map<string, Receipt>(earlier.map((receipt) => [receipt.writeId, receipt]));
     const changed: RecordType[] = [];
     const verdicts: Verdict[] = [];
+    const workouts = new Map<string, WorkoutLog | null>();
 
     for (const write of writes) {
       const { writeId, type, id } = write;
@@ -49,6 +52,7 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
           if (outcome) {
             [row] = await records.put([outcome]);
             changed.push(outcome.type);
+            if (outcome.type === 'workoutLog') workouts.set(id, outcome.value);
             if (outcome.type === 'profile') owner.profile = outcome.value ?? undefined;
           }
         }
@@ -60,6 +64,11 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
       verdicts.push({ writeId, status: receipt.status, row, error });
     }
 
+    await displaceImports(
+      tx.db,
+      records,
+      [...workouts.values()].filter((log) => log !== null),
+    );
     const fresh = [...receipts.values()].slice(earlier.length);
     if (fresh.length > 0) await tx.db.insertInto('receipt').values(fresh).execute();
     await deriveAfter(tx, userId, changed);

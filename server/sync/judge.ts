@@ -57,7 +57,7 @@ export async function judge(
     current: current?.value ?? undefined,
     related,
   });
-  if (value) await requireExercises(db, definition.exerciseIds?.(value as never) ?? []);
+  if (value) await requireExercises(db, definition.exerciseIds?.(value as never) ?? [], userId);
   // Last, since a refusal after it would not undo it.
   await followPhotoFile(tx, userId, current?.value, value);
   return { type, id, value, editedAt } as Change;

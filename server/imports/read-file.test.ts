@@ -1,0 +1,216 @@
+import { describe, expect, test } from 'vitest';
+import { fitFile, lines, STRONG_HEADER, TCX_RUN } from '@/test/imports';
+import { readFile } from './read-file';
+
+async function read(content, answers = {}) {
+  const { format, findings } = await readFile(Buffer.from(content), answers, 'Europe/London');
+  return {
+    format,
+    ids: findings.found.map(({ id }) => id),
+    entries: findings.found.map(({ entry }) => entry),
+    skipped: findings.skipped.map(({ line, problem }) => [line, problem.code]),
+  };
+}
+const refusal = (...call) =>
+  read(...call).then(
+    () => undefined,
+    ({ problem }) => problem,
+  );
+const kg = (pounds) => expect.closeTo(pounds / 2.2046, 6);
+
+describe('Strong', () => {
+  const FILE = lines(
+    STRONG_HEADER,
+    '2027-01-04 07:00:30,"Full body, A",48m,Leg Press,W,40,12,0,0,,,',
+    '2027-01-04 07:00:30,"Full body, A",48m,Leg Press,Rest Timer,0,0,0,60,,,',
+    '2027-01-04 07:00:30,"Full body, A",48m,Leg Press,Note,,,,,"seat 4\nfeet high",,',
+    '2027-01-04 07:00:30,"Full body, A",48m,Leg Press,D,90.5,0,0,0,,,',
+    '2027-01-04 07:00:30,"Full body, A",48m,Leg Press,2,heavy,8,0,0,,,',
+    '2027-01-06 07:10:00,Outside,9h 2m,Running,1,0,0,2,1260,,,',
+  );
+
+  test('asks for a unit, then reads sets, notes and distances, and drops a forgotten timer’s length', async () => {
+    expect(await refusal(FILE)).toMatchObject({ code: 'needsUnit' });
+    const { entries, skipped } = await read(FILE, { unit: 'lb' });
+    expect(entries).toMatchObject([
+      {
+        title: 'Full body, A',
+        seconds: 2880,
+        sets: [
+          { type: 'warmup', weightKg: kg(40), reps: 12 },
+          { type: 'drop', weightKg: kg(90.5), reps: 0 },
+        ],
+        notes: [{ exercise: 'Leg Press', text: 'seat 4\nfeet high' }],
+      },
+      { seconds: 0, sets: [{ reps: null, distanceM: 3218.688, durationSec: 1260 }] },
+    ]);
+    expect(skipped).toEqual([[7, 'unreadableNumber']]);
+  });
+
+  test.each([
+    ['55s', 55],
+    ['35min', 2100],
+    ['1小时13分钟', 4380],
+    ['1:02:00', 3720],
+  ])('reads a length of %s, under headers in any language', async (length, seconds) => {
+    const header = 'Fecha,Rutina,Duración,Ejercicio,Serie,Peso,Reps.,Distancia,Segundos,Notas,Más notas,RPE';
+    const file = lines(header, `2027-01-04 07:00:00,A,${length},Remo,FAILURE,12,9,0,0,,,`);
+    expect(await read(file, { unit: 'kg' })).toMatchObject({
+      format: 'strong',
+      entries: [{ seconds, sets: [{ exercise: 'Remo', type: 'failure', weightKg: 12, reps: 9 }] }],
+    });
+  });
+
+  test('a unit that the file states wins over hers', async () => {
+    const old = lines(
+      'Date,Workout Name,Exercise Name,Set Order,lb,Reps,mi',
+      '2027-01-04 07:00,A,Row,0,50,5,',
+    );
+    const mixed = lines(
+      'Date;Exercise Name;Set Order;Weight;Weight Unit;Reps',
+      '2027-01-04 07:00;Row;1;50,5;lbs;5',
+    );
+    expect((await read(old, { unit: 'kg' })).entries[0].sets[0].weightKg).toEqual(kg(50));
+    expect((await read(mixed, { unit: 'kg' })).entries[0].sets[0].weightKg).toEqual(kg(50.5));
+  });
+});
+
+test('Hevy is read in her language, across midnight', async () => {
+  const file = lines(
+    'title,start_time,end_time,exercise_title,set_type,weight_kg,reps,distance_miles,duration_seconds',
+    'Soir,"3 févr. 2027, 23:40","4 févr. 2027, 00:20",Fente,dropset,7.5,10,,',
+    'Soir,"3 févr. 2027, 23:40","4 févr. 2027, 00:20",Marche,normal,,,1,900',
+  );
+  expect((await read(file)).entries).toMatchObject([
+    {
+      start: '2027-02-03T23:40:00',
+      seconds: 2400,
+      sets: [{ type: 'drop', weightKg: 7.5 }, { distanceM: 1609.344 }],
+    },
+  ]);
+});
+
+describe('weigh-ins', () => {
+  const CLEAN = lines('Date,Weight (kg)', '2027-03-14 07:05,81.5', '2027-03-02 19:30,82');
+
+  test.each([
+    [
+      'semicolons and decimal commas',
+      'Datum;Gewicht (kg)\r\n14.03.2027 07:05;81,5\r\n02.03.2027 19:30;82,000\r\n',
+    ],
+    [
+      'a mark, a title and empty rows',
+      '\uFEFFMy weight\t\n\nWEIGHT_KG\tDATE\n\t\n81.5\t3/14/27 7:05 AM\n82\t3/2/27 7:30 pm',
+    ],
+    [
+      'spelled dates',
+      lines('Day,Time,Weight', '"Sunday, 14th March 2027",7:05,81.5 kg', '2027 Mar 2,19:30,82kg'),
+    ],
+    ['spreadsheet day numbers', lines('Date,kg', '46460.295139,81.5', '46448.8125,82')],
+    [
+      'dates as headings',
+      lines('Time,Weight', '" Mar 14, 2027",', '7:05 AM,81.5 kg', '" Mar 2, 2027",', '7:30 PM,82 kg'),
+    ],
+  ])('with %s are the same as clean ones', async (_name, file) => {
+    expect(await read(file)).toEqual(await read(CLEAN));
+  });
+
+  test('ask for a date order only when the file leaves it open', async () => {
+    const open = lines('Date,kg', '05/03/2027,80');
+    expect(await refusal(open)).toMatchObject({ code: 'needsDateOrder' });
+    expect((await read(open, { dateOrder: 'mdy' })).entries[0].at).toMatch(/^2027-05-03/);
+    expect((await read(`${open}19/03/2027,79`, { dateOrder: 'mdy' })).entries[0].at).toMatch(/^2027-03-05/);
+    expect(await refusal(`${open}19/03/2027,79\n03/20/2027,79`)).toMatchObject({ code: 'needsDateOrder' });
+    expect(await refusal(lines('Date,kg', '03/03/2027,80'))).toBeUndefined();
+  });
+
+  test('in stone are read, unless pounds and a fraction cannot be told apart', async () => {
+    const file = lines('Date,Weight (st)', '2027-03-01,14 st 2 lb', '2027-03-02,14:2', '2027-03-03,14.2');
+    expect(await read(file)).toMatchObject({
+      entries: [{ weightKg: kg(198) }, { weightKg: kg(198) }],
+      skipped: [[4, 'unclearStone']],
+    });
+  });
+
+  test('that cannot be read are reported by line, never guessed', async () => {
+    const rows = [
+      '2027-02-30,80',
+      '2027-03-01,80,5',
+      '2027-03-02,0',
+      ',80',
+      '2027-03-03,8o',
+      '2027-03-04 25:00,80',
+    ];
+    const file = lines('Date,Weight (kg)', ...rows, 'Date,Calories', '2027-03-01,200');
+    expect(await read(file)).toMatchObject({
+      entries: [],
+      skipped: [
+        [2, 'unreadableDate'],
+        [3, 'extraCells'],
+        [4, 'notMeasured'],
+        [5, 'required'],
+        [6, 'unreadableNumber'],
+        [7, 'unreadableDate'],
+        [8, 'anotherTable'],
+      ],
+    });
+  });
+});
+
+describe('meals', () => {
+  test('from Cronometer keep identical rows apart, and unknown macros unknown', async () => {
+    const row = '2027-04-01,Lunch,Apple,1 medium,95,21,25,';
+    const { ids, entries } = await read(
+      lines('Day,Group,Food Name,Amount,Energy (kcal),Net Carbs (g),Carbs (g),Fat (g)', row, row),
+    );
+    expect(new Set(ids).size).toBe(2);
+    expect(entries[0]).toMatchObject({
+      slot: 'lunch',
+      name: 'Apple',
+      portion: '1 medium',
+      carbsG: 25,
+      fatG: null,
+    });
+  });
+
+  test('from MyFitnessPal read "1,200" by the file’s other numbers, or not at all', async () => {
+    const file = (fat) => lines('Date;Meal;Calories;Fat (g)', `1/31/2027;Elevenses;1,200;${fat}`);
+    expect((await read(file('9.5'))).entries).toMatchObject([
+      { slot: 'snack', name: 'Elevenses', kcal: 1200 },
+    ]);
+    expect((await read(file('9,5'))).entries).toMatchObject([{ kcal: 1.2, fatG: 9.5 }]);
+    expect((await read(file('9'))).skipped).toEqual([[2, 'unclearNumber']]);
+  });
+});
+
+test('a TCX activity is the sum of its laps', async () => {
+  expect((await read(`  ${TCX_RUN}`)).entries).toMatchObject([
+    { title: 'Run', start: '2027-05-08T06:00:00.000Z', seconds: 1500, distanceM: 3500, caloriesKcal: 260 },
+  ]);
+});
+
+const WALK = { start: '2027-05-08T06:00:00.000Z', seconds: 1800, metres: 2400 };
+
+test('a FIT activity is its session', async () => {
+  const ride = { start: '2027-05-08T07:00:00.000Z', seconds: 600, sport: 2, kcal: 90 };
+  expect((await read(fitFile(WALK, ride))).entries).toMatchObject([
+    { title: 'Walk', start: WALK.start, seconds: 1800, distanceM: 2400, caloriesKcal: undefined },
+    { title: 'Ride', caloriesKcal: 90 },
+  ]);
+});
+
+test.each([
+  ['fileEmpty', ''],
+  ['fileEmpty', 'Date,Weight (kg)\n'],
+  ['fileZipped', 'PK\x03\x04'],
+  ['fileNotUtf8', Buffer.from('\uFEFFDate,Weight (kg)\n2027-01-01,80', 'utf16le')],
+  ['fileDamaged', fitFile(WALK).slice(0, -5)],
+  ['brokenXml', TCX_RUN.slice(0, -40)],
+  ['unclosedQuote', lines('Date,kg,Note', '2027-01-01,80,"oops', '2027-01-02,80,')],
+  ['unknownFormat', 'Dear diary'],
+  ['unknownFormat', lines('Date,Exercise,Weight (kg),Reps', '2027-01-01,Squat,80,5')],
+  ['unknownFormat', lines('Datum,Gewicht,Wiederh.', '2027-01-01,80,5')],
+  ['severalPeople', lines('Date,User,kg', '2027-01-01,Ann,80', '2027-01-01,Bob,95')],
+])('a file is refused as %s', async (code, content) => {
+  expect(await refusal(content)).toMatchObject({ code, field: 'file' });
+});

@@ -1,0 +1,108 @@
+import { HOUR_MS } from '@/domain/calendar';
+import type { FileAnswers } from '@/domain/imports/files';
+import { parse, refuse } from '@/domain/problem';
+import { loggedSetSchema, MAX_NOTE_LENGTH, type LoggedSet } from '@/domain/training/workout-log';
+import { clipped, type Findings, type NamedSet, type WorkoutEntry } from '../entries';
+import { toTheMinute } from '../table/dates';
+import { plain, type Column } from '../table/header';
+import { amountReader, unreadable } from '../table/numbers';
+import { cellOf, type Row, type Table } from '../table/table';
+import { answeredUnit, statedUnit, toKg, toMetres, valueIn } from '../table/units';
+
+// What Strong and Hevy have in common: one row for each set, with its workout's details repeated.
+
+/** Any longer, and its timer was left running. */
+const LONGEST_WORKOUT_SEC = (6 * HOUR_MS) / 1000;
+
+const SET_TYPES = new Map<string, LoggedSet['type']>([
+  ['normal', 'work'],
+  ['w', 'warmup'],
+  ['warmup', 'warmup'],
+  ['d', 'drop'],
+  ['drop', 'drop'],
+  ['dropset', 'drop'],
+  ['f', 'failure'],
+  ['failure', 'failure'],
+]);
+
+const setSchema = loggedSetSchema.omit({ exerciseId: true });
+
+export interface SetColumns {
+  exercise: Column;
+  setType?: Column;
+  weight?: Column;
+  weightUnit?: Column;
+  reps?: Column;
+  distance?: Column;
+  distanceUnit?: Column;
+  seconds?: Column;
+}
+
+export const exerciseIn = (row: Row, columns: SetColumns): string =>
+  clipped(cellOf(row, columns.exercise), 80) || refuse('required', 'exercise');
+
+export function setReader(table: Table, columns: SetColumns, answers: FileAnswers): (row: Row) => NamedSet {
+  const readAmount = amountReader(table);
+  return (row) => {
+    const cell = (name: keyof SetColumns): string => cellOf(row, columns[name]);
+    const label = cell('setType');
+    const type = /^(\p{N}[\p{N}.,e+]*)?$/iu.test(label) ? 'work' : SET_TYPES.get(plain(label));
+
+    const weight = readAmount(cell('weight'), 'weightKg', true);
+    const weightUnit = () => statedUnit(weight, cell('weightUnit'), columns.weight) ?? answeredUnit(answers);
+    const distance = readAmount(cell('distance'), 'distanceM');
+    // Where the file names no unit of distance, miles go with pounds.
+    const distanceUnit = () =>
+      statedUnit(distance, cell('distanceUnit'), columns.distance) ?? (weightUnit() === 'lb' ? 'mi' : 'km');
+
+    const distanceM = distance?.value ? toMetres(distance.value, distanceUnit()) : null;
+    const durationSec = Math.round(valueIn(readAmount(cell('seconds'), 'durationSec'), 'sec') ?? 0) || null;
+    const reps = valueIn(readAmount(cell('reps'), 'reps'), undefined);
+    const set = parse(setSchema, {
+      type: type ?? unreadable('unreadableCell', 'kind', label),
+      weightKg: weight?.value && toKg(weight.value, weightUnit()),
+      // A 0 beside a time or distance only fills the cell.
+      reps: reps || (durationSec || distanceM ? null : reps),
+      durationSec,
+      distanceM,
+    });
+    return { ...set, exercise: exerciseIn(row, columns) };
+  };
+}
+
+export interface WorkoutDetails {
+  start: string;
+  title: string;
+  /** Asked only for a workout's first row. */
+  seconds(): number;
+}
+
+/** Gives the workout that started when a row says, wherever in the file its other rows are. */
+export function workoutFinder(findings: Findings): (row: Row, details: WorkoutDetails) => WorkoutEntry {
+  const workouts = new Map<string, WorkoutEntry>();
+  return ({ line }, { start, title, seconds: readSeconds }) => {
+    const known = workouts.get(start);
+    if (known) return known;
+    const seconds = readSeconds();
+    const entry: WorkoutEntry = {
+      type: 'workoutLog',
+      start,
+      seconds: seconds > LONGEST_WORKOUT_SEC ? 0 : seconds,
+      title: clipped(title, 80),
+      sets: [],
+      notes: [],
+    };
+    workouts.set(start, entry);
+    findings.found.push({ line, id: findings.nextId(toTheMinute(start)), entry });
+    return entry;
+  };
+}
+
+/** An exercise has one note in a workout. Files repeat it on every set, or give one for each. */
+export function addNote({ notes }: WorkoutEntry, exercise: string, cell: string): void {
+  if (!cell) return;
+  const text = cell.replace(/\r\n?/g, '\n');
+  const note = notes.find((other) => other.exercise === exercise);
+  if (!note) notes.push({ exercise, text: clipped(text, MAX_NOTE_LENGTH) });
+  else if (!note.text.includes(text)) note.text = clipped(`${note.text}\n${text}`, MAX_NOTE_LENGTH);
+}

@@ -1,0 +1,114 @@
+import { finished } from 'node:stream/promises';
+import { parse, type Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import { MAX_FILE_LINES, type FileAnswers, type FileFormat } from '@/domain/imports/files';
+import { refuse } from '@/domain/problem';
+import type { Findings } from '../entries';
+import { eachPaced, piecesOf } from '../pace';
+import { Header, type Column } from './header';
+
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+export interface Table {
+  header: Header;
+  delimiter: string;
+  /** Those under the header that hold anything. */
+  rows: Row[];
+}
+
+export interface TableFormat {
+  format: FileFormat;
+  /** Gives the reader for a table with this header, or undefined if it is not of this format. */
+  recognise(
+    header: Header,
+    firstRow: readonly string[],
+  ): ((table: Table, answers: FileAnswers, findings: Findings) => Promise<void>) | undefined;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEAD_LENGTH = 16_384;
+const MOST_ROWS_ABOVE_HEADER = 30;
+const MOST_ROW_LENGTH = 20_000;
+
+const OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  max_record_size: MOST_ROW_LENGTH,
+};
+
+/** The header is the first row that some format knows, split at some separator. That settles the separator too. */
+export function findHeader(text: string, formats: readonly TableFormat[]) {
+  for (const delimiter of DELIMITERS) {
+    const options = { ...OPTIONS, delimiter, skip_records_with_error: true, to: MOST_ROWS_ABOVE_HEADER };
+    const head = parseAtOnce(text.slice(0, HEAD_LENGTH), options).map((row) =>
+      row.map((cell) => cell.trim()),
+    );
+    for (const [position, titles] of head.entries()) {
+      const header = new Header(titles);
+      const firstRow = head.slice(position + 1).find((row) => row.some(Boolean)) ?? [];
+      for (const { format, recognise } of formats) {
+        const read = recognise(header, firstRow);
+        if (read) return { format, read, header, titles, delimiter, position };
+      }
+    }
+  }
+  return undefined;
+}
+
+const breaksIn = (cell: string): number => cell.match(/\r\n?|\n/g)?.length ?? 0;
+
+export async function readTable(
+  text: string,
+  { header, titles, delimiter, position }: NonNullable<ReturnType<typeof findHeader>>,
+): Promise<Table> {
+  const rows: Row[] = [];
+  let [line, seen] = [1, 0];
+  const parser = parse({ ...OPTIONS, delimiter }).on('data', (record: string[]) => {
+    const cells = record.map((cell) => cell.trim());
+    // Exports that were joined end to end repeat the header.
+    const isRow = seen++ > position && cells.some(Boolean) && cells.some((cell, at) => cell !== titles[at]);
+    if (isRow) rows.push({ line, cells });
+    line += 1 + breaksIn(record.join());
+  });
+  const parsed = finished(parser).then(
+    () => true,
+    () => false,
+  );
+  await eachPaced(piecesOf(text), (piece) => {
+    if (line > MAX_FILE_LINES) refuse('fileTooLong', 'file', { max: MAX_FILE_LINES });
+    if (parser.writable) parser.write(piece);
+  });
+  parser.end();
+  if (!(await parsed)) refuse('unclosedQuote', 'file', { line });
+  return { header, delimiter, rows };
+}
+
+// What apps and people put where there is no value.
+const NOTHING = /^(-+|[–—]|n\/?a|null|nan|none)$/i;
+
+/** Empty when the column is missing or the cell holds no value. */
+export function cellOf({ cells }: Row, column: Column | undefined): string {
+  const cell = (column && cells[column.index]) ?? '';
+  return cell.length <= 4 && NOTHING.test(cell) ? '' : cell;
+}
+
+/** Reads each row in turn. One that cannot be read is skipped, and reported by its line. */
+export function eachRow(
+  { header, rows }: Table,
+  findings: Findings,
+  read: (row: Row) => void,
+): Promise<void> {
+  const width = header.columns.length;
+  return eachPaced(rows, (row) =>
+    findings.attempt(row.line, () => {
+      // An unquoted separator, such as a decimal comma, has pushed its cells out of their columns.
+      if (row.cells.findLastIndex(Boolean) >= width) refuse('extraCells');
+      read(row);
+    }),
+  );
+}

@@ -5,7 +5,7 @@ import { onPostgres } from '@/test/database';
 import { plainPicture } from '@/test/photos';
 import { startServer } from '@/test/server';
 import { listenAs } from '@/test/socket';
-import { upload } from '@/test/videos';
+import { upload, videoFile } from '@/test/videos';
 
 async function startChat(options) {
   const server = await startServer(options);
@@ -114,6 +114,14 @@ test('an image is used once, by its uploader, and is seen only in its thread', a
   expect(await Promise.all([ann, coach, admin, next].map(status))).toEqual([200, 200, 404, 404]);
   await admin.put(`/admin/members/${ann.id}/coach`, { coachId: next.id });
   expect(await Promise.all([ann, coach, next].map(status))).toEqual([200, 404, 404]);
+});
+
+test('a coach’s photo needs no stated purpose, and her video is no image', async () => {
+  const { server, coach, threadId, coachs } = await startChat();
+  const send = async (bytes) =>
+    coachs.say(null, { threadId, imageKey: (await upload(server, coach, bytes)).body.key });
+  expect((await send(await plainPicture().png().toBuffer())).type).toBe('message.ack');
+  expect((await send(videoFile())).error.code).toBe('notFound');
 });
 
 test('after a reassignment her pending messages go to the new thread, and only she can read the old one', async () => {

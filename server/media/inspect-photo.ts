@@ -1,4 +1,6 @@
+import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import type { Inspected } from './inspect-video';
@@ -8,10 +10,14 @@ const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
 const unreadable = (): never => refuse('notAPhoto', 'file');
 
+export async function startsAsPhoto(path: string): Promise<boolean> {
+  return SIGNATURE.test((await buffer(createReadStream(path, { end: 11 }))).toString('latin1'));
+}
+
 /** Rewrites the file as an upright JPEG. sharp copies no metadata unless it is asked to. */
 export async function inspectPhoto(path: string): Promise<Inspected> {
+  if (!(await startsAsPhoto(path))) unreadable();
   const bytes = await readFile(path);
-  if (!SIGNATURE.test(bytes.toString('latin1', 0, 12))) unreadable();
   // Loaded on first use, since it would add to every start.
   const { default: sharp } = await import('sharp');
   const picture = sharp(bytes, { limitInputPixels: false });

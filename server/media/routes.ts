@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { MAX_PHOTO_MB, MAX_VIDEO_MB, MEDIA_PURPOSES, mediaLinkSchema, mediaSchema } from '@/domain/media';
+import {
+  checkSize,
+  MAX_PHOTO_MB,
+  MAX_VIDEO_MB,
+  MEDIA_PURPOSES,
+  mediaLinkSchema,
+  mediaSchema,
+} from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import type { Db, Tables } from '../db/schema';
 import { route } from '../http/route';
+import { startsAsPhoto } from './inspect-photo';
 import { isLiveLink, LINK_MS, linkQuery, linkTo } from './links';
 import { PURPOSE_RULES } from './purposes';
 import { receiveFile } from './receive';
@@ -35,16 +43,22 @@ export const mediaRoutes = [
     summary: `Upload a photo (up to ${MAX_PHOTO_MB} MB) or a video (up to ${MAX_VIDEO_MB} MB), as the multipart field "file". It is private until attached`,
     access: 'signedIn',
     query: z.object({
-      purpose: z.enum(MEDIA_PURPOSES).optional().describe("By default, a member's photo or a staff video."),
+      purpose: z
+        .enum(MEDIA_PURPOSES)
+        .optional()
+        .describe('Without it, a photo may be put to any use, and a video is for an exercise.'),
     }),
     reply: mediaSchema,
     async handle({ services, caller, query, request, response, limit }) {
       await limit('upload', caller.id);
       const purpose = query.purpose ?? (caller.role === 'member' ? 'progressPhoto' : 'exerciseVideo');
       if (!PURPOSE_RULES[purpose].uploaders.includes(caller.role)) refuse('forbidden');
-      return storeUpload(services, { uploadedBy: caller.id, purpose }, (path) =>
-        receiveFile(request, response, purpose, path),
-      );
+      return storeUpload(services, { uploadedBy: caller.id, purpose }, async (path) => {
+        await receiveFile(request, response, purpose, path);
+        if (query.purpose || caller.role !== 'coach' || !(await startsAsPhoto(path))) return purpose;
+        checkSize('chatImage', request.file?.size ?? 0);
+        return 'chatImage';
+      });
     },
   }),
 

@@ -38,11 +38,14 @@ export interface Uploader {
   purpose: MediaPurpose;
 }
 
-/** Checks and keeps the file that `write` puts at the path it is given. It is pending until it is attached. */
+/**
+ * Checks and keeps the file that `write` puts at the path it is given. It is pending until it is attached.
+ * Having seen the file, `write` may give a better purpose.
+ */
 export async function storeUpload(
   services: Services,
   uploader: Uploader,
-  write: (path: string) => Promise<void>,
+  write: (path: string) => Promise<MediaPurpose | void>,
 ): Promise<Media> {
   const { db, media } = services;
   const key = randomUUID();
@@ -50,9 +53,9 @@ export async function storeUpload(
   await services.transact((tx) => enqueue(tx, sweepMediaJob, { key }, DAY_MS));
   try {
     const path = await media.incoming(key);
-    await write(path);
+    const purpose = (await write(path)) ?? uploader.purpose;
     const facts = {
-      ...(await INSPECTORS[MEDIA_KINDS[uploader.purpose]](path)),
+      ...(await INSPECTORS[MEDIA_KINDS[purpose]](path)),
       bytes: (await stat(path)).size,
     };
     await media.keep(key);
@@ -61,6 +64,7 @@ export async function storeUpload(
       .values({
         id: key,
         ...uploader,
+        purpose,
         ...facts,
         status: 'pending',
         linkSecret: newSecret(),

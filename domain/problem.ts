@@ -75,6 +75,8 @@ export type ProblemCode =
   | 'noCoach'
   | 'emailTaken'
   | 'alreadyOnboarded'
+  | 'lastAdmin'
+  | 'exportFailed'
   | 'rateLimited'
   | 'malformedRequest'
   | 'requestTooLarge'

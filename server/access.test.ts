@@ -80,6 +80,8 @@ const ROUTE_ACCESS = {
   'POST /auth/logout': signedIn,
   'PUT /me/password': signedIn,
   'GET /me': signedIn,
+  'GET /me/export': signedIn,
+  'DELETE /me': signedIn,
   'PUT /me/push-token': signedIn,
   'POST /me/onboarding': only(MEMBERS),
   'PUT /me/staff-profile': only([...COACHES, 'admin']),

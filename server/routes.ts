@@ -20,6 +20,7 @@ import { nutritionRoutes } from './nutrition/routes';
 import { peopleRoutes } from './people/routes';
 import { planEditRoutes } from './plans/edit-routes';
 import { planRoutes } from './plans/routes';
+import { privacyRoutes } from './privacy/routes';
 import { recordRoutes } from './records/routes';
 import { reminderRoutes } from './reminders/routes';
 import { roomRoutes } from './rooms/routes';
@@ -71,6 +72,7 @@ export const ROUTES: readonly Route[] = [
   ...commentRoutes,
   ...nutritionRoutes,
   ...reminderRoutes,
+  ...privacyRoutes,
   ...sessionRoutes,
   ...classRoutes,
   ...roomRoutes,

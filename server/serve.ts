@@ -9,6 +9,7 @@ import { stoppable } from './http/stoppable';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
 import { targetBasisJob } from './nutrition/basis';
+import { purgeAccountJob } from './privacy/deletion';
 import { clearRoomJob } from './rooms/presence';
 import { deriveEveryoneJob, deriveJob } from './records/derive';
 import { ROUTES } from './routes';
@@ -20,6 +21,7 @@ const JOBS = [
   mailLinkJob,
   deriveJob,
   targetBasisJob,
+  purgeAccountJob,
   deriveEveryoneJob,
   sessionTimeoutJob,
   clearRoomJob,

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { MediaLink } from '@/domain/media';
 import { createAccountApi, type AccountApi } from '@/services/account-api';
 import { http } from '@/services/api';
+import { discardExport } from '@/services/data-export';
 import { createLocalCallService, type CallService } from '@/services/call-service';
 import { newId } from '@/services/ids';
 import { removeUnder } from '@/services/key-value-store';
@@ -66,6 +67,7 @@ export async function openAccount(userId: string, onExpired: () => void): Promis
       await photos.close({ wipe });
       if (wipe) await removeUnder(storage, cachePrefix(userId));
       await videos.close({ wipe });
+      discardExport();
     },
   };
 }

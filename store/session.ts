@@ -75,4 +75,11 @@ export const session = {
         .catch(() => undefined);
       await leave(account, { expired: false });
     }),
+
+  /** In one turn, so that the closing of her socket is not taken for an expiry, which would keep her data. */
+  deleteAccount: (account: Account): Promise<void> =>
+    inTurn(async () => {
+      await account.api.request('DELETE', '/me');
+      await leave(account, { expired: false });
+    }),
 };

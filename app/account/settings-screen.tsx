@@ -19,6 +19,7 @@ import { ProfileDialog } from './profile-dialog';
 import { SignOutButton } from './sign-out-button';
 import { StaffFields, useStaffForm } from './staff-form';
 import { UnitSettings } from './unit-settings';
+import { YourData } from './your-data';
 
 function StaffProfileDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -120,6 +121,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
 
       <SignOutButton />
+      <YourData />
       {editing && <EditProfile onClose={() => setEditing(false)} />}
     </Screen>
   );

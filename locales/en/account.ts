@@ -28,6 +28,24 @@ export const account = {
     '{{count}} changes or unfinished items have not reached the server. Signing out deletes them for good.',
   signOutAnyway: 'Delete and sign out',
   staySignedIn: 'Stay signed in',
+  yourData: 'Your data',
+  exportText:
+    'Get a zip of everything that is yours: logs as spreadsheets and JSON, messages, posts and photos.',
+  export: 'Export my data',
+  deleteAccount: 'Delete my account',
+  deleteTitle: 'Delete your account?',
+  deleteText: {
+    member:
+      'This deletes {{email}} with all your logs, goals, photos, messages and posts, and cancels your bookings.',
+    coach:
+      'This deletes {{email}} with your chats, posts, saved plans and replays. Your sessions and classes are cancelled, and your members move to other coaches.',
+    admin: 'This deletes {{email}} with your posts. Exercises, badges and communities stay.',
+  } satisfies Record<Role, string>,
+  exportFirst: 'To keep a copy, export your data first.',
+  understood: 'I understand that this cannot be undone',
+  tickToDelete: 'Tick this to delete your account.',
+  keepAccount: 'Keep it',
+  deleted: 'Your account has been deleted.',
 };
 
 export const people = {

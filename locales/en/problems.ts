@@ -78,6 +78,8 @@ export const problems = {
   noCoach: 'You have no coach yet. Your message will be sent when you have one.',
   emailTaken: 'There is already an account with that e-mail.',
   alreadyOnboarded: 'This account is already set up.',
+  lastAdmin: 'You are the only admin. Invite another, and wait for them to sign in, before you leave.',
+  exportFailed: 'The download did not finish. Check your connection and free space, then try again.',
   rateLimited: 'Too many tries. Wait a few minutes, then try again.',
   malformedRequest: 'The request could not be read. Send a JSON object.',
   requestTooLarge: 'The request is larger than the limit of {{max}} MB.',

@@ -39,6 +39,8 @@ interface AccountTable {
   acceptingMembers: Generated<Flag>;
   /** Set while an admin has shut this expert or admin out. */
   deactivatedAt: number | null;
+  /** Set from when she asks for deletion until the purge. */
+  deletedAt: number | null;
   /** Counts changes to the account's records. Updating it is also the lock on them. */
   cursor: Generated<number>;
   createdAt: number;

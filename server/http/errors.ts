@@ -29,6 +29,7 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   classFull: 409,
   communityNameTaken: 409,
   alreadyOnboarded: 409,
+  lastAdmin: 409,
   planRunning: 409,
   requestTooLarge: 413,
   videoTooLarge: 413,

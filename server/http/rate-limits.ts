@@ -17,6 +17,7 @@ const LIMITS = {
   posting: { points: 120, duration: 3600 },
   /** Links mailed to one address. */
   mail: { points: 5, duration: 900 },
+  export: { points: 30, duration: 3600 },
   /** Chat messages sent by one user. */
   message: { points: 600, duration: 60 },
   /** Files sent by one user. */

@@ -50,7 +50,8 @@ export function selectPeople(db: Db) {
     .selectFrom('account')
     .leftJoin('profile', 'profile.id', 'account.id')
     .selectAll('account')
-    .select('profile.name');
+    .select('profile.name')
+    .where('account.deletedAt', 'is', null);
 }
 
 type PersonRow = Awaited<ReturnType<ReturnType<typeof selectPeople>['executeTakeFirstOrThrow']>>;

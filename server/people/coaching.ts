@@ -10,7 +10,8 @@ export async function setCoach(tx: Tx, memberId: string, coachId: string): Promi
     .selectFrom('account')
     .select('coachId')
     .where('id', '=', memberId)
-    .where('role', '=', 'member');
+    .where('role', '=', 'member')
+    .where('deletedAt', 'is', null);
   const { coachId: formerCoachId } = (await member.executeTakeFirst()) ?? refuse('notFound');
   await db.updateTable('account').set({ coachId }).where('id', '=', memberId).execute();
   await db
@@ -51,6 +52,7 @@ export async function startCoaching(tx: Tx, coachId: string): Promise<void> {
     .select('account.id')
     .where('role', '=', 'member')
     .where('coachId', 'is', null)
+    .where('deletedAt', 'is', null)
     .orderBy('account.id')
     .execute();
   for (const member of waiting) await assignCoach(tx, member.id);

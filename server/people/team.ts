@@ -13,7 +13,12 @@ import { assignCoach, startCoaching } from './coaching';
 
 async function lockStaff(tx: Tx, id: string): Promise<Selectable<Tables['account']>> {
   await lockPeople(tx);
-  const staff = tx.db.selectFrom('account').selectAll().where('id', '=', id).where('role', '!=', 'member');
+  const staff = tx.db
+    .selectFrom('account')
+    .selectAll()
+    .where('id', '=', id)
+    .where('role', '!=', 'member')
+    .where('deletedAt', 'is', null);
   return (await staff.executeTakeFirst()) ?? refuse('notFound');
 }
 
@@ -39,11 +44,14 @@ export async function editStaff(
     tx.publish({ type: 'frame', userId, frame: { type: 'stale' } });
 }
 
-/** Shuts her out, calls off her sessions and classes, and shares her members among the other coaches. */
 export async function deactivate(tx: Tx, id: string, byId: string): Promise<void> {
   // With both of these, one admin always remains, even if two try to remove each other.
   if (id === byId || (await lockStaff(tx, byId)).deactivatedAt !== null) refuse('forbidden');
-  if ((await lockStaff(tx, id)).deactivatedAt !== null) return;
+  if ((await lockStaff(tx, id)).deactivatedAt === null) await shutOut(tx, id);
+}
+
+/** Ends her sign-ins, calls off her sessions and classes, and shares any members among the other coaches. */
+export async function shutOut(tx: Tx, id: string): Promise<void> {
   const { db } = tx;
   await db
     .updateTable('account')

@@ -17,4 +17,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     { token: primaryKey, platform: text, userId: childOf('account'), signInId: childOf('signIn') },
     { indexes: [['userId'], ['signInId']] },
   );
+  await db.schema.alterTable('account').addColumn('deletedAt', 'bigint').execute();
 }

@@ -1,0 +1,3 @@
+import type { IsoDate } from '../calendar';
+
+export const exportFileName = (date: IsoDate): string => `weight-loss-coaching-${date}.zip`;

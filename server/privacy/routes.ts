@@ -1,0 +1,34 @@
+import { pipeline } from 'node:stream/promises';
+import { z } from 'zod';
+import { localDate } from '@/domain/calendar';
+import { exportFileName } from '@/domain/people/export';
+import { route } from '../http/route';
+import { closeAccount } from './deletion';
+import { exportOf } from './export';
+import { zipOf } from './zip';
+
+export const privacyRoutes = [
+  route('GET /me/export', {
+    summary: 'A zip of everything that the caller owns: JSON, CSV and photos',
+    access: 'signedIn',
+    async handle({ services, caller, response, limit }) {
+      await limit('export', caller.id);
+      response.attachment(exportFileName(localDate(services.now(), 'UTC'))).set('Cache-Control', 'no-store');
+      await pipeline(zipOf(exportOf(services, caller.id)), response).catch((error: NodeJS.ErrnoException) => {
+        // The connection has been cut, so nobody takes half a zip for the whole. Hanging up is no fault.
+        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') services.reportError(error);
+      });
+    },
+  }),
+
+  route('DELETE /me', {
+    summary: 'Lock and hide the account at once, and queue the purge of all its data (202)',
+    access: 'signedIn',
+    reply: z.object({}),
+    async handle({ services, caller, response }) {
+      await services.transact((tx) => closeAccount(tx, caller));
+      response.status(202);
+      return {};
+    },
+  }),
+];

@@ -37,6 +37,18 @@ for (const theme of ['Dark', 'Light']) {
     await tab(page, 'Badges').click();
     await expect(button(page, /^10 workouts, earned/)).toBeVisible();
     await expectAccessible(page);
+    await mainTab(page, 'Coach').click();
+    await tab(page, 'Sessions').click();
+    await button(page, /^Join: Session/).click();
+    await expect(text(page, '1 person here')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Leave').click();
+    await expectAccessible(page);
+    await tab(page, 'Communities').click();
+    await button(page, /^Daily walkers/).click();
+    await expect(text(page, /^Made it to the top/)).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Back').click();
     await mainTab(page, 'Today').click();
     await button(page, 'Start').click();
     await expect(button(page, 'Finish')).toBeVisible();

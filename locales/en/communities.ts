@@ -26,6 +26,7 @@ export const communities = {
   comments: 'Comments, {{count}} so far',
   addComment: 'Add a comment',
   send: 'Send',
+  newestFirst: '{{count}} comments, newest first',
   noComments: 'No comments yet.',
   deletePost: 'Delete this post?',
   deletePostText: 'Its photo, comments and likes go with it.',

@@ -77,10 +77,10 @@ test('registering holds no seat, and only those who registered see a cancelled c
   expect(await outcome(host.call('PUT', path, { ...CLASS, ...timing(server) }))).toBe('alreadyStarted');
 });
 
-test('a replay is added after the class, plays by a signed link, and goes when it is removed', async () => {
+test('a replay, longer than an exercise’s video may be, is added after the class, plays by a signed link, and goes when it is removed', async () => {
   const { server, host, members, liveClass } = await classOfTwo();
   const path = `/classes/${liveClass.id}/replay`;
-  const key = await uploadFor('replay', server, host, videoFile());
+  const key = await uploadFor('replay', server, host, videoFile('long.mp4'));
   expect(await outcome(host.call('PUT', path, { key }))).toBe('notEnded');
   expect((await members[0].call('GET', `/media/${key}/link`)).status).toBe(404);
   server.advance(35 * MINUTE_MS);

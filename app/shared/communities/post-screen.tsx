@@ -63,9 +63,12 @@ function Discussion({ post }: { post: Post }): ReactNode {
     <PagedCards
       pages={usePages<PostComment>(`/posts/${post.id}/comments`)}
       header={
-        <PostCard post={post}>
-          <PostActions post={post} onDeleted={() => navigation.goBack()} />
-        </PostCard>
+        <>
+          <PostCard post={post}>
+            <PostActions post={post} onDeleted={() => navigation.goBack()} />
+          </PostCard>
+          {post.comments > 1 && <Hint>{t('communities.newestFirst', { count: post.comments })}</Hint>}
+        </>
       }
       empty={<Hint center>{t('communities.noComments')}</Hint>}
       renderItem={(comment) => <Comment comment={comment} postId={post.id} />}

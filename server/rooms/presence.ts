@@ -36,17 +36,23 @@ export const clearRoomJob: Job<{ roomId: string }> = {
 export async function attend(tx: Tx, caller: Caller, roomId: string): Promise<void> {
   const venue = await lockVenue(tx, caller, roomId);
   if (venue.door !== 'open') refuse(venue.door);
+  const stayed = await tx.db
+    .updateTable('presence')
+    .set({ seenAt: tx.now })
+    .where((eb) => eb.and({ roomId, userId: caller.id }))
+    .where('seenAt', '>', tx.now - LAPSE_MS)
+    .executeTakeFirstOrThrow();
+  if (stayed.numUpdatedRows > 0n) return;
+
   const present = await whoIsIn(tx, roomId);
-  const arrives = !present.includes(caller.id);
   const seated = present.filter((userId) => userId !== venue.hostId).length;
-  if (arrives && caller.id !== venue.hostId && seated >= venue.seats) refuse('classFull');
+  if (caller.id !== venue.hostId && seated >= venue.seats) refuse('classFull');
 
   await tx.db
     .insertInto('presence')
     .values({ roomId, userId: caller.id, joinedAt: tx.now, seenAt: tx.now })
     .onConflict((conflict) => conflict.columns(['roomId', 'userId']).doUpdateSet({ seenAt: tx.now }))
     .execute();
-  if (!arrives) return;
   await venue.onArrival(tx);
   await enqueue(tx, clearRoomJob, { roomId }, venue.end - tx.now);
   announceRoom(tx, roomId, [...present, caller.id]);
@@ -71,19 +77,22 @@ export async function endRoom(tx: Tx, caller: Caller, roomId: string): Promise<v
 export async function readRoom(db: Db, caller: Caller, roomId: string, now: number): Promise<Room> {
   const { kind, title, door, mayEnd, hostId, ...span } = await findVenue(db, caller, roomId, now);
   const isClosed = door === 'roomClosed';
-  const rows = await selectPresent(db, roomId, now)
-    .leftJoin('profile', 'profile.id', 'presence.userId')
-    .select(['presence.userId', 'profile.name'])
+  const present = selectPresent(db, roomId, now);
+  const { headcount } = await present.select((eb) => eb.fn.countAll<number>().as('headcount')).executeTakeFirstOrThrow();
+  const rows = await present
+    .select('presence.userId')
+    .select((eb) => eb.selectFrom('profile').select('name').whereRef('id', '=', 'presence.userId').as('name'))
+    .orderBy((eb) => eb('userId', '=', hostId), 'desc')
+    .orderBy((eb) => eb('userId', '=', caller.id), 'desc')
     .orderBy('joinedAt')
-    .orderBy('presence.userId')
+    .orderBy('userId')
+    .limit(MOST_PEOPLE_NAMED)
     .execute();
-  const present = (isClosed ? [] : rows)
-    .map(({ userId, name }) => ({ name: name ?? '', isHost: userId === hostId, isYou: userId === caller.id }))
-    .sort((a, b) => Number(b.isHost) - Number(a.isHost) || Number(b.isYou) - Number(a.isYou));
+  const people = rows.map(({ userId, name }) => ({ name: name ?? '', isHost: userId === hostId, isYou: userId === caller.id }));
   return {
     ...{ id: roomId, kind, title, ...instantsOf(span), isClosed },
     mayEnd: mayEnd && !isClosed,
-    headcount: present.length,
-    people: present.some(({ isYou }) => isYou) ? present.slice(0, MOST_PEOPLE_NAMED) : [],
+    headcount: isClosed ? 0 : headcount,
+    people: !isClosed && people.some(({ isYou }) => isYou) ? people : [],
   };
 }

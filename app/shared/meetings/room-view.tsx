@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
 import { Hint, Text } from '@/components/ui/text';
@@ -30,9 +30,10 @@ export function RoomView({ room: { kind, title, start, people, headcount } }: { 
   const { t } = useTranslation();
   return (
     <>
-      <Column gap="sm" align="center" aria-live="polite">
-        <Chip tone="success" icon="radio-button-on" text={t('rooms.headcount', { count: headcount })} />
-      </Column>
+      <Row gap="xs" justify="center" aria-live="polite">
+<Icon name="radio-button-on" size={14} color="success" />
+<Text bold variant="small">{t('rooms.headcount', { count: headcount })}</Text>
+</Row>
       <RoomClock start={start} />
       <Row wrap align="stretch">
         {people.map(({ name, isHost, isYou }, index) => (

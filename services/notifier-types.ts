@@ -6,6 +6,8 @@ export type Permission = 'granted' | 'denied' | 'unavailable';
 export interface Destination {
   name: string;
   params?: object;
+  /** Goes back to the screen if it is already open, as the tabs are. */
+  pop?: boolean;
 }
 
 export interface Reminder {

@@ -8,6 +8,8 @@ test('8. a session booked 5 minutes ahead can be joined by both parties, and bec
 }) => {
   const coach = await server.coach();
   const member = await server.member();
+  // No quiet hours, so that her reminder shows at whatever hour this runs.
+  await member.save('reminderPref', { quietEnd: '22:00' }, { id: `${member.id}:reminders` });
   await openSlot(server, coach, 5);
   const [her, his] = await Promise.all([open(member), open(coach)]);
   await mainTab(his, 'Schedule').click();
@@ -18,6 +20,7 @@ test('8. a session booked 5 minutes ahead can be joined by both parties, and bec
   await button(her, 'Book').click();
   await expect(text(his, 'Booked')).toBeVisible();
   await mainTab(her, 'Today').click();
+  await expect(text(her, /^Session at \d\d:\d\d: With Cora Coleman/)).toBeVisible();
   await button(her, 'Join: Session with Cora Coleman').click();
   await expect(text(her, '1 person here')).toBeVisible();
   await expect(text(her, 'No sound or picture')).toBeVisible();

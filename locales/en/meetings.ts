@@ -14,6 +14,8 @@ export const meetings = {
   start: 'Start',
   joinOpens: 'Join opens {{minutes}} minutes before.',
   sessionWith: 'Session with {{name}}',
+  at: { session: 'Session at {{time}}', class: 'Class at {{time}}', masterclass: 'Masterclass at {{time}}' },
+  with: 'With {{name}}',
   next: 'Coming up',
   minutes: 'min',
 };

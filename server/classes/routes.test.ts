@@ -41,6 +41,8 @@ test('a seat lapses when its heartbeat stops, and the room is emptied at the end
   expect(await join(cat, liveClass)).toBe('classFull');
   server.advance(1);
   expect(await join(cat, liveClass)).toBe('ok');
+  // As on a server whose clock is behind.
+  server.advance(-1);
   expect(await join(ann, liveClass)).toBe('classFull');
   server.advance(35 * MINUTE_MS);
   await server.settle();

@@ -44,6 +44,12 @@ export async function attend(tx: Tx, caller: Caller, roomId: string): Promise<vo
     .executeTakeFirstOrThrow();
   if (stayed.numUpdatedRows > 0n) return;
 
+  // A seat that is given away must not be revived by a late heartbeat, or by a server whose clock is behind.
+  await tx.db
+    .deleteFrom('presence')
+    .where('roomId', '=', roomId)
+    .where('seenAt', '<=', tx.now - LAPSE_MS)
+    .execute();
   const present = await whoIsIn(tx, roomId);
   const seated = present.filter((userId) => userId !== venue.hostId).length;
   if (caller.id !== venue.hostId && seated >= venue.seats) refuse('classFull');
@@ -51,7 +57,6 @@ export async function attend(tx: Tx, caller: Caller, roomId: string): Promise<vo
   await tx.db
     .insertInto('presence')
     .values({ roomId, userId: caller.id, joinedAt: tx.now, seenAt: tx.now })
-    .onConflict((conflict) => conflict.columns(['roomId', 'userId']).doUpdateSet({ seenAt: tx.now }))
     .execute();
   await venue.onArrival(tx);
   await enqueue(tx, clearRoomJob, { roomId }, venue.end - tx.now);
@@ -78,7 +83,9 @@ export async function readRoom(db: Db, caller: Caller, roomId: string, now: numb
   const { kind, title, door, mayEnd, hostId, ...span } = await findVenue(db, caller, roomId, now);
   const isClosed = door === 'roomClosed';
   const present = selectPresent(db, roomId, now);
-  const { headcount } = await present.select((eb) => eb.fn.countAll<number>().as('headcount')).executeTakeFirstOrThrow();
+  const { headcount } = await present
+    .select((eb) => eb.fn.countAll<number>().as('headcount'))
+    .executeTakeFirstOrThrow();
   const rows = await present
     .select('presence.userId')
     .select((eb) => eb.selectFrom('profile').select('name').whereRef('id', '=', 'presence.userId').as('name'))
@@ -88,7 +95,11 @@ export async function readRoom(db: Db, caller: Caller, roomId: string, now: numb
     .orderBy('userId')
     .limit(MOST_PEOPLE_NAMED)
     .execute();
-  const people = rows.map(({ userId, name }) => ({ name: name ?? '', isHost: userId === hostId, isYou: userId === caller.id }));
+  const people = rows.map(({ userId, name }) => ({
+    name: name ?? '',
+    isHost: userId === hostId,
+    isYou: userId === caller.id,
+  }));
   return {
     ...{ id: roomId, kind, title, ...instantsOf(span), isClosed },
     mayEnd: mayEnd && !isClosed,

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { localTime } from '@/domain/calendar';
+import { spanOf } from '@/domain/meetings/meeting';
 import { upcomingHabits, upcomingWorkouts, type Upcoming } from '@/domain/reminders/plan';
 import { DEFAULT_PREFS, workoutTimeOf, type ReminderPref } from '@/domain/reminders/prefs';
 import { useHistory, useProfile, useRecords } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
 import type { Reminder } from '@/services/notifier-types';
+import { useAppointments } from '../../shared/meetings/use-meetings';
 
 /** Something upcoming, with what its reminder says and the screen that a tap opens. */
 export type Announced = Upcoming & Required<Pick<Reminder, 'title' | 'body' | 'opens'>>;
@@ -34,7 +37,25 @@ function useHabits(): Announced[] {
   }));
 }
 
+function useMeetings(): Announced[] {
+  const { t } = useTranslation();
+  const { timeZone } = useProfile();
+  return (useAppointments().data ?? []).map((meeting) => {
+    const { id, kind } = meeting;
+    const { start, end } = spanOf(meeting);
+    return {
+      ...{ id, kind: 'sessions', startsAt: start, endsAt: end },
+      title: t(`meetings.at.${kind}`, { time: localTime(start, timeZone) }),
+      body: kind === 'session' ? t('meetings.with', { name: meeting.title }) : meeting.title,
+      opens:
+        kind === 'session'
+          ? { name: 'Tabs', params: { screen: 'Coach', params: { view: 'sessions' } }, pop: true }
+          : { name: 'Class', params: { classId: id } },
+    };
+  });
+}
+
 /** Everything that she can be reminded of. The planner applies her preferences, quiet hours and the limit. */
 export function useUpcoming(): Announced[] {
-  return [...useWorkouts(), ...useHabits()];
+  return [...useWorkouts(), ...useMeetings(), ...useHabits()];
 }

@@ -31,9 +31,11 @@ export function RoomView({ room: { kind, title, start, people, headcount } }: { 
   return (
     <>
       <Row gap="xs" justify="center" aria-live="polite">
-<Icon name="radio-button-on" size={14} color="success" />
-<Text bold variant="small">{t('rooms.headcount', { count: headcount })}</Text>
-</Row>
+        <Icon name="radio-button-on" size={14} color="success" />
+        <Text bold variant="small">
+          {t('rooms.headcount', { count: headcount })}
+        </Text>
+      </Row>
       <RoomClock start={start} />
       <Row wrap align="stretch">
         {people.map(({ name, isHost, isYou }, index) => (

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '@/components/ui/bar';
@@ -13,7 +13,7 @@ const MOST_REMEMBERED = 20;
 // With its time, so that something which is moved is announced again.
 const keyOf = ({ id, at }: Reminder): string => `${id}@${at}`;
 
-/** A reminder inside the app, until she opens or dismisses it. It never interrupts a workout. */
+/** A reminder inside the app, until she opens or dismisses it. It never interrupts a workout or a call. */
 export function ReminderBar(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,7 +22,8 @@ export function ReminderBar(): ReactNode {
   const seen = useAccountState(({ drafts }) => drafts.seenReminders);
   const training = useAccountState(({ drafts }) => drafts.workout !== undefined);
   const reminder = use(DueReminders).find((due) => !seen?.includes(keyOf(due)));
-  if (!reminder || training) return null;
+  const inRoom = useRoute().name === 'Room';
+  if (!reminder || training || inRoom) return null;
 
   const dismiss = (): void =>
     run(() =>

@@ -56,7 +56,7 @@ export function PostDialog({ communityId, onClose }: { communityId: string; onCl
             source={{ uri: photoUri }}
             contentFit="contain"
             cachePolicy="none"
-            alt={t('communities.photo')}
+            accessibilityLabel={t('communities.photo')}
             style={PREVIEW}
           />
           <Button

@@ -54,7 +54,14 @@ export function SentPhoto({ id, storageKey, isOwn = false }: Props): ReactNode {
         onPress={() => (uri ? setOpened(true) : void refetch())}
         style={styles.frame}
       >
-        {uri && <Image source={{ uri }} cachePolicy="none" alt="" style={StyleSheet.absoluteFill} />}
+        {uri && (
+          <Image
+            source={{ uri }}
+            cachePolicy="none"
+            accessibilityLabel={t('chat.photo')}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {!uri && isFetching && <LoadingState />}
         {!uri && !isFetching && (
           <>

@@ -1,6 +1,7 @@
 import { afterAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { addDays, localDate } from '@/domain/calendar';
 import { session } from '@/store/session';
 import { openOffline } from '@/test/phone';
 
@@ -16,6 +17,13 @@ jest.mock('@/services/device-zone', () => ({ deviceTimeZone: () => 'UTC' }));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: async () => null,
+  getAllScheduledNotificationsAsync: async () => [],
+  getDevicePushTokenAsync: async () => ({ data: 'token' }),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: () => undefined,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(async () => undefined),
@@ -103,4 +111,20 @@ test('with no signal and no coach, a message waits on the phone', async () => {
   expect(Object.values(session.get().account.store.redux.getState().drafts)).toMatchObject([
     { body: 'Hello' },
   ]);
+});
+
+test('a habit is announced tomorrow at 19:00, and a tap that starts the app opens it', async () => {
+  await openOffline();
+  await act(() =>
+    session.get().account.store.save({ type: 'habit', value: { name: 'Water', targetPerDay: 1 } }),
+  );
+  const date = Date.parse(`${addDays(localDate(Date.now(), 'UTC'), 1)}T19:00Z`);
+  const request = () =>
+    Notifications.scheduleNotificationAsync.mock.calls.flat().find(({ trigger }) => trigger.date === date);
+  await waitFor(() => expect(request()).toBeDefined(), SLOW);
+
+  screen.unmount();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request: request() } });
+  await openOffline();
+  await screen.findByText('No habits yet', {}, SLOW);
 });

@@ -1,5 +1,5 @@
-import { expect, test } from './fixtures';
-import { button, field, text } from './steps';
+import { expect, signIn, test } from './fixtures';
+import { assignSquats, button, field, text } from './steps';
 
 test('without permission a reminder appears inside the app, once, and opens what it is about', async ({
   server,
@@ -27,4 +27,30 @@ test('without permission a reminder appears inside the app, once, and opens what
   await page.reload();
   await expect(button(page, /^Water/)).toBeVisible();
   await expect(text(page, /How did today go/)).toHaveCount(0);
+});
+
+test('with permission the browser announces tomorrow’s workout, and a click opens it', async ({
+  server,
+  open,
+}) => {
+  const coach = await server.coach();
+  const member = await server.member();
+  await assignSquats(coach, member, { days: [1] });
+  const page = await open();
+  // Headless Chromium shows no notifications, and a reminder's timer is too long to wait for.
+  await page.addInitScript(() => {
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        window.shown = Object.assign(this, { title, body, close() {} });
+      }
+    };
+    const { setTimeout } = window;
+    window.setTimeout = (task, ms, ...rest) => setTimeout(task, ms > 4 * 3600_000 ? 0 : ms, ...rest);
+  });
+  await signIn(page, member);
+  await expect.poll(() => page.evaluate(() => window.shown?.title)).toBe('Workout at 18:00');
+  await page.evaluate(() => window.shown.onclick());
+  await expect(page).toHaveURL(/\/workouts\//);
+  await expect(text(page, 'Legs 1').last()).toBeVisible();
 });

@@ -3,7 +3,9 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { tableNames } from '@/server/backup/tables';
 import { sendMessage } from '@/server/chat/messages';
+import { clientOf } from './client';
 import { addCommunity, addPost } from './communities';
+import { imported, strongFile } from './imports';
 import { addClass, book, join as joinRoom, uploadFor } from './meetings';
 import { plainPicture } from './photos';
 import { putSamples, SAMPLES } from './samples';
@@ -20,6 +22,8 @@ export async function busyMember(server) {
   await member.save('progressPhoto', { ...SAMPLES.progressPhoto(), storageKey });
   await upload('progressPhoto');
   await member.put('/me/push-token', { token: 'her-phone', platform: 'ios' });
+  await imported(server, member, strongFile(['2027-05-01 10:00:00', 'Zercher carry', 20, 5]));
+  const watch = clientOf(server, { accessToken: (await member.post('/me/devices/watch')).key });
 
   const { threadId } = await member.get('/me');
   for (const [sender, body] of [
@@ -40,7 +44,7 @@ export async function busyMember(server) {
   await member.post(`/posts/${theirs.id}/comments`, { id: randomUUID(), body: 'Well done' });
   await member.put(`/posts/${theirs.id}/like`, { liked: true });
   await member.post(`/posts/${theirs.id}/reports`, { reason: 'unkind' });
-  return { admin, coach, member, neighbour, communityId, theirs, rows };
+  return { watch, admin, coach, member, neighbour, communityId, theirs, rows };
 }
 
 /** The tables, as the database itself lists them, in which any cell holds any of `words`. */

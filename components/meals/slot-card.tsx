@@ -4,7 +4,7 @@ import { space } from '@/constants/theme';
 import { totalsOf } from '@/domain/nutrition/diary';
 import type { MealSlot } from '@/domain/nutrition/meal-entry';
 import type { Stored } from '@/domain/records/history';
-import { formatKcal } from '@/locales/meals';
+import { formatKcal, sourceOfMeal } from '@/locales/meals';
 import { facts } from '@/locales/prescription';
 import { SaveMark } from '../sync/save-mark';
 import { Button, IconButton } from '../ui/button';
@@ -61,7 +61,7 @@ export function SlotCard({ slot, entries, actions }: Props): ReactNode {
           >
             {entry.source === 'import' && (
               <Row style={{ marginTop: space.xs }}>
-                <Chip icon="download-outline" text={t('meals.imported')} />
+                <Chip icon="download-outline" text={sourceOfMeal(entry.provider)} />
               </Row>
             )}
           </ListRow>

@@ -12,6 +12,7 @@ export const mealEntrySchema = z.object({
   ...foodSchema.shape,
   source: z.enum(['manual', 'import']).default('manual'),
   externalId: orNull(text(200)),
+  provider: orNull(text(40)).describe('For an import: its provider, or for a file its format.'),
 });
 export type MealEntry = z.output<typeof mealEntrySchema>;
 

@@ -18,6 +18,12 @@ export const meals = {
   deleted: 'Deleted {{name}}.',
   deleteEntry: 'Delete {{name}}',
   imported: 'Imported',
+  source: {
+    myfitnesspal: 'MyFitnessPal',
+    cronometer: 'Cronometer',
+    nutritionApp: 'Nutrition app',
+    healthPlatform: 'Health platform',
+  },
 
   list: { recent: 'Recent', saved: 'Saved' },
   foods: 'Your foods',

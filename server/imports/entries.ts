@@ -21,7 +21,7 @@ export interface WorkoutEntry {
 export type Entry =
   | WorkoutEntry
   | { type: 'measurement'; at: string; weightKg: number }
-  | ({ type: 'mealEntry' } & Omit<MealEntry, 'source' | 'externalId'>);
+  | ({ type: 'mealEntry' } & Omit<MealEntry, 'source' | 'externalId' | 'provider'>);
 
 export interface Found {
   line: number;

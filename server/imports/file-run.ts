@@ -61,7 +61,7 @@ export class FileRun {
 
   private admitted(entry: Found['entry'], externalId: string): Arrival['value'] {
     const { userId, profile, now } = this.options;
-    const input = toRecord(entry, externalId, this.options);
+    const input = { ...toRecord(entry, externalId, this.options), provider: this.sender.origin };
     // None of these types reads her other records.
     const write = { userId, id: randomUUID(), input, editedAt: now, now, profile, related: {} as History };
     return admit(entry.type, { ...write, current: undefined }) as Arrival['value'];

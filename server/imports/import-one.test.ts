@@ -35,6 +35,7 @@ test('the key is user, provider and externalId, and requests that race make one 
   expect(await send('mealEntry', meal, { provider: 'nutritionApp' })).toBe('added');
   expect(await send('mealEntry', meal, { as: await server.member() })).toBe('added');
   expect(await member.list('meals')).toMatchObject([{ source: 'import' }, { source: 'import' }]);
+  expect((await member.list('meals')).map(({ provider }) => provider)).toContain('nutritionApp');
   expect((await call('workoutLog', workout(0, 30))).body.error.code).toBe('externalIdTaken');
 });
 

@@ -42,7 +42,7 @@ async function targetOf(db: Db, userId: string, request: ImportRequest, key: Hel
     return { id: keyedId(type, userId, input) ?? '', input };
   }
   const source = type === 'workoutLog' && provider === 'watch' ? 'watch' : 'import';
-  return { id: key?.recordId ?? randomUUID(), input: { ...value, source, externalId } };
+  return { id: key?.recordId ?? randomUUID(), input: { ...value, source, externalId, provider } };
 }
 
 /** A day's count has one record, whatever ids it is sent under. */

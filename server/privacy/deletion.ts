@@ -1,6 +1,7 @@
 import { refuse } from '@/domain/problem';
 import type { Caller } from '../auth/sign-ins';
 import { deletePosts } from '../communities/posts';
+import { unlink } from '../devices/links';
 import { announce } from '../events/announce';
 import { enqueue, type Job } from '../jobs/queue';
 import { discardUpload } from '../media/uploads';
@@ -82,6 +83,7 @@ export async function closeAccount(tx: Tx, { id, role }: Caller): Promise<void> 
     .where('id', '=', id)
     .execute();
   await shutOut(tx, id);
+  await unlink(tx, id);
 
   await deleteChats(tx, id);
   await deletePosts(tx, 'authorId', id);

@@ -43,6 +43,10 @@ export const EXPORTED_TABLES = {
     db.selectFrom('postComment').selectAll().where('authorId', '=', id).orderBy('createdAt'),
   postLike: (db, id) => db.selectFrom('postLike').select('postId').where('userId', '=', id),
   report: (db, id) => db.selectFrom('report').select(['postId', 'reason']).where('reporterId', '=', id),
+  deviceLink: (db, id) =>
+    db.selectFrom('deviceLink').select(['provider', 'lastSyncAt']).where('userId', '=', id),
+  fileImport: (db, id) =>
+    db.selectFrom('fileImport').selectAll().where('userId', '=', id).orderBy('importedAt'),
   pushToken: (db, id) => db.selectFrom('pushToken').select('platform').where('userId', '=', id),
   slot: (db, id) => db.selectFrom('slot').selectAll().where('coachId', '=', id).orderBy('start'),
   liveClass: (db, id) => db.selectFrom('liveClass').selectAll().where('hostId', '=', id).orderBy('start'),
@@ -55,6 +59,6 @@ export const UNEXPORTED_TABLES = {
   exportedAnotherWay: ['account', 'media'],
   secrets: ['signIn', 'token', 'link'],
   workedOutFromHerLogs: ['measureBest', 'recentRecords'],
-  bookkeeping: ['ledger', 'receipt', 'job', 'presence', 'rateLimit'],
+  bookkeeping: ['ledger', 'receipt', 'job', 'presence', 'importKey', 'importChange', 'rateLimit'],
   nobodys: ['service', 'badge', 'community'],
 };

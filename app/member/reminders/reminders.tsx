@@ -1,10 +1,9 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { useAccount } from '@/context/account';
-import { MINUTE_MS } from '@/domain/calendar';
 import { planReminders } from '@/domain/reminders/plan';
 import { useProfile } from '@/hooks/use-history';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useNow } from '@/hooks/use-now';
 import { notifier } from '@/services/notifier';
 import type { Reminder } from '@/services/notifier-types';
 import { replaceReminders } from '@/services/reminders';
@@ -17,27 +16,12 @@ const NONE: readonly Reminder[] = [];
 // Each is tried again when the list next changes, or the app next opens.
 const ignore = (): void => undefined;
 
-function useMinuteClock(): number {
-  const { store } = useAccount();
-  const [now, setNow] = useState(store.now);
-  useEffect(() => {
-    const tick = (): void => setNow(store.now());
-    const timer = setInterval(tick, MINUTE_MS);
-    const appState = AppState.addEventListener('change', tick);
-    return () => {
-      clearInterval(timer);
-      appState.remove();
-    };
-  }, [store]);
-  return now;
-}
-
 /** Keeps the device's notifications in step with what is coming up, or without permission stands in for them. */
 export function RemindersProvider({ children }: { children: ReactNode }): ReactNode {
   const { api } = useAccount();
   const { permission } = useNotificationPermission();
   const allowed = permission === 'granted';
-  const clock = { now: useMinuteClock(), timeZone: useProfile().timeZone };
+  const clock = { now: useNow(), timeZone: useProfile().timeZone };
   const { pending, due } = planReminders(useUpcoming(), useReminderPrefs(), clock);
 
   // As text, so that the device is told only when something has really changed.

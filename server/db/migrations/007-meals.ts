@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import { createRecordTable, integer, maybeInteger, maybeReal, real, text } from './tables';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
+  await db.schema.alterTable('mealEntry').addColumn('provider', 'text').execute();
   const macros = { proteinG: maybeReal, carbsG: maybeReal, fatG: maybeReal };
   await createRecordTable(db, 'savedFood', { name: text, portion: text, kcal: real, ...macros });
   await createRecordTable(db, 'nutritionAnswers', { date: text, activity: text, cautions: text });

@@ -128,3 +128,16 @@ test('a habit is announced tomorrow at 19:00, and a tap that starts the app open
   await openOffline();
   await screen.findByText('No habits yet', {}, SLOW);
 });
+
+test('with no signal, a booked session is still on Today, and joining it says so', async () => {
+  await openOffline();
+  const [start, end] = [5, 35].map((minutes) => new Date(Date.now() + minutes * 60_000).toISOString());
+  const appointment = { id: 'one', roomId: 'one', kind: 'session', title: 'Cora', start, end };
+  await screen.findByRole('button', { name: 'Start' }, SLOW);
+  await act(async () => void session.get().account.queries.setQueryData(['appointments'], [appointment]));
+  await press('button', 'Join: Session with Cora');
+  await screen.findByText('This needs a connection. Check yours, then try again.', {}, SLOW);
+  expect(session.get().account.calls.state()).toEqual({ status: 'waiting', problem: { code: 'offline' } });
+  await press('button', 'Close');
+  await waitFor(() => expect(session.get().account.calls.state()).toEqual({ status: 'idle' }));
+});

@@ -96,7 +96,8 @@ export function SideBar({ onOpenSettings, ...props }: Props & { onOpenSettings()
 
 const useStyles = themedStyles((colors) => ({
   tabBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+  // Sized from its label, so that a long one fits among five on a small phone.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
   tabBadge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
   sideBadge: { marginLeft: 'auto' },
   sideBar: {

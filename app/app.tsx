@@ -14,17 +14,20 @@ import { useSession } from '@/hooks/use-session';
 import { i18n } from '@/locales/i18n';
 import { session } from '@/store/session';
 import { Gate } from './gate';
+import { loadSignedIn } from './signed-in-loader';
 
 void SplashScreen.preventAutoHideAsync();
 
 function Shell(): ReactNode {
   const { scheme, colors } = useTheme();
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold });
-  const { status } = useSession();
+  const current = useSession();
   // A phone reads its fonts from disk in a moment. A browser has to fetch them, and does not wait.
-  const ready = status !== 'opening' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const ready = current.status !== 'opening' && (fontsLoaded || fontError !== null || Platform.OS === 'web');
 
   useEffect(() => void session.restore(), []);
+  const wantsRest = current.status !== 'opening' || current.isReturning;
+  useEffect(() => void (wantsRest && loadSignedIn()), [wantsRest]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

@@ -9,7 +9,7 @@ import { AuthNavigator } from './auth/auth-navigator';
 import { FirstAdminScreen } from './auth/first-admin-screen';
 import { LinkScreen } from './auth/link-screen';
 import { readMailedLink } from './auth/mailed-link';
-import { SignedIn } from './signed-in';
+import { SignedInLoader } from './signed-in-loader';
 
 const signedOutQueries = new QueryClient();
 
@@ -32,7 +32,11 @@ export function Gate(): ReactNode {
   if (current.status === 'signedIn') {
     const onPasswordChosen = choosingPassword ? () => setChoosingPassword(false) : undefined;
     return (
-      <SignedIn key={current.account.userId} account={current.account} onPasswordChosen={onPasswordChosen} />
+      <SignedInLoader
+        key={current.account.userId}
+        account={current.account}
+        onPasswordChosen={onPasswordChosen}
+      />
     );
   }
   if (current.status === 'unreadable') {

@@ -1,5 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { createElement, useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { Screen } from '@/components/ui/screen';
@@ -18,16 +18,18 @@ import type { Account } from '@/store/account';
 import { stayFresh } from '@/store/stay-fresh';
 import { PasswordForm } from './account/password-screen';
 import { SignOutButton } from './account/sign-out-button';
+import { AdminNavigator } from './admin/admin-navigator';
 import { StaffSetupScreen } from './auth/staff-setup-screen';
+import { CoachNavigator } from './coach/coach-navigator';
 import { MemberNavigator } from './member/member-navigator';
 import { OnboardingNavigator } from './member/onboarding/onboarding-navigator';
 
-// A member's screens come with the app, so that all of them open offline. Staff screens are fetched when needed.
-const NAVIGATORS = {
-  member: MemberNavigator,
-  coach: lazy(async () => ({ default: (await import('./staff')).CoachNavigator })),
-  admin: lazy(async () => ({ default: (await import('./staff')).AdminNavigator })),
-};
+// Modules run when first named, so a member never runs the staff's.
+function navigatorFor({ role, onboarded }: Me): ComponentType {
+  if (role === 'member') return onboarded ? MemberNavigator : OnboardingNavigator;
+  if (!onboarded) return StaffSetupScreen;
+  return role === 'coach' ? CoachNavigator : AdminNavigator;
+}
 
 interface Props {
   /** Given after a mailed link, when she should be offered a new password first. */
@@ -71,20 +73,15 @@ function RoleGuard({ onPasswordChosen }: Props): ReactNode {
     );
   }
 
-  const { role, onboarded } = me.data;
-  const Setup = role === 'member' ? OnboardingNavigator : StaffSetupScreen;
-  const Role = onboarded ? NAVIGATORS[role] : Setup;
   return (
     <MeContext value={me.data}>
       <ExercisesContext value={exerciseLookup}>
         <BadgesContext value={badges.data}>
-          <Suspense fallback={waiting}>
-            {onPasswordChosen ? (
-              <PasswordForm afterLink title={t('account.choosePassword')} onDone={onPasswordChosen} />
-            ) : (
-              <Role />
-            )}
-          </Suspense>
+          {onPasswordChosen ? (
+            <PasswordForm afterLink title={t('account.choosePassword')} onDone={onPasswordChosen} />
+          ) : (
+            createElement(navigatorFor(me.data))
+          )}
         </BadgesContext>
       </ExercisesContext>
     </MeContext>

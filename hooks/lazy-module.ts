@@ -2,23 +2,23 @@ import { useEffect, useState } from 'react';
 
 interface LazyModule<Module> {
   /** Call it once the first screen is up, so that the module is there if the connection then goes. */
-  load(): Promise<Module | undefined>;
-  /** Undefined until it has loaded. The caller shows something plainer meanwhile, and each mount tries again. */
-  useModule(): Module | undefined;
+  load(): Promise<Module | null>;
+  /** Undefined until it has loaded, and null if it could not be. Each mount tries again. */
+  useModule(): Module | null | undefined;
 }
 
-/** Keeps a large library out of the web's first bundle. */
+/** Keeps a large module out of the web's first bundle. */
 export function lazyModule<Module>(importModule: () => Promise<Module>): LazyModule<Module> {
   let loaded: Module | undefined;
-  const load = (): Promise<Module | undefined> =>
+  const load = (): Promise<Module | null> =>
     importModule().then(
       (module) => (loaded = module),
-      () => undefined,
+      () => null,
     );
   return {
     load,
     useModule() {
-      const [module, setModule] = useState(loaded);
+      const [module, setModule] = useState<Module | null | undefined>(loaded);
       useEffect(() => void load().then(setModule), []);
       return module;
     },

@@ -8,7 +8,7 @@ import { vault } from '@/services/tokens';
 import { openAccount, type Account } from './account';
 
 export type Session =
-  | { status: 'opening' }
+  | { status: 'opening'; isReturning?: boolean }
   | { status: 'unreadable'; problem: Problem }
   | { status: 'signedOut'; expired: boolean }
   | { status: 'signedIn'; account: Account };
@@ -46,8 +46,9 @@ export const session = {
     inTurn(async () => {
       if (get().status === 'signedIn') return;
       const userId = (await storage.read(KEY)).get(KEY);
-      if (userId) await enter(userId);
-      else become({ status: 'signedOut', expired: false });
+      if (!userId) return become({ status: 'signedOut', expired: false });
+      become({ status: 'opening', isReturning: true });
+      await enter(userId);
     }).catch((error: unknown) => {
       const problem = problemIn(error);
       become({

@@ -41,7 +41,7 @@ const light: Colors = {
   secondary: '#5C646C',
   accentText: '#9A5B00',
   accentWash: 'rgba(245, 166, 35, 0.14)',
-  success: '#1A7F37',
+  success: '#177532',
   successWash: 'rgba(26, 127, 55, 0.06)',
   danger: '#CF222E',
   dangerWash: 'rgba(207, 34, 46, 0.06)',

@@ -29,9 +29,10 @@ async function enter(userId: string): Promise<void> {
 async function leave(account: Account, { expired }: { expired: boolean }): Promise<void> {
   const current = get();
   if (current.status !== 'signedIn' || current.account !== account) return;
-  become({ status: 'signedOut', expired });
   // Another tab may by now be signed in as someone else.
-  await storage.update([KEY], (entries) => (entries.get(KEY) === account.userId ? [[KEY, null]] : []));
+  await storage
+    .update([KEY], (entries) => (entries.get(KEY) === account.userId ? [[KEY, null]] : []))
+    .finally(() => become({ status: 'signedOut', expired }));
   await account.close({ wipe: !expired });
   await vault.save(undefined);
 }

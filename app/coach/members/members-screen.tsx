@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
 import { ChooseOne } from '@/components/ui/choices';
 import { ListAndDetail } from '@/components/ui/list-and-detail';
 import { ListRow } from '@/components/ui/list-row';
@@ -127,10 +128,23 @@ function MemberList({
 
 export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const roster = useRoster();
   const selected = route.params?.selected;
   const list = (
-    <Screen title={t('tabs.Members')} scrolls={false}>
+    <Screen
+      title={t('tabs.Members')}
+      scrolls={false}
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          icon="ribbon-outline"
+          title={t('badges.wins.title')}
+          onPress={() => navigation.navigate('Wins')}
+        />
+      }
+    >
       <QueryState query={roster}>
         {(members) => <MemberList roster={members} selected={selected} />}
       </QueryState>

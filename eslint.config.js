@@ -108,7 +108,7 @@ module.exports = defineConfig(
   // Playwright names a fixture's callback `use`, and needs its first parameter destructured.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
-    files: ['*.config.*', '**/*.d.ts'],
+    files: ['**/*.config.*', '**/*.d.ts'],
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { 'import/no-default-export': 'off' },
   },

@@ -1,32 +1,46 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
+import { freePorts } from '../scripts/ports';
+import { newDatabase } from '../scripts/postgres';
+import { newBucket } from '../scripts/seaweed';
+import { runCli, spawnCli } from '../test/built-process';
 import { clientOf, introduce, newEmail, ONBOARDING, PASSWORD, signUp } from '../test/client';
 import { linkIn, readOutbox } from '../test/mail';
+import { startProxy } from './round-robin';
 
-const CLI = join(__dirname, '../dist/server/cli.mjs');
+/** Set by `npm run test:cluster`. */
+const CLUSTER = JSON.parse(process.env.TEST_CLUSTER ?? 'null');
+const RUNNING = /running at (\S+)\s/;
+
+async function launchOne(folder, command) {
+  const env = { PORT: '0', DATA_DIR: join(folder, 'data') };
+  const only = spawnCli(env, [command]);
+  return { envs: [env], processes: [only], url: await only.printed(RUNNING) };
+}
+
+/** They share a database and a bucket, and no folder. */
+async function launchTwo(folder) {
+  const ports = await freePorts(2);
+  const proxy = await startProxy(ports.map((port) => `http://127.0.0.1:${port}`));
+  const shared = {
+    DATABASE_URL: await newDatabase(CLUSTER.postgres),
+    ...(await newBucket(CLUSTER.s3)),
+    PUBLIC_URL: proxy.url,
+    TRUST_PROXY: '1',
+  };
+  const envs = ports.map(String).map((PORT) => ({ ...shared, PORT, DATA_DIR: join(folder, PORT) }));
+  const processes = envs.map((env) => spawnCli(env, ['start']));
+  await Promise.all(processes.map(({ printed }) => printed(RUNNING)));
+  return { envs, processes, url: proxy.url, proxy };
+}
 
 /** The built server, as a process of its own with an empty data folder. */
 export async function launchServer(command = 'start') {
   const folder = mkdtempSync(join(tmpdir(), 'coaching-e2e-'));
-  const dataDir = join(folder, 'data');
-  // Nothing is inherited, so that a developer's own DATABASE_URL or SMTP_URL is never reached.
-  const env = { PORT: '0', DATA_DIR: dataDir };
-  const child = spawn(process.execPath, [CLI, command], { env });
-  const exited = once(child, 'exit');
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-
-  async function printed(pattern) {
-    const ready = () => pattern.test(output) || child.exitCode !== null;
-    await expect.poll(ready, { intervals: [20], timeout: 60_000 }).toBe(true);
-    expect(output).toMatch(pattern);
-    return pattern.exec(output)[1];
-  }
+  const launch = CLUSTER && command === 'start' ? launchTwo : launchOne;
+  const { envs, processes, url, proxy } = await launch(folder, command);
 
   async function staff(role, { email = newEmail(role), ...profile } = {}) {
     const { token } = await server.invite(role, email);
@@ -36,21 +50,24 @@ export async function launchServer(command = 'start') {
   }
 
   const server = {
-    url: await printed(/running at (\S+)\s/),
+    url,
     now: Date.now,
-    loggedErrors: () => output.split('\n').filter((line) => /"level":[56]0/.test(line)),
-    firstAdminLink: () => printed(/(http\S+first-admin\S+)\s/),
+    loggedErrors: () =>
+      processes.flatMap(({ output }) => output().split('\n')).filter((line) => /"level":[56]0/.test(line)),
+    firstAdminLink: () => processes[0].printed(/(http\S+first-admin\S+)\s/),
 
     /** Runs the invite command, and gives its `{ link, token }`. */
     async invite(role, email) {
-      const options = { env: { ...env, PUBLIC_URL: server.url } };
-      const { stdout } = await promisify(execFile)(process.execPath, [CLI, 'invite', role, email], options);
-      return linkIn(stdout);
+      return linkIn(await runCli({ ...envs[0], PUBLIC_URL: url }, 'invite', role, email));
     },
 
     /** Waits for a mail with a matching subject, and gives the latest as `{ subject, text, link, token }`. */
     async mailTo(email, subject = /./) {
-      const latest = () => readOutbox(dataDir, email).findLast((mail) => subject.test(mail.subject));
+      const latest = () =>
+        envs
+          .flatMap(({ DATA_DIR }) => readOutbox(DATA_DIR, email))
+          .sort((a, b) => a.name.localeCompare(b.name))
+          .findLast((mail) => subject.test(mail.subject));
       await expect.poll(latest).toBeDefined();
       return latest();
     },
@@ -66,8 +83,8 @@ export async function launchServer(command = 'start') {
     admin: (profile) => staff('admin', profile),
 
     async stop() {
-      child.kill();
-      await exited;
+      proxy?.stop();
+      await Promise.all(processes.map(({ stop }) => stop()));
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -1,11 +1,13 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { freePort } from './ports';
 import { findOnPath, isRoot } from './programs';
+import { retry } from './retry';
 import { run } from './run';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -30,11 +32,15 @@ export interface Postgres {
   start(): Promise<void>;
 }
 
-export async function newDatabase(serverUrl: string): Promise<string> {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
+export async function administer(serverUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function newDatabase(serverUrl: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(serverUrl, `create database ${name}`);
   return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
@@ -46,30 +52,35 @@ export async function withPostgres(work: (postgres: Postgres) => Promise<void>):
   // PostgreSQL refuses to run as root.
   const owner = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
   if (owner) chownSync(folder, owner.uid, owner.gid);
-  const postgres = (program: string, ...args: string[]): Promise<void> =>
-    run(join(programs, program), ['--pgdata=data', ...args], {
-      ...owner,
-      cwd: folder,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
+  const options: SpawnOptions = { ...owner, cwd: folder, stdio: 'ignore' };
+  const [port, password] = [await freePort(), randomUUID()];
+  const url = `postgres://test:${password}@127.0.0.1:${port}/postgres`;
+
+  const cluster: Postgres = {
+    url,
+    newDatabase: () => newDatabase(url),
+    stop: async () => undefined,
+    async start() {
+      // A child, and not pg_ctl's daemon, so that Ctrl+C ends it too.
+      const flags = ['-D', 'data', '-h', '127.0.0.1', '-p', String(port), '-k', '', '-c', 'fsync=off'];
+      const child = spawn(join(programs, 'postgres'), flags, options);
+      const exited = once(child, 'exit');
+      cluster.stop = async (mode) => {
+        child.kill(mode === 'fast' ? 'SIGINT' : 'SIGQUIT');
+        await exited;
+      };
+      await retry(() => administer(url, 'select 1'));
+    },
+  };
 
   try {
-    const [port, password] = [await freePort(), randomUUID()];
     writeFileSync(join(folder, 'password'), password);
-    await postgres('initdb', '-U', 'test', '-A', 'password', '--pwfile=password', '-E', 'UTF8', '--no-sync');
-    const url = `postgres://test:${password}@127.0.0.1:${port}/postgres`;
-    const cluster: Postgres = {
-      url,
-      newDatabase: () => newDatabase(url),
-      start: () =>
-        postgres('pg_ctl', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k "" -c fsync=off`, 'start'),
-      stop: (mode) => postgres('pg_ctl', `--mode=${mode}`, 'stop'),
-    };
+    const flags = ['-D', 'data', '-U', 'test', '-A', 'password', '--pwfile=password', '-E', 'UTF8', '--no-sync'];
+    await run(join(programs, 'initdb'), flags, { ...options, stdio: ['ignore', 'ignore', 'inherit'] });
     await cluster.start();
-    await work(cluster).finally(
-      () => existsSync(join(folder, 'data/postmaster.pid')) && cluster.stop('immediate'),
-    );
+    await work(cluster);
   } finally {
+    await cluster.stop('immediate');
     rmSync(folder, { recursive: true, force: true });
   }
 }

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export const EXPO_CLI = 'node_modules/expo/bin/cli';
+export const PLAYWRIGHT_CLI = 'node_modules/@playwright/test/cli.js';
 export const VITEST_CLI = 'node_modules/vitest/vitest.mjs';
 
 /** Runs a program with its output shown, and fails if it does. */

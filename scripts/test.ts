@@ -1,9 +1,7 @@
 import { existsSync } from 'node:fs';
 import { runCheck, runSideBySide, type Check } from './checks';
 import { aptInstall, findChromium, isDebian, isRoot } from './programs';
-import { exitWith, runNode, VITEST_CLI } from './run';
-
-const PLAYWRIGHT_CLI = 'node_modules/@playwright/test/cli.js';
+import { exitWith, PLAYWRIGHT_CLI, runNode, VITEST_CLI } from './run';
 
 const build: Check = { name: 'build', command: '--import tsx scripts/build.ts' };
 const types: Check = { name: 'tsc', command: 'node_modules/typescript/bin/tsc --noEmit' };

@@ -1,9 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import { newDatabase } from '@/scripts/postgres';
+import { administer, newDatabase } from '@/scripts/postgres';
 import { newBucket } from '@/scripts/seaweed';
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
@@ -14,12 +13,6 @@ export const hasS3 = Boolean(process.env.TEST_S3);
 /** Settings for a bucket of the test's own, or none where no S3 store is running. */
 export const emptyBucket = async () => (hasS3 ? newBucket(JSON.parse(process.env.TEST_S3)) : {});
 
-async function administer(statement) {
-  const client = new pg.Client(TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
 /** Settings for an empty data folder and, on PostgreSQL, an empty database. Both go when the test ends. */
 export async function emptyStorage() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'coaching-test-'));
@@ -27,6 +20,6 @@ export async function emptyStorage() {
   if (!onPostgres) return { DATA_DIR };
 
   const DATABASE_URL = await newDatabase(TEST_DATABASE_URL);
-  onTestFinished(() => administer(`drop database ${new URL(DATABASE_URL).pathname.slice(1)} with (force)`));
+  onTestFinished(() => administer(TEST_DATABASE_URL, `drop database ${new URL(DATABASE_URL).pathname.slice(1)} with (force)`));
   return { DATA_DIR, DATABASE_URL };
 }

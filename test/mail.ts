@@ -11,7 +11,7 @@ export function linkIn(text) {
 export function readOutbox(dataDir, to) {
   const folder = join(dataDir, 'outbox');
   return (existsSync(folder) ? readdirSync(folder).sort() : [])
-    .map((name) => readFileSync(join(folder, name), 'utf8'))
-    .filter((text) => text.startsWith(`To: ${to}\n`))
-    .map((text) => ({ text, subject: /^Subject: (.*)$/m.exec(text)[1], ...linkIn(text) }));
+    .map((name) => ({ name, text: readFileSync(join(folder, name), 'utf8') }))
+    .filter(({ text }) => text.startsWith(`To: ${to}\n`))
+    .map(({ name, text }) => ({ name, text, subject: /^Subject: (.*)$/m.exec(text)[1], ...linkIn(text) }));
 }

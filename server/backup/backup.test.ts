@@ -76,11 +76,10 @@ test('every column is text or a number, which is all that an archive holds', asy
   ).toEqual([]);
 });
 
-test('no table that holds a way in is saved', async () => {
+test('no table that holds a way in, or refers to one, is saved', async () => {
   const tables = await (await startServer()).db.introspection.getTables();
-  const secret = tables.filter(({ columns }) =>
-    columns.some(({ name }) => /^(key|token|secret)?hash$/i.test(name)),
-  );
+  const isSecret = ({ name }) => /^(key|token|secret)?hash$/i.test(name) || LEFT_OUT.includes(name.replace(/Id$/, '')) && name.endsWith('Id');
+  const secret = tables.filter(({ columns }) => columns.some(isSecret));
   expect(LEFT_OUT).toEqual(expect.arrayContaining(secret.map(({ name }) => name)));
 });
 

@@ -8,9 +8,8 @@ import { FORMAT, writeArchive, type Entry } from './archive';
 import { beginSnapshot, execute, pagesOf, tableNames } from './tables';
 
 /** A restore must not bring back a way in that has since been spent or revoked, so these are never saved. */
-export const LEFT_OUT: readonly string[] = ['signIn', 'token', 'link', 'deviceLink', 'rateLimit'] satisfies (
-  keyof Tables | 'rateLimit'
-)[];
+const SECRETS: (keyof Tables)[] = ['signIn', 'token', 'link', 'deviceLink', 'pushToken'];
+export const LEFT_OUT: readonly string[] = [...SECRETS, 'rateLimit'];
 
 const MOST_SNAPSHOTS = 50;
 

@@ -62,8 +62,7 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
   return {
     port,
     async stop() {
-      stopSocket();
-      await Promise.all([stopRequests(), stopJobs()]);
+      await Promise.all([stopRequests(), stopSocket(), stopJobs()]);
       await services.close();
     },
   };

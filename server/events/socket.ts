@@ -20,13 +20,14 @@ const SERVICE_RESTART = 1012;
 type Listener = Speaker & { signInId: string };
 
 /** Serves `/ws`, and returns the function that stops it. */
-export function serveSocket(server: Server, services: Services): () => void {
+export function serveSocket(server: Server, services: Services): () => Promise<void> {
   const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
   /** For each user, her open sockets. */
   const listeners = new Map<string, Map<WebSocket, Listener>>();
   const awaitingPong = new WeakSet<WebSocket>();
   /** What these have sent and is still waiting is dropped. A sender who merely hangs up is still heard. */
   const dismissed = new WeakSet<WebSocket>();
+  const underWay = new Set<Promise<unknown>>();
   let stopped = false;
 
   function dismiss(socket: WebSocket, code: number, reason?: string): undefined {
@@ -60,7 +61,7 @@ export function serveSocket(server: Server, services: Services): () => void {
       if (reply) send(socket, reply);
     } catch (error) {
       const problem = problemIn(error);
-      if (problem.code === 'serverError' && !stopped) services.reportError(error);
+      if (problem.code === 'serverError') services.reportError(error);
       const clientId = frame.type === 'message.send' ? frame.clientId : undefined;
       send(socket, { type: 'error', clientId, error: toApiError(problem) });
     }
@@ -78,8 +79,9 @@ export function serveSocket(server: Server, services: Services): () => void {
       async (data) => {
         clearTimeout(deadline);
         if (stopped || dismissed.has(socket)) return;
-        if (listener) await answer(socket, listener, data);
-        else listener = await admit(socket, data);
+        const work = listener ? answer(socket, listener, data) : admit(socket, data).then((admitted) => (listener = admitted));
+        underWay.add(work);
+        await work.finally(() => underWay.delete(work));
       },
       (error) => {
         services.reportError(error);
@@ -114,10 +116,11 @@ export function serveSocket(server: Server, services: Services): () => void {
     }
   }, HEARTBEAT_MS);
 
-  return () => {
+  return async () => {
     stopped = true;
     clearInterval(heartbeat);
     sockets.close();
+    await Promise.allSettled(underWay);
     for (const socket of sockets.clients) socket.terminate();
   };
 }

@@ -75,7 +75,18 @@ export async function withPostgres(work: (postgres: Postgres) => Promise<void>):
 
   try {
     writeFileSync(join(folder, 'password'), password);
-    const flags = ['-D', 'data', '-U', 'test', '-A', 'password', '--pwfile=password', '-E', 'UTF8', '--no-sync'];
+    const flags = [
+      '-D',
+      'data',
+      '-U',
+      'test',
+      '-A',
+      'password',
+      '--pwfile=password',
+      '-E',
+      'UTF8',
+      '--no-sync',
+    ];
     await run(join(programs, 'initdb'), flags, { ...options, stdio: ['ignore', 'ignore', 'inherit'] });
     await cluster.start();
     await work(cluster);

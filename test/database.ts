@@ -20,6 +20,8 @@ export async function emptyStorage() {
   if (!onPostgres) return { DATA_DIR };
 
   const DATABASE_URL = await newDatabase(TEST_DATABASE_URL);
-  onTestFinished(() => administer(TEST_DATABASE_URL, `drop database ${new URL(DATABASE_URL).pathname.slice(1)} with (force)`));
+  onTestFinished(() =>
+    administer(TEST_DATABASE_URL, `drop database ${new URL(DATABASE_URL).pathname.slice(1)} with (force)`),
+  );
   return { DATA_DIR, DATABASE_URL };
 }

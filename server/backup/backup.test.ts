@@ -78,7 +78,9 @@ test('every column is text or a number, which is all that an archive holds', asy
 
 test('no table that holds a way in, or refers to one, is saved', async () => {
   const tables = await (await startServer()).db.introspection.getTables();
-  const isSecret = ({ name }) => /^(key|token|secret)?hash$/i.test(name) || LEFT_OUT.includes(name.replace(/Id$/, '')) && name.endsWith('Id');
+  const isSecret = ({ name }) =>
+    /^(key|token|secret)?hash$/i.test(name) ||
+    (LEFT_OUT.includes(name.replace(/Id$/, '')) && name.endsWith('Id'));
   const secret = tables.filter(({ columns }) => columns.some(isSecret));
   expect(LEFT_OUT).toEqual(expect.arrayContaining(secret.map(({ name }) => name)));
 });

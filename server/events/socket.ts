@@ -79,7 +79,9 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
       async (data) => {
         clearTimeout(deadline);
         if (stopped || dismissed.has(socket)) return;
-        const work = listener ? answer(socket, listener, data) : admit(socket, data).then((admitted) => (listener = admitted));
+        const work = listener
+          ? answer(socket, listener, data)
+          : admit(socket, data).then((admitted) => (listener = admitted));
         underWay.add(work);
         await work.finally(() => underWay.delete(work));
       },

@@ -69,9 +69,13 @@ export function createS3Store({ bucket: Bucket, ...place }: S3Place, incomingFol
       const file = await open(join(incomingFolder, Key));
       const ContentLength = (await file.stat()).size;
       const Body = file.createReadStream();
-      await client
-        .send(new PutObjectCommand({ Bucket, Key, Body, ContentLength }))
-        .finally(() => Body.destroy());
+      try {
+        await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength }));
+      } catch (error) {
+        // Only now: a reply can come before the stream has ended, and ending it early leaks the connection.
+        Body.destroy();
+        throw error;
+      }
       await removeLocal(Key);
     },
     read: async (key) => (await get(key))?.Body,

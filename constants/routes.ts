@@ -81,6 +81,9 @@ export type MemberRoutes = {
   /** Either a goal to change, or the kind of goal to start. */
   EditGoal: { goalId?: string; kind?: string };
   Intake: undefined;
+  Devices: undefined;
+  Import: undefined;
+  OwnExercises: undefined;
   Reminders: undefined;
   Suggestions: undefined;
   Suggestion: { templateId: string };

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 export async function launchBuiltServer(
   command: 'start' | 'demo',
   settings: Record<string, string>,
-): Promise<{ url: string; stop(): Promise<void> }> {
+): Promise<{ url: string; pid?: number; stop(): Promise<void> }> {
   const server = spawn(process.execPath, ['dist/server/cli.mjs', command], {
     env: { ...settings, PORT: '0', NODE_ENV: 'production' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -15,6 +15,7 @@ export async function launchBuiltServer(
   if (!url) throw new Error('The server did not start.');
   return {
     url,
+    pid: server.pid,
     async stop() {
       server.kill();
       await exited;

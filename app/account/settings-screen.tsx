@@ -102,6 +102,14 @@ export function SettingsScreen(): ReactNode {
             onPress={() => setEditing(true)}
           />
         )}
+        {role === 'member' && (
+          <ListRow
+            leading={<Icon name="watch-outline" />}
+            title={t('devices.title')}
+            detail={t('devices.hint')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+        )}
         <ListRow
           leading={<Icon name="key-outline" />}
           title={t(hasPassword ? 'account.changePassword' : 'account.choosePassword')}

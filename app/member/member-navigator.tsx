@@ -11,6 +11,9 @@ import { RoomScreen } from '../shared/meetings/room-screen';
 import { SHARED_SCREENS } from '../shared/shared-screens';
 import { CoachScreen } from './coach/coach-screen';
 import { EarlierChatScreen } from './coach/earlier-chats';
+import { DevicesScreen } from './devices/devices-screen';
+import { ImportScreen } from './devices/import-screen';
+import { OwnExercisesScreen } from './devices/own-exercises-screen';
 import { EditGoalScreen } from './goals/edit-goal-screen';
 import { NewGoalScreen } from './goals/new-goal-screen';
 import { EditWorkoutScreen } from './history/edit-workout-screen';
@@ -58,6 +61,9 @@ const screens: ScreenTable<keyof MemberRoutes | keyof MeetingRoutes | 'Exercise'
   EditGoal: { path: 'edit-goal', component: EditGoalScreen },
   Intake: { path: 'your-training', component: IntakeScreen },
   Reminders: { path: 'settings/reminders', component: RemindersScreen },
+  Devices: { path: 'devices', component: DevicesScreen },
+  Import: { path: 'devices/import', component: ImportScreen },
+  OwnExercises: { path: 'devices/own-exercises', component: OwnExercisesScreen },
   Suggestions: { path: 'suggestions', component: SuggestionsScreen },
   Suggestion: { path: 'suggestions/:templateId', component: SuggestionScreen },
   EarlierChat: { path: 'coach/earlier/:threadId', component: EarlierChatScreen },

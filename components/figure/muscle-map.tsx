@@ -7,9 +7,9 @@ import { Picture } from './picture';
 
 const HELPING = 0.4;
 
-export const levelsOf = (exercise: Pick<Exercise, 'muscleGroup' | 'otherMuscles'>): Levels => ({
+export const levelsOf = (exercise: Pick<Exercise, 'muscleGroup' | 'otherMuscles' | 'isOwn'>): Levels => ({
   ...Object.fromEntries(exercise.otherMuscles.map((muscle) => [muscle, HELPING])),
-  [exercise.muscleGroup]: 1,
+  ...(!exercise.isOwn && { [exercise.muscleGroup]: 1 }),
 });
 
 /** A body from the front and the back, with the muscles that work in amber. */

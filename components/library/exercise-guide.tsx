@@ -59,6 +59,7 @@ export function ExerciseGuide({ exercise, children, onOpen }: Props): ReactNode 
     const other = exercises.get(exercise[`${way}Id`] ?? '');
     return other && !other.retired ? [{ way, other }] : [];
   });
+  if (exercise.isOwn) return <Notice text={t('devices.own.noGuide')} />;
 
   return (
     <>

@@ -37,10 +37,17 @@ export function LogFigures({ log }: { log: WorkoutLog }): ReactNode {
     return { value, detail: formatChange(Math.round(measure(log) - measure(previous)), format) };
   }
 
+  // An import whose timer was left running has no length to show or compare with.
+  const minutes = workoutMinutes(log);
+  const isComparable = minutes > 0 && (!previous || workoutMinutes(previous) > 0);
+  const time = isComparable
+    ? figure(workoutMinutes, formatMinutes)
+    : { value: minutes > 0 ? formatMinutes(minutes) : t('common.none') };
+
   return (
     <Column gap="sm">
       <StatTiles>
-        <StatTile label={t('plans.time')} {...figure(workoutMinutes, formatMinutes)} />
+        <StatTile label={t('plans.time')} {...time} />
         {log.sets.length > 0 && (
           <StatTile
             edge="teal"

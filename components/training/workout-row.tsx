@@ -39,7 +39,12 @@ export const logTitle = (log: Stored<'workoutLog'>): string =>
 
 export function logFacts(log: Stored<'workoutLog'>): string {
   const sets = log.sets.filter(wasDone).length;
-  return facts(formatMinutes(workoutMinutes(log)), sets > 0 && translate('training.sets', { count: sets }));
+  // An import whose timer was left running has no length.
+  const minutes = workoutMinutes(log);
+  return facts(
+    minutes > 0 && formatMinutes(minutes),
+    sets > 0 && translate('training.sets', { count: sets }),
+  );
 }
 
 function LogMarks({ log }: { log: Stored<'workoutLog'> }): ReactNode {

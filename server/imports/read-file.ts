@@ -7,7 +7,7 @@ import { cronometer, myFitnessPal } from './readers/meals';
 import { strong } from './readers/strong';
 import { isTcx, readTcx } from './readers/tcx';
 import { weights } from './readers/weights';
-import { findHeader, readTable } from './table/table';
+import { findHeader, openTable } from './table/table';
 
 /** Weigh-ins go last, as they ask the least of a header. */
 const TABLE_FORMATS = [strong, hevy, cronometer, myFitnessPal, weights];
@@ -40,7 +40,7 @@ async function readInto(
     return 'tcx';
   }
   const start = findHeader(text, TABLE_FORMATS) ?? refuse('unknownFormat', 'file');
-  await start.read(await readTable(text, start), answers, findings);
+  await start.read(await openTable(text, start), answers, findings);
   return start.format;
 }
 

@@ -67,6 +67,7 @@ export function equivalentsOf(
   intake: Intake | undefined,
   exercises: ExerciseLookup,
 ): Exercise[] {
+  if (exercise.isOwn) return [];
   const open = [...exercises.values()].filter(
     (other) => other.pattern === exercise.pattern && isOpenTo(other, intake),
   );

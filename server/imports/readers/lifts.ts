@@ -43,6 +43,8 @@ export const exerciseIn = (row: Row, columns: SetColumns): string =>
 
 export function setReader(table: Table, columns: SetColumns, answers: FileAnswers): (row: Row) => NamedSet {
   const readAmount = amountReader(table);
+  // Sets share one copy of each name, of which a long history has hundreds of thousands.
+  const names = new Map<string, string>();
   return (row) => {
     const cell = (name: keyof SetColumns): string => cellOf(row, columns[name]);
     const label = cell('setType');
@@ -66,7 +68,9 @@ export function setReader(table: Table, columns: SetColumns, answers: FileAnswer
       durationSec,
       distanceM,
     });
-    return { ...set, exercise: exerciseIn(row, columns) };
+    const name = exerciseIn(row, columns);
+    if (!names.has(name)) names.set(name, name);
+    return { exercise: names.get(name) ?? name, ...set };
   };
 }
 

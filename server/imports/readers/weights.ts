@@ -47,18 +47,21 @@ function weightIn(row: Row, columns: Columns, readAmount: ReadAmount, answers: F
   return toKg(amount.value * POUNDS_PER_STONE, 'lb');
 }
 
-function requireOnePerson({ header, rows }: Table): void {
-  const column = header.find(PEOPLE);
-  if (column && new Set(rows.map((row) => cellOf(row, column)).filter(Boolean)).size > 1)
-    refuse('severalPeople', 'file');
-}
+const isHeader = ({ cells }: Row): boolean =>
+  !cells.some((cell) => /\d/.test(cell)) && new Header(cells).find(DATES) !== undefined;
 
-/** Some exports hold several tables, one under another. The next starts at a header, which has no digits. */
-function endOfTable({ rows }: Table): number {
-  const isHeader = ({ cells }: Row): boolean =>
-    !cells.some((cell) => /\d/.test(cell)) && new Header(cells).find(DATES) !== undefined;
-  const next = rows.findIndex(isHeader);
-  return next < 0 ? rows.length : next;
+/** Some exports hold several tables, one under another. Only the first is of weights. */
+function firstOf(whole: Table, onNext: (line: number) => void): Table {
+  function scan(visit: (row: Row) => void): Promise<void> {
+    let isOver = false;
+    return whole.scan((row) => {
+      if (isOver) return;
+      isOver = isHeader(row);
+      if (isOver) onNext(row.line);
+      else visit(row);
+    });
+  }
+  return { ...whole, scan };
 }
 
 export const weights: TableFormat = {
@@ -68,17 +71,20 @@ export const weights: TableFormat = {
     const dated = header.find(DATES) ?? timed;
     const weight = header.find(WEIGHTS);
     if (!dated || !weight || header.find(OTHER_LOGS)) return undefined;
+    const named = header.find(PEOPLE);
     const columns = { weight, unit: header.find('unit units weightunit einheit') };
 
     return async (whole, answers, findings) => {
-      const end = endOfTable(whole);
-      const table = { ...whole, rows: whole.rows.slice(0, end) };
-      requireOnePerson(table);
+      let nextTableAt = 0;
+      const table = firstOf(whole, (line) => (nextTableAt = line));
+      const people = new Set<string>();
       const readMoment = await momentReader(table, dated, answers);
       const readAmount = amountReader(table);
       // Garmin puts a date on a row of its own, with that day's times under it.
       let heading: IsoDate | undefined;
       await eachRow(table, findings, (row) => {
+        const person = cellOf(row, named).toLowerCase();
+        if (person && people.add(person).size > 1) refuse('severalPeople', 'file');
         const cell = cellOf(row, dated);
         const isHeading = dated === timed && cell !== '' && !cellOf(row, weight) && !/^\d+:\d/.test(cell);
         if (isHeading) heading = undefined;
@@ -90,8 +96,7 @@ export const weights: TableFormat = {
         const weightKg = weightIn(row, columns, readAmount, answers);
         findings.found.push({ line: row.line, id, entry: { type: 'measurement', at, weightKg } });
       });
-      const other = whole.rows[end];
-      if (other) findings.attempt(other.line, () => refuse('anotherTable'));
+      if (nextTableAt) findings.attempt(nextTableAt, () => refuse('anotherTable'));
     };
   },
 };

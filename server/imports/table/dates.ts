@@ -1,12 +1,10 @@
 import type { IsoDate } from '@/domain/calendar';
 import type { DateOrder, FileAnswers } from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
-import { eachPaced } from '../pace';
 import { meaningOf } from './date-words';
-import { plainWords } from './header';
+import { plainWords, type Column } from './header';
 import { unreadable } from './numbers';
-import { cellOf, type Table } from './table';
-import type { Column } from './header';
+import { cellOf, type Row, type Table } from './table';
 
 const CLOCK =
   /(?:T|\b)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.? ?m\b\.?)?\s?(?:(?:UTC|GMT)?([+-]\d\d):?(\d\d)?|(Z|UTC|GMT))?/i;
@@ -71,20 +69,22 @@ function split(cell: string): { clock: string[] | null; rest: string } {
   return { clock: CLOCK.exec(text), rest: text.replace(CLOCK, ' ').trim() };
 }
 
-/** The order that the file's own dates show, such as by a 17th, or else the one that she chose. */
-async function orderOf(table: Table, column: Column, { dateOrder }: FileAnswers): Promise<DateOrder> {
+/** The order that the file's own dates show, such as by a 17th. Undefined if they show neither, or both. */
+async function orderShown(table: Table, column: Column): Promise<DateOrder | undefined> {
   const shown = new Set<DateOrder>();
   let [matters, last] = [false, ''];
-  await eachPaced(table.rows, (row) => {
+  function inspect(row: Row): void {
     const cell = cellOf(row, column);
     if (cell === last || /^\d{4}/.test(cell)) return;
-    const { dmy, mdy } = readingsOf(split((last = cell)).rest);
-    if (dmy && mdy) matters ||= dmy !== mdy;
-    else if (dmy || mdy) shown.add(dmy ? 'dmy' : 'mdy');
-  });
-  const [only, other] = shown;
-  if (only && !other) return only;
-  return dateOrder ?? (matters || other ? refuse('needsDateOrder', 'file') : 'dmy');
+    last = cell;
+    const { dmy, mdy } = readingsOf(split(cell).rest);
+    matters ||= dmy !== mdy;
+    if (!dmy !== !mdy) shown.add(dmy ? 'dmy' : 'mdy');
+  }
+  table.sample.forEach(inspect);
+  // Most files spell their dates so that order never comes into it, and are spared this pass.
+  if (matters) await table.scan(inspect);
+  return shown.size === 1 ? [...shown][0] : undefined;
 }
 
 /** Either part may be missing. A time keeps its offset, if it has one. */
@@ -98,14 +98,16 @@ export async function momentReader(
   column: Column,
   answers: FileAnswers,
 ): Promise<(cell: string) => Moment> {
-  const order = await orderOf(table, column, answers);
+  const order = (await orderShown(table, column)) ?? answers.dateOrder;
+  const choose = (readings: Readings): IsoDate | undefined =>
+    order || readings.dmy === readings.mdy ? readings[order ?? 'dmy'] : refuse('needsDateOrder', 'file');
   // Rows come in runs of the same start or end.
   const recent = new Map<string, Moment>();
   function read(cell: string): Moment {
     const { clock, rest } = split(cell);
     const fail = (): never => unreadable('unreadableDate', 'date', cell);
     return {
-      date: rest ? (readingsOf(rest)[order] ?? fail()) : undefined,
+      date: rest ? (choose(readingsOf(rest)) ?? fail()) : undefined,
       time: clock ? (timeOf(clock) ?? fail()) : undefined,
     };
   }

@@ -10,12 +10,11 @@ const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED = /^([1-9]\d{0,2}(?:([.,' ])\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 /** "1,200" is 1200 in London and 1.2 in Berlin. */
 const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const ROWS_SAMPLED = 2000;
 
 /** The decimal mark that the table's other numbers use, if they agree on one. */
-function decimalMarkOf({ rows, delimiter }: Table): Mark | undefined {
+function decimalMarkOf({ sample, delimiter }: Table): Mark | undefined {
   const marks = new Set<string>();
-  for (const { cells } of rows.slice(0, ROWS_SAMPLED)) {
+  for (const { cells } of sample) {
     for (const cell of cells) {
       const mark = /^\d+([.,])\d+$/.exec(cell)?.[1];
       if (mark && !EITHER.test(cell)) marks.add(mark);

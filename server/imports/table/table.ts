@@ -1,10 +1,11 @@
 import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { MAX_FILE_LINES, type FileAnswers, type FileFormat } from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
 import type { Findings } from '../entries';
-import { eachPaced, piecesOf } from '../pace';
+import { piecesOf } from '../pace';
 import { Header, type Column } from './header';
 
 export interface Row {
@@ -15,8 +16,10 @@ export interface Row {
 export interface Table {
   header: Header;
   delimiter: string;
-  /** Those under the header that hold anything. */
-  rows: Row[];
+  /** The first rows, which show how the file writes its numbers and dates. */
+  sample: Row[];
+  /** Visits every row under the header that holds anything. */
+  scan(visit: (row: Row) => void): Promise<void>;
 }
 
 export interface TableFormat {
@@ -31,6 +34,7 @@ export interface TableFormat {
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEAD_LENGTH = 16_384;
 const MOST_ROWS_ABOVE_HEADER = 30;
+const ROWS_SAMPLED = 500;
 const MOST_ROW_LENGTH = 20_000;
 
 const OPTIONS: Options = {
@@ -62,30 +66,58 @@ export function findHeader(text: string, formats: readonly TableFormat[]) {
 
 const breaksIn = (cell: string): number => cell.match(/\r\n?|\n/g)?.length ?? 0;
 
-export async function readTable(
+type Start = NonNullable<ReturnType<typeof findHeader>>;
+
+/** Rows are handed over as they are parsed and never kept, since they take many times the room of their text. */
+async function scan(
   text: string,
-  { header, titles, delimiter, position }: NonNullable<ReturnType<typeof findHeader>>,
-): Promise<Table> {
-  const rows: Row[] = [];
-  let [line, seen] = [1, 0];
-  const parser = parse({ ...OPTIONS, delimiter }).on('data', (record: string[]) => {
-    const cells = record.map((cell) => cell.trim());
-    // Exports that were joined end to end repeat the header.
-    const isRow = seen++ > position && cells.some(Boolean) && cells.some((cell, at) => cell !== titles[at]);
-    if (isRow) rows.push({ line, cells });
-    line += 1 + breaksIn(record.join());
-  });
+  { titles, delimiter, position }: Start,
+  visit: (row: Row) => void,
+  most = Infinity,
+): Promise<void> {
+  let [line, seen, visited] = [1, 0, 0];
+  const records: string[][] = [];
+  const parser = parse({ ...OPTIONS, delimiter }).on('data', (record: string[]) => records.push(record));
   const parsed = finished(parser).then(
     () => true,
     () => false,
   );
-  await eachPaced(piecesOf(text), (piece) => {
+  function drain(): void {
+    for (const record of records.splice(0)) {
+      const cells = record.map((cell) => cell.trim());
+      // Exports that were joined end to end repeat the header.
+      const isRow = seen++ > position && cells.some(Boolean) && cells.some((cell, at) => cell !== titles[at]);
+      if (isRow) {
+        visited++;
+        visit({ line, cells });
+      }
+      line += 1 + breaksIn(record.join());
+    }
     if (line > MAX_FILE_LINES) refuse('fileTooLong', 'file', { max: MAX_FILE_LINES });
-    if (parser.writable) parser.write(piece);
-  });
+  }
+
+  for (const piece of piecesOf(text)) {
+    if (!parser.writable) break;
+    parser.write(piece);
+    await setImmediate();
+    drain();
+    if (visited >= most) return;
+  }
   parser.end();
-  if (!(await parsed)) refuse('unclosedQuote', 'file', { line });
-  return { header, delimiter, rows };
+  const isWhole = await parsed;
+  drain();
+  if (!isWhole) refuse('unclosedQuote', 'file', { line });
+}
+
+export async function openTable(text: string, start: Start): Promise<Table> {
+  const sample: Row[] = [];
+  await scan(text, start, (row) => sample.push(row), ROWS_SAMPLED);
+  return {
+    header: start.header,
+    delimiter: start.delimiter,
+    sample,
+    scan: (visit) => scan(text, start, visit),
+  };
 }
 
 // What apps and people put where there is no value.
@@ -99,12 +131,12 @@ export function cellOf({ cells }: Row, column: Column | undefined): string {
 
 /** Reads each row in turn. One that cannot be read is skipped, and reported by its line. */
 export function eachRow(
-  { header, rows }: Table,
+  { header, scan }: Table,
   findings: Findings,
   read: (row: Row) => void,
 ): Promise<void> {
   const width = header.columns.length;
-  return eachPaced(rows, (row) =>
+  return scan((row) =>
     findings.attempt(row.line, () => {
       // An unquoted separator, such as a decimal comma, has pushed its cells out of their columns.
       if (row.cells.findLastIndex(Boolean) >= width) refuse('extraCells');

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { remembered } from './collections';
 
 /** A local calendar date, `YYYY-MM-DD`. Dates compare correctly as text. */
 export type IsoDate = string;
@@ -8,13 +9,11 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** Days since 1970. Date arithmetic runs on these, so no clock change can affect it. */
-export function dayNumber(date: IsoDate): number {
-  return Date.parse(date) / DAY_MS;
-}
+export const dayNumber = remembered((date: IsoDate): number => Date.parse(date) / DAY_MS);
 
-export function dateOfDay(day: number): IsoDate {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
-}
+export const dateOfDay = remembered((day: number): IsoDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function addDays(date: IsoDate, days: number): IsoDate {
   return dateOfDay(dayNumber(date) + days);
@@ -42,7 +41,8 @@ export const startOfMonth = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`
 
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(date: IsoDate): number {
-  return new Date(date).getUTCDay() || 7;
+  // Day 0 was a Thursday.
+  return (((dayNumber(date) % 7) + 10) % 7) + 1;
 }
 
 export function startOfWeek(date: IsoDate, weekStart: number): IsoDate {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useBadges, useExercises } from '@/context/catalogues';
 import { BADGE_EVIDENCE, evaluateBadges, type BadgeStanding, type Memory } from '@/domain/badges/evaluate';
 import { useHistory } from './use-history';
@@ -15,5 +16,7 @@ export function useBadgeStandings(): BadgeStanding[] {
   const exercises = useExercises();
   const book = useRecordBook();
   const today = useToday();
-  return evaluateBadges(badges, { ...history, exercises, book, today }, memory);
+  // The press that saved a log is painted first.
+  const facts = useDeferredValue({ ...history, exercises, book, today });
+  return evaluateBadges(badges, facts, memory);
 }

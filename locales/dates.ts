@@ -1,5 +1,6 @@
 import { DateTime, Info } from 'luxon';
 import type { IsoDate } from '@/domain/calendar';
+import { remembered } from '@/domain/collections';
 
 const PATTERNS = {
   full: 'd MMMM yyyy',
@@ -14,9 +15,13 @@ const PATTERNS = {
   day: 'd',
 };
 
-export function formatDate(date: IsoDate, style: keyof typeof PATTERNS): string {
-  return DateTime.fromISO(date, { zone: 'utc' }).toFormat(PATTERNS[style]);
-}
+type Style = keyof typeof PATTERNS;
+
+const formatterOf = remembered((style: Style) =>
+  remembered((date: IsoDate) => DateTime.fromISO(date, { zone: 'utc' }).toFormat(PATTERNS[style])),
+);
+
+export const formatDate = (date: IsoDate, style: Style): string => formatterOf(style)(date);
 
 /** 1 is Monday. */
 export function weekdayName(weekday: number, length: 'long' | 'short'): string {

@@ -20,6 +20,10 @@ function toStored(version: Version): Stored<RecordType>[] {
 const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
+const sameValues = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length &&
+  a.every((item, index) => item === b[index] || JSON.stringify(item) === JSON.stringify(b[index]));
+
 function recordsSelector(
   type: RecordType,
 ): (state: Pick<AccountState, 'rows' | 'outbox'>) => Stored<RecordType>[] {
@@ -34,6 +38,8 @@ function recordsSelector(
       for (const write of pending) versions[write.id] = write;
       return Object.values(versions).flatMap(toStored);
     },
+    // The server's confirmation of a write changes nothing on screen, so nothing is worked out again for it.
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameValues } },
   );
 }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { AllUnread } from '@/components/unread-badge';
 import type { MeetingRoutes, MemberRoutes, MemberTabs } from '@/constants/routes';
 import { ExerciseScreen } from '../library/exercise-screen';
@@ -29,7 +30,7 @@ import { SummaryScreen } from './player/summary-screen';
 import { useTimerAlert } from './player/use-timer-alert';
 import { ProgressScreen } from './progress/progress-screen';
 import { ReminderBar, ReminderTaps } from './reminders/reminder-bar';
-import { RemindersProvider } from './reminders/reminders';
+import { Reminders } from './reminders/reminders';
 import { RemindersScreen } from './reminders/reminders-screen';
 import { TodayScreen } from './today/today-screen';
 
@@ -93,9 +94,12 @@ function TimerAlert(): null {
 
 export function MemberNavigator(): ReactNode {
   return (
-    <RemindersProvider>
+    <>
       <TimerAlert />
       <Navigator />
-    </RemindersProvider>
+      <AfterPaint>
+        <Reminders />
+      </AfterPaint>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { remembered } from '../collections';
 import type { WithId } from '../records/definition';
 import { oldestFirst, wasDone, type LoggedSet, type WorkoutLog } from './workout-log';
 
@@ -7,12 +8,29 @@ export interface Session {
   sets: LoggedSet[];
 }
 
+type Logs = readonly WithId<WorkoutLog>[];
+
+/** For each exercise, the workouts with a set, a note or pain for it, newest first. */
+const mentionsIn = remembered((logs: Logs) => {
+  const mentions = new Map<string, WithId<WorkoutLog>[]>();
+  for (const log of oldestFirst(logs).reverse()) {
+    const add = (exerciseId: string): void => {
+      const found = mentions.get(exerciseId);
+      if (!found) mentions.set(exerciseId, [log]);
+      else if (found.at(-1) !== log) found.push(log);
+    };
+    for (const { exerciseId } of [...log.sets, ...log.notes]) add(exerciseId);
+    log.painIn.forEach(add);
+  }
+  return mentions;
+}, new WeakMap());
+
 /** Newest first. It follows the exercise, wherever that stood in a plan. */
-export function sessionsOf(logs: readonly WithId<WorkoutLog>[], exerciseId: string): Session[] {
+export function sessionsOf(logs: Logs, exerciseId: string): Session[] {
   const isMatch = (set: LoggedSet): boolean => set.exerciseId === exerciseId && wasDone(set);
-  return oldestFirst(logs.filter(({ sets }) => sets.some(isMatch)))
-    .reverse()
-    .map((log) => ({ log, sets: log.sets.filter(isMatch) }));
+  return (mentionsIn(logs).get(exerciseId) ?? [])
+    .map((log) => ({ log, sets: log.sets.filter(isMatch) }))
+    .filter(({ sets }) => sets.length > 0);
 }
 
 /** The sessions that count as "last time", with their full-effort sets only. An easier week does not. */
@@ -27,11 +45,6 @@ export function fullSessions(sessions: readonly Session[], most: number): Sessio
 }
 
 /** The latest workout with anything to say about an exercise. Pain may be the reason that it has no sets. */
-export function lastMention(logs: readonly WithId<WorkoutLog>[], exerciseId: string): WorkoutLog | undefined {
-  const isThis = (part: { exerciseId: string }): boolean => part.exerciseId === exerciseId;
-  return oldestFirst(
-    logs.filter(
-      ({ sets, notes, painIn }) => sets.some(isThis) || notes.some(isThis) || painIn.includes(exerciseId),
-    ),
-  ).at(-1);
+export function lastMention(logs: Logs, exerciseId: string): WorkoutLog | undefined {
+  return mentionsIn(logs).get(exerciseId)?.[0];
 }

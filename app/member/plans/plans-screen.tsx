@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { HistoryList } from '@/components/training/history-list';
@@ -20,6 +20,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
   const navigation = useNavigation();
   const hasPlans = useRecords('plan').length > 0;
   const view = VIEWS.find((known) => known === route.params?.view) ?? (hasPlans ? 'week' : 'plans');
+  const shown = useDeferredValue(view);
   const noPlan = (
     <>
       <NoPlan />
@@ -29,7 +30,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
   return (
     <Screen
       title={t('tabs.Plans')}
-      scrolls={view !== 'history'}
+      scrolls={shown !== 'history'}
       actions={
         <>
           <IconButton
@@ -41,7 +42,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
           <OtherWorkoutButton short />
         </>
       }
-      scrollKey={view}
+      scrollKey={shown}
       pinned={
         <Segmented
           label={t('tabs.Plans')}
@@ -51,9 +52,9 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
         />
       }
     >
-      {view === 'week' && <WeekView />}
-      {view === 'plans' && <PlanList whenNone={noPlan} />}
-      {view === 'history' && <HistoryList />}
+      {shown === 'week' && <WeekView />}
+      {shown === 'plans' && <PlanList whenNone={noPlan} />}
+      {shown === 'history' && <HistoryList />}
       <BadgeCelebration />
     </Screen>
   );

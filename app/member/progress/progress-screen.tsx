@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
@@ -14,12 +14,14 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
   const [weighing, setWeighing] = useState(false);
   const wanted = route.params?.view;
   const view = wanted && Object.hasOwn(PROGRESS_VIEWS, wanted) ? wanted : 'goals';
-  const { Panel, isList } = PROGRESS_VIEWS[view];
+  // The switch answers at once, and the view follows.
+  const shown = useDeferredValue(view);
+  const { Panel, isList } = PROGRESS_VIEWS[shown];
   return (
     <Screen
       title={t('tabs.Progress')}
       scrolls={!isList}
-      scrollKey={view}
+      scrollKey={shown}
       actions={<Button compact icon="add" title={t('body.weighIn')} onPress={() => setWeighing(true)} />}
       pinned={
         <ProgressSwitch

@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '@/components/ui/bar';
 import { useAccount, useAccountState } from '@/context/account';
 import { useRun } from '@/hooks/use-action';
 import { notifier } from '@/services/notifier';
 import type { Reminder } from '@/services/notifier-types';
-import { DueReminders } from './reminders';
+import { dueReminders } from './reminders';
 
 const MOST_REMEMBERED = 20;
 
@@ -21,7 +21,8 @@ export function ReminderBar(): ReactNode {
   const { store } = useAccount();
   const seen = useAccountState(({ drafts }) => drafts.seenReminders);
   const training = useAccountState(({ drafts }) => drafts.workout !== undefined);
-  const reminder = use(DueReminders).find((due) => !seen?.includes(keyOf(due)));
+  const due = useSyncExternalStore(dueReminders.subscribe, dueReminders.get);
+  const reminder = due.find((each) => !seen?.includes(keyOf(each)));
   const inRoom = useRoute().name === 'Room';
   if (!reminder || training || inRoom) return null;
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localTime } from '@/domain/calendar';
 import { spanOf } from '@/domain/meetings/meeting';
@@ -29,7 +30,7 @@ function useWorkouts(): Announced[] {
 function useHabits(): Announced[] {
   const { t } = useTranslation();
   const daily = { today: useToday(), time: useReminderPrefs().habitTime, timeZone: useProfile().timeZone };
-  return upcomingHabits(useHistory(['habit', 'habitLog']), daily).map((day) => ({
+  return upcomingHabits(useDeferredValue(useHistory(['habit', 'habitLog'])), daily).map((day) => ({
     ...day,
     title: t('reminders.habitsTitle'),
     body: t('reminders.habitsBody'),

@@ -6,6 +6,7 @@ import { loadCharts } from '@/components/charts/chart';
 import { CelebrationCard } from '@/components/goals/celebration-card';
 import { ActiveGoals } from '@/components/goals/goal-panel';
 import { WeightNotes } from '@/components/goals/weight-notes';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Screen } from '@/components/ui/screen';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { weighInsOf } from '@/domain/body/measurement';
@@ -74,10 +75,12 @@ export function TodayScreen(): ReactNode {
       <MealsCard />
       <HabitChecklist />
       <ActiveGoals />
-      <RecentComments since={since} />
-      <NewBadges since={since} />
-      <OtherWorkoutButton />
-      <BadgeCelebration />
+      <AfterPaint>
+        <RecentComments since={since} />
+        <NewBadges since={since} />
+        <OtherWorkoutButton />
+        <BadgeCelebration />
+      </AfterPaint>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { daysBetween } from '../../calendar';
-import type { Stored } from '../../records/history';
+import { remembered } from '../../collections';
+import type { History } from '../../records/history';
 import { volumeKg } from '../../training/overview';
 import type { RecordKind } from '../../training/personal-records';
 import { countsAsWorkout, oldestFirst, workoutMinutes } from '../../training/workout-log';
@@ -11,15 +12,11 @@ export const BREAK_DAYS = 14;
 // Past this, it is more often a timer left running.
 export const MOST_MINUTES_COUNTED = 6 * 60;
 
-type Workout = Stored<'workoutLog'>;
-const counted = new WeakMap<readonly Workout[], Workout[]>();
-
 /** Those that count, oldest first. Most measures start here, so one list is sorted once. */
-export function workoutsOf(logs: readonly Workout[]): readonly Workout[] {
-  const workouts = counted.get(logs) ?? oldestFirst(logs.filter(countsAsWorkout));
-  counted.set(logs, workouts);
-  return workouts;
-}
+export const workoutsOf = remembered(
+  (logs: History['workoutLog']): History['workoutLog'] => oldestFirst(logs.filter(countsAsWorkout)),
+  new WeakMap(),
+);
 
 export const workouts = reader(['workoutLog'], ({ workoutLog }) => tally(workoutsOf(workoutLog)));
 

@@ -1,4 +1,4 @@
-import { createContext, useEffect, type ReactNode } from 'react';
+import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
 import { planReminders } from '@/domain/reminders/plan';
 import { useProfile } from '@/hooks/use-history';
@@ -6,18 +6,18 @@ import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useNow } from '@/hooks/use-now';
 import { notifier } from '@/services/notifier';
 import type { Reminder } from '@/services/notifier-types';
+import { observable } from '@/services/observable';
 import { replaceReminders } from '@/services/reminders';
 import { useReminderPrefs, useUpcoming } from './use-upcoming';
 
 /** The reminders that the app has to show itself, newest first. */
-export const DueReminders = createContext<readonly Reminder[]>([]);
-const NONE: readonly Reminder[] = [];
+export const dueReminders = observable<readonly Reminder[]>([]);
 
 // Each is tried again when the list next changes, or the app next opens.
 const ignore = (): void => undefined;
 
 /** Keeps the device's notifications in step with what is coming up, or without permission stands in for them. */
-export function RemindersProvider({ children }: { children: ReactNode }): ReactNode {
+export function Reminders(): null {
   const { api } = useAccount();
   const { permission } = useNotificationPermission();
   const allowed = permission === 'granted';
@@ -41,5 +41,10 @@ export function RemindersProvider({ children }: { children: ReactNode }): ReactN
   }, [allowed, api]);
 
   const showsItself = permission !== undefined && !allowed && due.length > 0;
-  return <DueReminders value={showsItself ? due : NONE}>{children}</DueReminders>;
+  useEffect(() => {
+    if (!showsItself) return;
+    dueReminders.set(due);
+    return () => dueReminders.set([]);
+  }, [showsItself, due]);
+  return null;
 }

@@ -28,6 +28,8 @@ export const loggedSetSchema = z.object({
 });
 export type LoggedSet = z.output<typeof loggedSetSchema>;
 
+export const MAX_LOGGED_SETS = 600;
+export const MAX_NOTES = 100;
 export const MAX_NOTE_LENGTH = 300;
 export const EFFORTS = ['veryEasy', 'easy', 'right', 'hard', 'tooHard'] as const;
 
@@ -36,7 +38,7 @@ export const workoutLogSchema = z.object({
   startedAt: instant,
   endedAt: instant,
   source: z.enum(['app', 'watch', 'import']).default('app'),
-  sets: z.array(loggedSetSchema).max(600).default([]),
+  sets: z.array(loggedSetSchema).max(MAX_LOGGED_SETS).default([]),
   caloriesKcal: orNull(amount({ min: 0, max: 20_000 })),
   externalId: orNull(text(200)),
   date: isoDate.optional().describe("Defaults to the date of `startedAt` in the member's time zone."),
@@ -51,7 +53,7 @@ export const workoutLogSchema = z.object({
   painIn: z.array(id).max(100).default([]).describe('The exercises that hurt.'),
   notes: z
     .array(z.object({ exerciseId: id, text: text(MAX_NOTE_LENGTH) }))
-    .max(100)
+    .max(MAX_NOTES)
     .default([]),
 });
 type WorkoutLogInput = z.output<typeof workoutLogSchema>;

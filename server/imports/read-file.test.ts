@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { fitFile, lines, STRONG_HEADER, TCX_RUN } from '@/test/imports';
+import { fitFile, lines, STRONG_HEADER, strongFile, TCX_RUN } from '@/test/imports';
 import { readFile } from './read-file';
 
 async function read(content, answers = {}) {
@@ -59,6 +59,13 @@ describe('Strong', () => {
       format: 'strong',
       entries: [{ seconds, sets: [{ exercise: 'Remo', type: 'failure', weightKg: 12, reps: 9 }] }],
     });
+  });
+
+  test('skips the sets of one workout that are past the limit, and keeps the rest', async () => {
+    const { entries, skipped } = await read(
+      strongFile(...Array(601).fill(['2027-01-04 07:00', 'Row', 10, 5])),
+    );
+    expect([entries[0].sets.length, skipped]).toEqual([600, [[602, 'tooMany']]]);
   });
 
   test('a unit that the file states wins over hers', async () => {
@@ -122,6 +129,11 @@ describe('weigh-ins', () => {
     expect((await read(`${open}19/03/2027,79`, { dateOrder: 'mdy' })).entries[0].at).toMatch(/^2027-03-05/);
     expect(await refusal(`${open}19/03/2027,79\n03/20/2027,79`)).toMatchObject({ code: 'needsDateOrder' });
     expect(await refusal(lines('Date,kg', '03/03/2027,80'))).toBeUndefined();
+  });
+
+  test('have their date order settled by any row, however far down', async () => {
+    const file = `${lines('Date,kg', ...Array(3000).fill('05/03/2027,80'))}03/19/2027,79`;
+    expect((await read(file)).entries[0].at).toMatch(/^2027-05-03/);
   });
 
   test('in stone are read, unless pounds and a fraction cannot be told apart', async () => {

@@ -1,7 +1,13 @@
 import { HOUR_MS } from '@/domain/calendar';
 import type { FileAnswers } from '@/domain/imports/files';
 import { parse, refuse } from '@/domain/problem';
-import { loggedSetSchema, MAX_NOTE_LENGTH, type LoggedSet } from '@/domain/training/workout-log';
+import {
+  loggedSetSchema,
+  MAX_LOGGED_SETS,
+  MAX_NOTE_LENGTH,
+  MAX_NOTES,
+  type LoggedSet,
+} from '@/domain/training/workout-log';
 import { clipped, type Findings, type NamedSet, type WorkoutEntry } from '../entries';
 import { toTheMinute } from '../table/dates';
 import { plain, type Column } from '../table/header';
@@ -60,17 +66,20 @@ export function setReader(table: Table, columns: SetColumns, answers: FileAnswer
     const distanceM = distance?.value ? toMetres(distance.value, distanceUnit()) : null;
     const durationSec = Math.round(valueIn(readAmount(cell('seconds'), 'durationSec'), 'sec') ?? 0) || null;
     const reps = valueIn(readAmount(cell('reps'), 'reps'), undefined);
-    const set = parse(setSchema, {
+    const name = exerciseIn(row, columns);
+    if (!names.has(name)) names.set(name, name);
+    const set: NamedSet = {
+      exercise: names.get(name) ?? name,
       type: type ?? unreadable('unreadableCell', 'kind', label),
-      weightKg: weight?.value && toKg(weight.value, weightUnit()),
+      weightKg: weight && weight.value && toKg(weight.value, weightUnit()),
       // A 0 beside a time or distance only fills the cell.
       reps: reps || (durationSec || distanceM ? null : reps),
       durationSec,
       distanceM,
-    });
-    const name = exerciseIn(row, columns);
-    if (!names.has(name)) names.set(name, name);
-    return { exercise: names.get(name) ?? name, ...set };
+    };
+    // Checked here, so that a bad set costs its line and not its whole workout.
+    parse(setSchema, set);
+    return set;
   };
 }
 
@@ -86,6 +95,8 @@ export function workoutFinder(findings: Findings): (row: Row, details: WorkoutDe
   const workouts = new Map<string, WorkoutEntry>();
   return ({ line }, { start, title, seconds: readSeconds }) => {
     const known = workouts.get(start);
+    if (known && (known.sets.length >= MAX_LOGGED_SETS || known.notes.length >= MAX_NOTES))
+      refuse('tooMany', 'sets', { max: known.sets.length });
     if (known) return known;
     const seconds = readSeconds();
     const entry: WorkoutEntry = {

@@ -35,6 +35,30 @@ const CLOCK_READS = [
   'CallExpression[callee.object.name="DateTime"][callee.property.name=/^(local|utc)$/][arguments.length=0]',
 ];
 
+/** Node and Chromium have these, so no test would notice that a phone does not. */
+const NOT_IN_HERMES = [
+  ...['toSorted', 'formatToParts', 'toRelative', 'toRelativeCalendar', 'toHuman'].map((property) => ({
+    property,
+  })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try'],
+    RegExp: ['escape'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+];
+
 const READ_ALOUD_OR_SHOWN = [
   'accessibilityHint',
   'accessibilityLabel',
@@ -73,6 +97,25 @@ module.exports = defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/await-thenable': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: Object.keys(MAY_IMPORT).flatMap((folder) => (folder === 'server' ? [] : `${folder}/**`)),
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((use) => ({ ...use, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        'crypto',
+        'document',
+        'Iterator',
+        'localStorage',
+        'navigator',
+        'window',
+      ],
     },
   },
   {

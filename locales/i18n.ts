@@ -8,8 +8,9 @@ declare module 'i18next' {
   }
 }
 
-// Without a default, luxon asks Intl for the system locale on every call.
-Settings.defaultLocale = 'en-GB';
+// Only for this locale has luxon names of its own. For any other it asks Intl, and Hermes on iOS cannot name a month
+// or weekday that stands alone. The order of a date's parts is ours, in dates.ts.
+Settings.defaultLocale = 'en-US';
 
 export const i18n = createInstance();
 

@@ -28,14 +28,15 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes your progress photos, which only you and your coach can see.',
-        photosPermission: 'Choose progress photos, which only you and your coach can see.',
+        cameraPermission: 'The camera takes the photos that you add to your progress, a chat or a post.',
+        photosPermission: 'Choose photos to add to your progress, a chat or a post.',
         microphonePermission: false,
       },
     ],
     'expo-localization',
-    'expo-notifications',
-    'expo-secure-store',
+    // Android draws only an icon's outline, and the app's own would be a blank square.
+    ['expo-notifications', { icon: './assets/mark.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: PAGE }],

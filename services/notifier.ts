@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '@/locales/i18n';
+import { write } from './key-value-store';
 import type { Destination, Notifier } from './notifier-types';
+import { storage } from './storage';
 
 const CHANNEL_ID = 'reminders';
+const ASKED_KEY = 'asked-to-notify';
 
 // Otherwise nothing is shown or heard while the app is open, as it is all through a workout.
 Notifications.setNotificationHandler({
@@ -22,8 +25,17 @@ const ensureChannel = (): Promise<unknown> =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
+/** She may have skipped the question, or this may be a new phone. It is asked once, when it first matters. */
+async function mayNotify(): Promise<boolean> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return granted;
+  // Android reports "denied" before it has ever asked, so we have to remember.
+  return !(await storage.read(ASKED_KEY)).has(ASKED_KEY) && (await notifier.register()) === 'granted';
+}
+
 export const notifier: Notifier = {
   async register() {
+    await write(storage, [[ASKED_KEY, 'yes']]);
     await ensureChannel();
     return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
   },
@@ -33,10 +45,7 @@ export const notifier: Notifier = {
     return canAskAgain ? 'unasked' : 'denied';
   },
   async schedule({ id, at, title, body, opens }) {
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    // She may have skipped the question, or this may be a new phone. It is asked once, when it first matters.
-    const allowed = granted || (status === 'undetermined' && (await notifier.register()) === 'granted');
-    if (!allowed || at <= Date.now()) return;
+    if (!(await mayNotify()) || at <= Date.now()) return;
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,

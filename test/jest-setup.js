@@ -24,4 +24,8 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'weightlosscoaching' } },
 }));
 // On Android the picker demands its native half as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

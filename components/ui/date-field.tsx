@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,13 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   const boxes = useBoxStyles();
   const [open, setOpen] = useState(false);
   const shown = value ? formatDate(value, 'full') : t('common.choose');
+  const picker = {
+    mode: 'date' as const,
+    value: toDate(value || min || max) ?? new Date(),
+    minimumDate: toDate(min),
+    maximumDate: toDate(max),
+    onValueChange: (_event: unknown, date: Date) => onChange(DateTime.fromJSDate(date).toISODate() ?? value),
+  };
 
   return (
     <Field {...field}>
@@ -29,27 +36,17 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         style={[boxes.box, Boolean(field.error) && boxes.invalid]}
         onPress={() => {
           Keyboard.dismiss();
-          setOpen(!open);
+          // As a component, Android's dialog would go back to `value` whenever the form is drawn again.
+          if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+          else setOpen(!open);
         }}
       >
         <Text grow>{shown}</Text>
         <Icon name="calendar-outline" />
       </Touchable>
+      {/* It stays open, since iOS reports each turn of the month and year wheels as a choice. */}
       {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          themeVariant={scheme}
-          accentColor={colors.accentText}
-          value={toDate(value || min || max) ?? new Date()}
-          minimumDate={toDate(min)}
-          maximumDate={toDate(max)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(false);
-            onChange(DateTime.fromJSDate(date).toISODate() ?? value);
-          }}
-        />
+        <DateTimePicker {...picker} display="inline" themeVariant={scheme} accentColor={colors.accentText} />
       )}
     </Field>
   );

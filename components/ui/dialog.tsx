@@ -32,6 +32,7 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -7,6 +7,7 @@ import { ScreenChrome } from '@/context/screen-chrome';
 import { themedStyles } from '@/context/theme';
 import { IconButton } from './button';
 import { Column, Row } from './stack';
+import { SystemBack } from './system-back';
 import { Hint, Text } from './text';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
   subtitle?: string;
   /** Buttons at the end of the title row. */
   actions?: ReactNode;
-  /** Replaces the navigator's way back. */
+  /** Replaces the navigator's way back, and Android's Back button. */
   onBack?(): void;
   /** Stays in view under the title. */
   pinned?: ReactNode;
@@ -55,6 +56,7 @@ export function Screen(props: Props): ReactNode {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, frame]}>
+      {props.onBack && <SystemBack onPress={props.onBack} />}
       {(title || onBack) && !hero ? (
         <Row gap="sm" style={[column, styles.header]}>
           {onBack && (

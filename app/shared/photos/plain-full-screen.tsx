@@ -15,7 +15,7 @@ export interface FullScreenProps {
 export function PlainFullScreen({ uri, label, header, footer, onClose }: FullScreenProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Modal aria-label={label} onRequestClose={onClose}>
+    <Modal supportedOrientations={['portrait', 'landscape']} aria-label={label} onRequestClose={onClose}>
       <Column grow gap="none" style={{ backgroundColor: colors.page }}>
         {header}
         <Image

@@ -10,6 +10,12 @@ export function mergeMessages(held: readonly Message[], incoming: readonly Messa
   return [...all.values()].sort((a, b) => b.seq - a.seq);
 }
 
+/** The ids held that the newest page should have and lacks. A restored server has lost them, and reuses their `seq`. */
+export function lostFrom(held: readonly Message[], newestPage: readonly Message[]): string[] {
+  const [served, oldest] = [byId(newestPage), newestPage.at(-1)?.seq ?? 0];
+  return held.filter(({ id, seq }) => seq >= oldest && !served.has(id)).map(({ id }) => id);
+}
+
 /** The newest messages, back to the first gap. Paging on from there fills it. */
 export function unbroken(history: readonly Message[]): Message[] {
   const newest = history[0]?.seq ?? 0;

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { mergeMessages, unbroken, withReceipt } from '@/domain/chat/history';
+import { lostFrom, mergeMessages, unbroken, withReceipt } from '@/domain/chat/history';
 import type { Message, Receipt } from '@/domain/chat/message';
 import type { AccountApi } from '@/services/account-api';
 
@@ -21,8 +21,15 @@ export function createChatCache(queries: QueryClient, api: Pick<AccountApi, 'req
 
   async function fetchPage(threadId: string, after?: number): Promise<Message[]> {
     const path = `/threads/${threadId}/messages`;
+    const asked = held(threadId);
     const { items } = await api.request<{ items: Message[] }>('GET', path, undefined, { params: { after } });
-    return unbroken(mergeMessages(held(threadId), items));
+    const lost = after === undefined ? lostFrom(asked, items) : [];
+    return unbroken(
+      mergeMessages(
+        held(threadId).filter(({ id }) => !lost.includes(id)),
+        items,
+      ),
+    );
   }
 
   return {

@@ -35,7 +35,8 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>):
     for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
   }
   try {
-    const gzip = createGzip({ level: constants.Z_BEST_SPEED });
+    // Most of an archive is photos and video. This wins back their base64, in a third of the time of a search.
+    const gzip = createGzip({ strategy: constants.Z_HUFFMAN_ONLY });
     await pipeline(lines, gzip, createWriteStream(partial, { mode: 0o600 }));
     await moveIntoPlace(partial, path);
   } finally {

@@ -6,9 +6,11 @@ export interface Job<Payload> {
   run(services: Services, payload: Payload): Promise<void>;
   /** Defaults to retrying for ever. */
   maxAttempts?: number;
+  /** Asking again puts it off, so that it runs once after a burst and not throughout it. */
+  waitsForQuiet?: boolean;
 }
 
-/** Equal jobs merge into one row, which keeps the earlier time. */
+/** Equal jobs merge into one row, which keeps the earlier time unless the job waits for quiet. */
 export async function enqueue<Payload>(
   tx: Tx,
   job: Job<Payload>,
@@ -26,7 +28,7 @@ export async function enqueue<Payload>(
         attempts: 0,
         runAt: eb
           .case()
-          .when('job.runAt', '<', runAt)
+          .when('job.runAt', job.waitsForQuiet ? '>' : '<', runAt)
           .then(eb.ref('job.runAt'))
           .else(eb.ref('excluded.runAt'))
           .end(),

@@ -6,10 +6,10 @@ import { eventually, startServer } from '@/test/server';
 import { enqueue } from './queue';
 import { runJobs } from './runner';
 
-async function setUp(run, { workers = 1, maxAttempts } = {}) {
+async function setUp(run, { workers = 1, ...options } = {}) {
   const server = await startServer();
   const runs = [];
-  const job = { kind: 'test', maxAttempts, run: async (_, payload) => run(runs.push(payload)) };
+  const job = { kind: 'test', ...options, run: async (_, payload) => run(runs.push(payload)) };
   for (let started = 0; started < workers; started++) onTestFinished(runJobs(server.services, [job]));
   return {
     server,
@@ -67,4 +67,18 @@ test('a job that is asked for again while it runs, runs again', async () => {
   await ask('x');
   await server.settle();
   expect(runs).toEqual(['x', 'x']);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with waitsForQuiet %s, a job asked for twice has run %i times by its first time', async (waitsForQuiet, early) => {
+  const { server, runs, ask } = await setUp(() => undefined, { waitsForQuiet });
+  await ask('same', 900);
+  server.advance(800);
+  await ask('same', 1500);
+  await server.settle();
+  expect(runs).toHaveLength(early);
+  await server.settle();
+  expect(runs).toHaveLength(1);
 });

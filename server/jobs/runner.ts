@@ -82,7 +82,7 @@ function work(services: Services, job: Job<never>): () => Promise<void> {
       .where('version', '=', version)
       .executeTakeFirstOrThrow();
     // It was asked for again while it ran.
-    if (numDeletedRows === 0n) await release({ runAt: now() + 1 });
+    if (numDeletedRows === 0n) await release(job.waitsForQuiet ? {} : { runAt: now() + 1 });
   }
 
   async function drain(): Promise<void> {

@@ -1,7 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import { localDate } from '@/domain/calendar';
-import { goalProgress } from '@/domain/goals/progress';
-import { GOAL_EVIDENCE } from '@/domain/goals/readings';
 import { basisFrom, inForce } from '@/domain/nutrition/targets';
 import { keyedId } from '@/domain/records/admit';
 import type { RecordType } from '@/domain/records/history';
@@ -10,7 +8,8 @@ import { readHistory } from '../records/read';
 import { withRecords } from '../records/write';
 import type { Tx } from '../services';
 
-const SOURCES = ['profile', 'goal', 'measurement', 'intake', 'mealEntry'] as const;
+// A weigh-in counts only by changing a goal's status, which the derive job saves.
+const SOURCES = ['profile', 'goal', 'intake'] as const;
 const SETTLE_MS = 250;
 
 /** Saves what her automatic target rests on whenever that changes, so that past days keep the target that they had. */
@@ -19,12 +18,11 @@ export const targetBasisJob: Job<{ userId: string }> = {
   run: ({ transact }, { userId }) =>
     transact((tx) =>
       withRecords(tx, userId, async (records) => {
-        const history = await readHistory(tx.db, userId, [...GOAL_EVIDENCE, 'goal', 'intake', 'targetBasis']);
+        const history = await readHistory(tx.db, userId, [...SOURCES, 'targetBasis']);
         const [profile] = history.profile;
         if (!profile) return;
         const today = localDate(tx.now, profile.timeZone);
-        const goals = history.goal.map((goal) => ({ ...goal, ...goalProgress(goal, history, today) }));
-        const value = basisFrom(profile, goals, history.intake[0], today);
+        const value = basisFrom(profile, history.goal, history.intake[0], today);
         const held = inForce(history.targetBasis, today);
         if (held && isDeepStrictEqual(held, { ...value, id: held.id, date: held.date })) return;
         await records.put([{ type: 'targetBasis', id: keyedId('targetBasis', userId, value) ?? '', value }]);
@@ -32,9 +30,12 @@ export const targetBasisJob: Job<{ userId: string }> = {
     ),
 };
 
-/** Someone with no diary has no past days to keep. */
+/** Someone who has never logged a meal has no past days to keep, so the first basis comes with her first meal. */
 export async function keepBasisAfter(tx: Tx, userId: string, changed: readonly RecordType[]): Promise<void> {
-  if (!SOURCES.some((type) => changed.includes(type))) return;
-  const meal = tx.db.selectFrom('mealEntry').select('id').where('userId', '=', userId).limit(1);
-  if (await meal.executeTakeFirst()) await enqueue(tx, targetBasisJob, { userId }, SETTLE_MS);
+  const hasNewSource = SOURCES.some((type) => changed.includes(type));
+  const hasNewMeal = changed.includes('mealEntry');
+  if (!hasNewSource && !hasNewMeal) return;
+  const basis = tx.db.selectFrom('targetBasis').select('id').where('userId', '=', userId).limit(1);
+  if ((await basis.executeTakeFirst()) ? hasNewSource : hasNewMeal)
+    await enqueue(tx, targetBasisJob, { userId }, SETTLE_MS);
 }

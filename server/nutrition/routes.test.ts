@@ -61,3 +61,14 @@ test('what her target rests on is saved with her first meal, and again only when
     { date: addDays(TODAY, 2), hasLossGoal: false },
   ]);
 });
+
+test('reaching her weight goal changes what her target rests on', async () => {
+  const server = await startServer();
+  const member = await server.member();
+  await member.save('mealEntry', SAMPLES.mealEntry());
+  await server.settle();
+  await member.save('measurement', { date: TODAY, kind: 'weight', valueMetric: 79 });
+  await server.settle();
+  await server.settle();
+  expect(await valuesOf(member, 'targetBasis')).toMatchObject([{ date: TODAY, hasLossGoal: false }]);
+});

@@ -7,6 +7,7 @@ import { changedHighlights, saveHighlights } from '../badges/highlights';
 import { readBadges } from '../catalogue/queries';
 import type { Db } from '../db/schema';
 import { enqueue, type Job } from '../jobs/queue';
+import { keepBasisAfter } from '../nutrition/basis';
 import type { Services, Tx } from '../services';
 import { readRow } from './read';
 import { withRecords, type Change } from './write';
@@ -50,12 +51,14 @@ async function derive({ db, now, transact }: Services, userId: string): Promise<
       if (records.cursor !== account.cursor) return enqueue(tx, deriveJob, { userId });
       await records.put(changes);
       await saveHighlights(tx.db, highlights);
+      await keepBasisAfter(tx, userId, changes.map(({ type }) => type));
     }),
   );
 }
 
 export const deriveJob: Job<{ userId: string }> = {
   kind: 'derive',
+  waitsForQuiet: true,
   run: (services, { userId }) => derive(services, userId),
 };
 

@@ -21,7 +21,7 @@ function toWrite(
   const current = selectVersion(state, type, id);
   // A minor edit is one that the app makes by itself. It beats only the version that it was made from.
   const editedAt = Math.max(minor ? 0 : now, (current?.editedAt ?? 0) + 1);
-  const related = selectHistory(state, ['profile', ...typesReadBy(type)]) as History;
+  const related = selectHistory(state, ['profile', ...typesReadBy(type, current?.value ?? input)]) as History;
   const [profile] = related.profile;
   const value = admit(type, {
     userId,

@@ -17,6 +17,15 @@ export const GOAL_EVIDENCE = [
 ] as const;
 export type GoalEvidence = Pick<History, (typeof GOAL_EVIDENCE)[number]>;
 
+/** The part of that evidence from which each type of goal is read. */
+export const EVIDENCE_FOR: Record<Goal['type'], readonly (keyof GoalEvidence)[]> = {
+  weight: ['measurement'],
+  workoutsPerWeek: ['workoutLog', 'profile'],
+  habitStreak: ['habitLog'],
+  steps: ['stepCount'],
+  custom: ['measurement', 'goalEntry'],
+};
+
 /** A goal that is not yet saved has no id, and so no entries. */
 export type AnyGoal = Goal & { id?: string };
 

@@ -5,10 +5,12 @@ import { refuse } from '../problem';
 import { defineRecord, type WithId } from '../records/definition';
 import { goalSchema, type Goal, type GoalInput } from './goal';
 import { isOngoing, otherActiveWeightGoals, ownProgress } from './progress';
-import { GOAL_EVIDENCE, type GoalEvidence } from './readings';
+import { EVIDENCE_FOR, type GoalEvidence } from './readings';
 import { checkTargetWeight, judgeDeadline } from './safety';
 
 type Related = GoalEvidence & { goal: readonly WithId<Goal>[] };
+
+const typeOnly = goalSchema.pick({ type: true });
 
 const EDITABLE = ['target', 'deadline', 'title', 'habitId', 'repeats'] as const;
 
@@ -54,7 +56,10 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
   writer: 'owner',
   sharedWithCoach: true,
   references: { habitId: 'habit', startMeasurementId: 'measurement' },
-  reads: ['goal', ...GOAL_EVIDENCE],
+  reads(subject) {
+    const { data } = typeOnly.safeParse(subject);
+    return ['goal', ...(data ? EVIDENCE_FOR[data.type] : [])];
+  },
   shard: () => 'all',
   settle(input, { id, current, related, today, heightCm }) {
     const { type, startValue, startMeasurementId, startDate = today, maintains, girth } = current ?? input;

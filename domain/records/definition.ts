@@ -29,8 +29,8 @@ export interface RecordDefinition<Input, Value, Related = never> {
   key?: readonly string[];
   /** Groups rows for storage on the device. Without it they group by month. */
   shard?(value: Value): string;
-  /** The owner's other records that `settle` needs to see. */
-  reads?: readonly string[];
+  /** The owner's other records that `settle` needs to see. A function is given the stored value, or else the raw input. */
+  reads?: readonly string[] | ((subject: unknown) => readonly string[]);
   /** Applies the rules that a schema cannot, and gives the value to store. */
   settle(input: Input, context: WriteContext & { id: string; current?: Value; related: Related }): Value;
 }

@@ -57,6 +57,7 @@ export function isRecordType(name: string): name is RecordType {
   return Object.hasOwn(RECORDS, name);
 }
 
-export function typesReadBy(type: RecordType): RecordType[] {
-  return (RECORDS[type].reads ?? []).filter(isRecordType);
+export function typesReadBy(type: RecordType, subject: unknown): RecordType[] {
+  const { reads = [] } = RECORDS[type];
+  return (typeof reads === 'function' ? reads(subject) : reads).filter(isRecordType);
 }

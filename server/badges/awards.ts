@@ -15,7 +15,11 @@ export async function readBadgeFacts(
   userId: string,
   breathe?: () => Promise<void>,
 ): Promise<BadgeFacts> {
-  const history = await readHistory(db, userId, [...BADGE_EVIDENCE, 'userBadge'], breathe);
+  const history = await readHistory(db, userId, [...BADGE_EVIDENCE, 'userBadge'], {
+    // No badge looks at the exercises that were planned.
+    emptied: ['items', 'prescribed'],
+    afterEach: breathe,
+  });
   const exercises = await readExerciseKinds(db, userId);
   return {
     ...history,

@@ -72,13 +72,16 @@ test('a job that is asked for again while it runs, runs again', async () => {
 test.each([
   [false, 1],
   [true, 0],
-])('with waitsForQuiet %s, a job asked for twice has run %i times by its first time', async (waitsForQuiet, early) => {
-  const { server, runs, ask } = await setUp(() => undefined, { waitsForQuiet });
-  await ask('same', 900);
-  server.advance(800);
-  await ask('same', 1500);
-  await server.settle();
-  expect(runs).toHaveLength(early);
-  await server.settle();
-  expect(runs).toHaveLength(1);
-});
+])(
+  'with waitsForQuiet %s, a job asked for twice has run %i times by its first time',
+  async (waitsForQuiet, early) => {
+    const { server, runs, ask } = await setUp(() => undefined, { waitsForQuiet });
+    await ask('same', 900);
+    server.advance(800);
+    await ask('same', 1500);
+    await server.settle();
+    expect(runs).toHaveLength(early);
+    await server.settle();
+    expect(runs).toHaveLength(1);
+  },
+);

@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import { compareText } from '@/domain/calendar';
 import { byId } from '@/domain/collections';
 import type { Stored } from '@/domain/records/history';
 import { RECORD_TYPES } from '@/domain/records/registry';
@@ -35,10 +34,6 @@ const withInstants = (row: object): object =>
     ]),
   );
 
-const dateOf = (record: object): string => ('date' in record ? String(record.date) : '');
-const oldestFirst = <T extends object>(records: T[]): T[] =>
-  records.sort((a, b) => compareText(dateOf(a), dateOf(b)));
-
 /** A row for each set, with its exercise by name, since a workout's own row holds them only as JSON. */
 async function setRows({ db }: Services, logs: Stored<'workoutLog'>[]): Promise<object[]> {
   const exercises = byId(await readExercises(db));
@@ -64,11 +59,8 @@ async function* mediaFiles({ db, media }: Services, userId: string): AsyncGenera
 export async function* exportOf(services: Services, userId: string): AsyncGenerator<ZipEntry> {
   const { db } = services;
   yield { name: 'json/account.json', content: json(await readMe(db, userId)) };
-  for (const type of RECORD_TYPES) yield* filesFor(type, oldestFirst(await readAll(db, userId, type)));
-  yield* filesFor(
-    'workoutSet',
-    await setRows(services, oldestFirst(await readAll(db, userId, 'workoutLog'))),
-  );
+  for (const type of RECORD_TYPES) yield* filesFor(type, await readAll(db, userId, type));
+  yield* filesFor('workoutSet', await setRows(services, await readAll(db, userId, 'workoutLog')));
   for (const [table, read] of Object.entries(EXPORTED_TABLES)) {
     const rows: object[] = await read(db, userId).execute();
     yield* filesFor(table, rows.map(withInstants));

@@ -51,7 +51,11 @@ async function derive({ db, now, transact }: Services, userId: string): Promise<
       if (records.cursor !== account.cursor) return enqueue(tx, deriveJob, { userId });
       await records.put(changes);
       await saveHighlights(tx.db, highlights);
-      await keepBasisAfter(tx, userId, changes.map(({ type }) => type));
+      await keepBasisAfter(
+        tx,
+        userId,
+        changes.map(({ type }) => type),
+      );
     }),
   );
 }

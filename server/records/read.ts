@@ -1,4 +1,4 @@
-import { compareText } from '@/domain/calendar';
+import { sql } from 'kysely';
 import type { History, RecordType, RecordValues, Stored } from '@/domain/records/history';
 import type { Row } from '@/domain/sync';
 import type { Db } from '../db/schema';
@@ -8,22 +8,42 @@ export function toStored<T extends RecordType>(type: T, row: { id: string }): St
   return Object.assign(recordCodec(type).decode(row), { id: row.id });
 }
 
-export async function readAll<T extends RecordType>(db: Db, userId: string, type: T): Promise<Stored<T>[]> {
-  const table: RecordType = type;
-  const rows = await asRecordDb(db).selectFrom(table).selectAll().where('userId', '=', userId).execute();
-  return rows.map((row) => toStored(type, row)).sort((a, b) => compareText(a.id, b.id));
+export interface ReadOptions {
+  /** List fields that are read as empty, for a caller that would spend most of its time parsing them for nothing. */
+  emptied?: readonly string[];
+  /** Awaited after each type. */
+  afterEach?(): Promise<void>;
+}
+
+/** Logs come by date, as their index has them, which leaves little for a later sort to do. */
+export async function readAll<T extends RecordType>(
+  db: Db,
+  userId: string,
+  type: T,
+  { emptied = [] }: ReadOptions = {},
+): Promise<Stored<T>[]> {
+  const { fields } = recordCodec(type);
+  const rows = await asRecordDb(db)
+    .selectFrom(type as RecordType)
+    .select('id')
+    .select(fields.map((field) => (emptied.includes(field) ? sql.lit('[]') : sql.ref(field)).as(field)))
+    .where('userId', '=', userId)
+    .$if(fields.includes('date'), (logs) => logs.orderBy('date'))
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => toStored(type, row));
 }
 
 export async function readHistory<T extends RecordType>(
   db: Db,
   userId: string,
   types: readonly T[],
-  afterEach?: () => Promise<void>,
+  options: ReadOptions = {},
 ): Promise<Pick<History, T>> {
   const history: Partial<Record<T, unknown>> = {};
   for (const type of new Set(types)) {
-    history[type] = await readAll(db, userId, type);
-    await afterEach?.();
+    history[type] = await readAll(db, userId, type, options);
+    await options.afterEach?.();
   }
   return history as Pick<History, T>;
 }

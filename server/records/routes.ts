@@ -4,12 +4,12 @@ import { localDate } from '@/domain/calendar';
 import { id, isoDate } from '@/domain/fields';
 import { goalSchema } from '@/domain/goals/goal';
 import { goalProgress } from '@/domain/goals/progress';
-import { GOAL_EVIDENCE } from '@/domain/goals/readings';
+import { EVIDENCE_FOR } from '@/domain/goals/readings';
 import { RECORDS } from '@/domain/records/registry';
 import { listOf, pageOf, pageQuery, toPage } from '../http/paging';
 import { route, type Route } from '../http/route';
 import { rowSchema } from '../sync/schemas';
-import { readChanges, readHistory, toStored } from './read';
+import { readAll, readChanges, readHistory, toStored } from './read';
 import { asRecordDb } from './tables';
 
 const owned = { id, userId: id };
@@ -57,7 +57,12 @@ export const recordRoutes = [
       }),
     ),
     async handle({ services, params, query }) {
-      const history = await readHistory(services.db, params.id, ['goal', ...GOAL_EVIDENCE]);
+      const held = await readAll(services.db, params.id, 'goal');
+      const evidence = held.flatMap(({ type }) => EVIDENCE_FOR[type]);
+      const history = {
+        goal: held,
+        ...(await readHistory(services.db, params.id, ['profile', ...evidence])),
+      };
       const today = localDate(services.now(), history.profile[0]?.timeZone ?? 'UTC');
       const goals = history.goal.map((goal) => {
         const { start, ...progress } = goalProgress(goal, history, today);

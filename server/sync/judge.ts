@@ -46,7 +46,7 @@ export async function judge(
     const target = await ledgerEntry(db, reference.id);
     if (target?.userId !== userId || target.type !== reference.type) refuse('notFound', reference.field);
   }
-  const related = (await readHistory(db, userId, typesReadBy(type))) as History;
+  const related = (await readHistory(db, userId, typesReadBy(type, current?.value ?? input))) as History;
   const value = admit(type, {
     userId,
     id,

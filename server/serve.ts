@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/calendar';
 import { mailLinkJob } from './auth/links';
 import { serveSocket } from './events/socket';
 import { createApp } from './http/app';
+import { answerClientError } from './http/client-errors';
 import { stoppable } from './http/stoppable';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
@@ -56,6 +57,7 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
 
   const stopRequests = stoppable(server);
   server.on('request', createApp(services, ROUTES, webFolder));
+  server.on('clientError', answerClientError);
   const stopSocket = serveSocket(server, services);
   const stopJobs = runJobs(services, JOBS);
 

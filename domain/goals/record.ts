@@ -12,6 +12,9 @@ type Related = GoalEvidence & { goal: readonly WithId<Goal>[] };
 
 const typeOnly = goalSchema.pick({ type: true });
 
+/** Each is worked out afresh from her whole history after every log. */
+export const MAX_GOALS = 500;
+
 const EDITABLE = ['target', 'deadline', 'title', 'habitId', 'repeats'] as const;
 
 const COUNT_LIMITS: Partial<Record<Goal['type'], Limits>> = {
@@ -62,6 +65,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
   },
   shard: () => 'all',
   settle(input, { id, current, related, today, heightCm }) {
+    if (!current && related.goal.length >= MAX_GOALS) refuse('tooManyGoals', undefined, { max: MAX_GOALS });
     const { type, startValue, startMeasurementId, startDate = today, maintains, girth } = current ?? input;
     const value: Goal = {
       ...{ ...input, type, startValue, startMeasurementId, startDate },

@@ -4,6 +4,7 @@ import { refuse } from '../problem';
 import { defineRecord, refuseFuture, type WithId } from '../records/definition';
 
 export const MAX_DAILY_COUNT = 1000;
+export const MAX_HABITS = 500;
 const dailyTarget = whole(1, 50);
 
 export const habitSchema = z.object({
@@ -14,12 +15,17 @@ export const habitSchema = z.object({
 });
 export type Habit = z.output<typeof habitSchema>;
 
-export const habit = defineRecord<Habit>({
+export const habit = defineRecord<Habit, Habit, { habit: readonly WithId<Habit>[] }>({
   schema: habitSchema,
   writer: 'owner',
   sharedWithCoach: true,
   shard: () => 'all',
-  settle: (input) => input,
+  reads: ['habit'],
+  settle(input, { current, related }) {
+    if (!current && related.habit.length >= MAX_HABITS)
+      refuse('tooManyHabits', undefined, { max: MAX_HABITS });
+    return input;
+  },
 });
 
 export const habitLogSchema = z.object({

@@ -27,14 +27,14 @@ const MAX_PASSWORD_BYTES = 72;
 
 export const email = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
 
+const tooLong = failsWith('passwordTooLong', { max: MAX_PASSWORD_BYTES });
 const typedPassword = z
   .string()
+  // Normalising can shorten it, but takes minutes over a long run of accents.
+  .refine((password) => password.length <= 4 * MAX_PASSWORD_BYTES, tooLong)
   .normalize('NFC')
   .min(1)
-  .refine(
-    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
-    failsWith('passwordTooLong', { max: MAX_PASSWORD_BYTES }),
-  );
+  .refine((password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES, tooLong);
 const newPassword = typedPassword.min(MIN_PASSWORD_LENGTH);
 export const token = z.string().min(1).max(200);
 

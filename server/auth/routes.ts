@@ -67,6 +67,8 @@ export const authRoutes = [
     async handle(call) {
       const { services, body, request, limit } = call;
       await limit('password', `${body.email} ${request.ip}`);
+      await limit('loginFrom', request.ip);
+      await limit('loginTo', body.email);
       const known = services.db.selectFrom('account').select('passwordHash').where('email', '=', body.email);
       const { passwordHash = null } = (await known.executeTakeFirst()) ?? {};
       if (!(await services.passwords.verify(body.password, passwordHash))) refuse('wrongCredentials');

@@ -14,6 +14,7 @@ import * as communities from './migrations/011-communities';
 import * as imports from './migrations/012-imports';
 import * as devices from './migrations/013-devices';
 import * as rateLimits from './migrations/014-rate-limits';
+import * as recordBytes from './migrations/015-record-bytes';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-imports': imports,
   '013-devices': devices,
   '014-rate-limits': rateLimits,
+  '015-record-bytes': recordBytes,
 };
 
 const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };

@@ -43,6 +43,8 @@ interface AccountTable {
   deletedAt: number | null;
   /** Counts changes to the account's records. Updating it is also the lock on them. */
   cursor: Generated<number>;
+  /** The sum of `bytes` over her ledger. */
+  recordBytes: Generated<number>;
   createdAt: number;
 }
 
@@ -53,6 +55,8 @@ interface LedgerTable {
   type: RecordType;
   seq: number;
   editedAt: number;
+  /** About how much room the record takes. */
+  bytes: Generated<number>;
 }
 
 interface JobTable {

@@ -3,8 +3,13 @@ import type { z } from 'zod';
 import type { ServerFrame } from '@/domain/sync';
 
 const MOST_WAITING_FRAMES = 20;
+const MOST_UNSENT_BYTES = 8 * 2 ** 20;
 
-export const send = (socket: WebSocket, frame: ServerFrame): void => socket.send(JSON.stringify(frame));
+export function send(socket: WebSocket, frame: ServerFrame): void {
+  // A listener who has stopped reading would fill our memory. The app catches up when it connects again.
+  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(frame));
+}
 
 export function readFrame<Frame>(schema: z.ZodType<Frame>, data: RawData): Frame | undefined {
   try {

@@ -11,11 +11,13 @@ import type { Services } from '../services';
 import { readFrame, send, takeInOrder } from './frames';
 
 const MAX_FRAME_BYTES = 64 * 1024;
+export const MAX_SOCKETS_EACH = 50;
 const AUTH_DEADLINE_MS = 10_000;
 const HEARTBEAT_MS = 30_000;
 const POLICY_VIOLATION = 1008;
 const INTERNAL_ERROR = 1011;
 const SERVICE_RESTART = 1012;
+const TRY_AGAIN_LATER = 1013;
 
 type Listener = Speaker & { signInId: string };
 
@@ -28,6 +30,7 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
   /** What these have sent and is still waiting is dropped. A sender who merely hangs up is still heard. */
   const dismissed = new WeakSet<WebSocket>();
   const underWay = new Set<Promise<unknown>>();
+  const mostSockets = MAX_SOCKETS_EACH * Math.max(1, services.settings.RATE_LIMIT_SCALE);
   let stopped = false;
 
   function dismiss(socket: WebSocket, code: number, reason?: string): undefined {
@@ -44,6 +47,8 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
     if (socket.readyState !== socket.OPEN) return listener;
 
     const own = listeners.get(caller.id) ?? new Map<WebSocket, Listener>();
+    if (own.size >= mostSockets)
+      return dismiss(socket, TRY_AGAIN_LATER, 'This account has too many sockets open.');
     listeners.set(caller.id, own.set(socket, listener));
     socket.once('close', () => {
       own.delete(socket);

@@ -1,28 +1,16 @@
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
-import helmet from 'helmet';
+import express, { type Express, type RequestHandler } from 'express';
 import { parse, refuse } from '@/domain/problem';
-import { MAX_REQUEST_BYTES } from '@/domain/sync';
 import { authorize } from '../access';
 import { authenticate } from '../auth/sign-ins';
 import { authenticateDevice } from '../devices/links';
 import type { Services } from '../services';
 import { answerErrors } from './errors';
+import { readJson } from './read-json';
 import type { Method, Route } from './route';
+import { securityHeaders } from './security-headers';
 import { webApp } from './web-app';
-
-const jsonParser = express.json({ limit: MAX_REQUEST_BYTES });
-
-async function readJson(request: Request, response: Response): Promise<object> {
-  await new Promise((resolve, reject) =>
-    jsonParser(request, response, (error) => (error ? reject(error) : resolve(null))),
-  );
-  const body: unknown = request.body;
-  return typeof body === 'object' && body !== null && !Array.isArray(body)
-    ? body
-    : refuse('malformedRequest');
-}
 
 function handlerFor(route: Route, services: Services): RequestHandler<Record<string, string>> {
   const { limit } = services;
@@ -51,28 +39,7 @@ function handlerFor(route: Route, services: Services): RequestHandler<Record<str
 export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
   // Behind a proxy that is not trusted, every visitor has its address and shares one rate limit.
   const app = express().set('trust proxy', services.settings.TRUST_PROXY);
-  const secure = services.publicUrl.startsWith('https:');
-
-  app.use(
-    helmet({
-      // On a plain-http address, as on a home network, these would break or upset the page.
-      strictTransportSecurity: secure,
-      crossOriginOpenerPolicy: secure,
-      originAgentCluster: secure,
-      contentSecurityPolicy: {
-        directives: {
-          upgradeInsecureRequests: secure ? [] : null,
-          imgSrc: ["'self'", 'data:', 'blob:'],
-          // The photo picker hands over its result as a blob.
-          connectSrc: ["'self'", 'blob:'],
-          mediaSrc: ["'self'", 'blob:'],
-          fontSrc: ["'self'"],
-          styleSrc: ["'self'", "'unsafe-inline'"],
-        },
-      },
-    }),
-    compression(),
-  );
+  app.use(securityHeaders(services.publicUrl), compression());
   app.use('/auth', cookieParser());
   for (const route of routes) {
     app[route.method.toLowerCase() as Lowercase<Method>](route.path, handlerFor(route, services));

@@ -13,6 +13,12 @@ const LIMITS = {
   anonymous: { points: 600, duration: 60 },
   signUp: { points: 60, duration: 3600 },
   password: { points: 15, duration: 900 },
+  /** Logins to one account. More than one address can make, so that no one address can lock her out. */
+  loginTo: { points: 100, duration: 3600 },
+  /** Logins from one address, each of which costs a hash. */
+  loginFrom: { points: 600, duration: 900 },
+  /** Writes that one user syncs. Each leaves a receipt, even if it is refused. */
+  write: { points: 250_000, duration: 3600 },
   /** Posts, comments and reports by one user. */
   posting: { points: 120, duration: 3600 },
   /** Links mailed to one address. */
@@ -31,7 +37,7 @@ export class RateLimitError extends ProblemError {
   }
 }
 
-export type Limiter = (name: LimitName, key: string | undefined) => Promise<void>;
+export type Limiter = (name: LimitName, key: string | undefined, count?: number) => Promise<void>;
 
 const inDatabase = (db: Db) => ({
   storeType: 'pool',
@@ -52,10 +58,10 @@ export function createLimiter(scale: number, sharedDb?: Db): Limiter {
       ? new RateLimiterPostgres({ ...rule, ...inDatabase(sharedDb) })
       : new RateLimiterMemory(rule);
   });
-  return async (name, key = '') => {
+  return async (name, key = '', count = 1) => {
     try {
       // Hashed, so that no address is stored and no key is too long.
-      await limiters[name].consume(hashOf(key));
+      await limiters[name].consume(hashOf(key), count);
     } catch (refusal) {
       throw refusal instanceof RateLimiterRes
         ? new RateLimitError(Math.ceil(refusal.msBeforeNext / 1000))

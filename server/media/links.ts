@@ -6,7 +6,10 @@ import type { Tables } from '../db/schema';
 
 export const LINK_MS = HOUR_MS;
 
-export const linkQuery = z.object({ expires: z.string().optional(), signature: z.string().optional() });
+export const linkQuery = z.object({
+  expires: z.string().max(200).optional(),
+  signature: z.string().max(200).optional(),
+});
 
 interface Linked {
   id: string;

@@ -14,7 +14,7 @@ import { startsAsPhoto } from './inspect-photo';
 import { isLiveLink, LINK_MS, linkQuery, linkTo } from './links';
 import { PURPOSE_RULES } from './purposes';
 import { receiveFile } from './receive';
-import { storeUpload } from './uploads';
+import { requireMediaRoom, storeUpload } from './uploads';
 
 type MediaRow = Tables['media'];
 
@@ -53,6 +53,7 @@ export const mediaRoutes = [
       await limit('upload', caller.id);
       const purpose = query.purpose ?? (caller.role === 'member' ? 'progressPhoto' : 'exerciseVideo');
       if (!PURPOSE_RULES[purpose].uploaders.includes(caller.role)) refuse('forbidden');
+      await requireMediaRoom(services.db, caller);
       return storeUpload(services, { uploadedBy: caller.id, purpose }, async (path) => {
         await receiveFile(request, response, purpose, path);
         if (query.purpose || caller.role !== 'coach' || !(await startsAsPhoto(path))) return purpose;

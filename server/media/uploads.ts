@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
+import { MAX_MEDIA_MB } from '@/domain/allowances';
 import { DAY_MS } from '@/domain/calendar';
 import {
   MAX_RECORDING_MINUTES,
   MEDIA_KINDS,
   MEDIA_PURPOSES,
   mediaUrl,
+  MEGABYTE,
   type Media,
   type MediaPurpose,
 } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import { newSecret } from '../auth/secrets';
+import type { Caller } from '../auth/sign-ins';
+import type { Db } from '../db/schema';
 import { enqueue, type Job } from '../jobs/queue';
 import type { Services, Tx } from '../services';
 import { inspectPhoto } from './inspect-photo';
@@ -32,6 +36,17 @@ export const sweepMediaJob: Job<{ key: string }> = {
     if (!inUse) await media.remove(key);
   },
 };
+
+/** Refuses, before a byte is read, once her files fill her allowance. */
+export async function requireMediaRoom(db: Db, { id, role }: Caller): Promise<void> {
+  const { held } = await db
+    .selectFrom('media')
+    .select((eb) => eb.fn.sum('bytes').as('held'))
+    .where('uploadedBy', '=', id)
+    .where('status', '!=', 'discarded')
+    .executeTakeFirstOrThrow();
+  if (Number(held) >= MAX_MEDIA_MB[role] * MEGABYTE) refuse('mediaFull', 'file', { max: MAX_MEDIA_MB[role] });
+}
 
 export interface Uploader {
   uploadedBy: string | null;

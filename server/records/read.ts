@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { History, RecordType, RecordValues, Stored } from '@/domain/records/history';
-import type { Row } from '@/domain/sync';
+import { MAX_REQUEST_BYTES, type Row } from '@/domain/sync';
 import type { Db } from '../db/schema';
 import { asRecordDb, recordCodec } from './tables';
 
@@ -92,13 +92,14 @@ export interface Changes {
 export async function readChanges(db: Db, userId: string, cursor: number, limit: number): Promise<Changes> {
   const entries = await db
     .selectFrom('ledger')
-    .select(['type', 'seq'])
+    .select(['type', 'seq', 'bytes'])
     .where('userId', '=', userId)
     .where('seq', '>', cursor)
     .orderBy('seq')
     .limit(limit + 1)
     .execute();
-  const page = entries.slice(0, limit);
+  let room = MAX_REQUEST_BYTES;
+  const page = entries.slice(0, limit).filter(({ bytes }, index) => (room -= bytes) >= 0 || index === 0);
   const upTo = page.at(-1)?.seq ?? cursor;
 
   const changes: Row[] = [];
@@ -108,6 +109,6 @@ export async function readChanges(db: Db, userId: string, cursor: number, limit:
       .where('ledger.seq', '<=', upTo);
     for (const found of await rows.execute()) changes.push(toRow(type, found));
   }
-  const hasMore = entries.length > limit || changes.length < page.length;
+  const hasMore = entries.length > page.length || changes.length < page.length;
   return { changes: changes.sort((a, b) => a.seq - b.seq), cursor: upTo, hasMore };
 }

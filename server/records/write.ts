@@ -1,4 +1,6 @@
-import { groupBy } from '@/domain/collections';
+import { MAX_RECORDS_MB } from '@/domain/allowances';
+import { groupBy, sum } from '@/domain/collections';
+import { MEGABYTE } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import type { RecordType, RecordValues } from '@/domain/records/history';
 import type { Row } from '@/domain/sync';
@@ -18,16 +20,29 @@ export interface RecordWriter {
   cursor: number;
   /** Ids must be new or this user's, and appear once in a call. */
   put(changes: readonly Change[]): Promise<Row[]>;
+  /** Refuses once her records fill her allowance. Call it before adding to them on her behalf. */
+  requireRoom(): void;
 }
 
-async function store({ db }: Tx, userId: string, rows: Row[]): Promise<void> {
+// Even a tombstone has its ids, its stamp and its place in the indexes.
+const ROW_BYTES = 150;
+const bytesOf = ({ value }: Row): number => ROW_BYTES + Buffer.byteLength(JSON.stringify(value));
+
+/** Gives the number of bytes by which her records have grown. */
+async function store({ db }: Tx, userId: string, rows: Row[]): Promise<number> {
+  const entries = rows.map((row) => {
+    const { id, type, seq, editedAt } = row;
+    return { id, userId, type, seq, editedAt, bytes: bytesOf(row) };
+  });
+  const ids = rows.map(({ id }) => id);
+  const replaced = await db.selectFrom('ledger').select('bytes').where('id', 'in', ids).execute();
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('ledger')
-    .values(rows.map(({ id, type, seq, editedAt }) => ({ id, userId, type, seq, editedAt })))
+    .values(entries)
     .onConflict((conflict) =>
       conflict
         .column('id')
-        .doUpdateSet(fromInserted(['seq', 'editedAt']))
+        .doUpdateSet(fromInserted(['seq', 'editedAt', 'bytes']))
         .whereRef('ledger.userId', '=', 'excluded.userId')
         .whereRef('ledger.type', '=', 'excluded.type'),
     )
@@ -48,6 +63,7 @@ async function store({ db }: Tx, userId: string, rows: Row[]): Promise<void> {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(fromInserted(codec.fields)))
       .execute();
   }
+  return sum(entries.map(({ bytes }) => bytes)) - sum(replaced.map(({ bytes }) => bytes));
 }
 
 /**
@@ -62,10 +78,10 @@ export async function withRecords<T>(
   const account = tx.db.updateTable('account').where('id', '=', userId);
   const locked = await account
     .set((eb) => ({ cursor: eb.ref('cursor') }))
-    .returning(['cursor', 'coachId'])
+    .returning(['cursor', 'coachId', 'recordBytes'])
     .executeTakeFirst();
-  const { coachId, cursor: before } = locked ?? refuse('notFound');
-  let cursor = before;
+  const { coachId, cursor: before, recordBytes: held } = locked ?? refuse('notFound');
+  let [cursor, recordBytes] = [before, held];
 
   const result = await work({
     userId,
@@ -77,13 +93,16 @@ export async function withRecords<T>(
         editedAt: change.editedAt ?? tx.now,
         seq: ++cursor,
       }));
-      for (const batch of inBatches(rows)) await store(tx, userId, batch);
+      for (const batch of inBatches(rows)) recordBytes += await store(tx, userId, batch);
       return rows;
+    },
+    requireRoom() {
+      if (recordBytes >= MAX_RECORDS_MB * MEGABYTE) refuse('recordsFull', undefined, { max: MAX_RECORDS_MB });
     },
   });
 
   if (cursor !== before) {
-    await account.set({ cursor }).execute();
+    await account.set({ cursor, recordBytes }).execute();
     tx.publish({ type: 'frame', userId, frame: { type: 'sync', cursor } });
     if (coachId) tx.publish({ type: 'frame', userId: coachId, frame: { type: 'stale', memberId: userId } });
   }

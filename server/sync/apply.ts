@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 import { ProblemError, type Problem } from '@/domain/problem';
 import type { RecordType } from '@/domain/records/history';
 import { isRecordType } from '@/domain/records/registry';
-import type { Verdict, Write } from '@/domain/sync';
+import type { Row, Verdict, Write } from '@/domain/sync';
 import type { WorkoutLog } from '@/domain/training/workout-log';
 import { unitsOf } from '@/domain/units/convert';
 import type { Tables } from '../db/schema';
@@ -11,7 +11,7 @@ import { displaceImports } from '../imports/overlaps';
 import { keepBasisAfter } from '../nutrition/basis';
 import { deriveAfter } from '../records/derive';
 import { readProfile, readRow } from '../records/read';
-import { withRecords } from '../records/write';
+import { withRecords, type Change } from '../records/write';
 import type { Tx } from '../services';
 import { judge, type Owner } from './judge';
 
@@ -20,7 +20,7 @@ type Receipt = Insertable<Tables['receipt']>;
 /** Applies writes in order. Each leaves a receipt in the same transaction, so sending it again changes nothing. */
 export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): Promise<Verdict[]> {
   return withRecords(tx, userId, async (records) => {
-    const owner: Owner = { userId, profile: await readProfile(tx.db, userId) };
+    const owner: Required<Owner> = { userId, profile: await readProfile(tx.db, userId), known: {} };
     const earlier = await tx.db
       .selectFrom('receipt')
       .selectAll()
@@ -36,12 +36,18 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
     const verdicts: Verdict[] = [];
     const workouts = new Map<string, WorkoutLog | null>();
 
+    async function weigh(write: Write, row: Row | undefined): Promise<Change | undefined> {
+      // Deleting stays possible, as it is how she makes room.
+      if (write.value !== null || !row) records.requireRoom();
+      return judge(tx, owner, write, row);
+    }
+
     for (const write of writes) {
       const { writeId, type, id } = write;
       let row = isRecordType(type) ? await readRow(tx.db, userId, type, id) : undefined;
       let receipt = receipts.get(writeId);
       if (!receipt) {
-        const outcome = await judge(tx, owner, write, row).catch((error: unknown) => {
+        const outcome = await weigh(write, row).catch((error: unknown) => {
           if (error instanceof ProblemError) return error;
           throw error;
         });
@@ -51,6 +57,7 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
           receipt = { userId, writeId, status: outcome ? 'applied' : 'superseded', problem: null };
           if (outcome) {
             [row] = await records.put([outcome]);
+            delete owner.known[outcome.type];
             changed.push(outcome.type);
             if (outcome.type === 'workoutLog') workouts.set(id, outcome.value);
             if (outcome.type === 'profile') owner.profile = outcome.value ?? undefined;

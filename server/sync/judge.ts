@@ -24,12 +24,14 @@ async function isTaken(db: Db, id: string): Promise<boolean> {
 export interface Owner {
   userId: string;
   profile: Profile | undefined;
+  /** Her records of the types read so far. A type is dropped from here when one of them changes. */
+  known?: Partial<History>;
 }
 
 /** Gives the change to store, or undefined when a later edit has already won. A refusal is a ProblemError. */
 export async function judge(
   tx: Tx,
-  { userId, profile }: Owner,
+  { userId, profile, known = {} }: Owner,
   { type, id, value: input, editedAt: stamp }: Write,
   current: Row | undefined,
 ): Promise<Change | undefined> {
@@ -46,7 +48,8 @@ export async function judge(
     const target = await ledgerEntry(db, reference.id);
     if (target?.userId !== userId || target.type !== reference.type) refuse('notFound', reference.field);
   }
-  const related = (await readHistory(db, userId, typesReadBy(type, current?.value ?? input))) as History;
+  const unread = typesReadBy(type, current?.value ?? input).filter((other) => !known[other]);
+  const related = Object.assign(known, await readHistory(db, userId, unread)) as History;
   const value = admit(type, {
     userId,
     id,

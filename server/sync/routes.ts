@@ -12,13 +12,14 @@ export const syncRoutes = [
     access: 'signedIn',
     body: syncRequestSchema,
     reply: syncReplySchema,
-    async handle({ services, caller, body }): Promise<SyncReply> {
+    async handle({ services, caller, body, limit }): Promise<SyncReply> {
       const { db, epoch, now, transact } = services;
       if (body.version !== SYNC_VERSION) refuse('unsupportedVersion', 'version');
       // These writes may refer to rows that a restore has lost, so the device must resend those first.
       if (body.epoch && body.epoch !== epoch) {
         return { results: [], changes: [], cursor: 0, hasMore: true, epoch, serverTime: now() };
       }
+      if (body.writes.length > 0) await limit('write', caller.id, body.writes.length);
       const results =
         body.writes.length > 0 ? await transact((tx) => applyWrites(tx, caller.id, body.writes)) : [];
       return {

@@ -27,7 +27,11 @@ module.exports = {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+        {
+          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+          // Metro answers import() in the app. Jest only knows require().
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/calendar';
 import type { DeviceProvider } from '@/domain/imports/providers';
 import type { Role, Tokens } from '@/domain/people/account';
 import { refuse } from '@/domain/problem';
+import { compiledFirst } from '../db/compiled';
 import { unlink } from '../devices/links';
 import type { Services, Tx } from '../services';
 import { hashOf, newSecret } from './secrets';
@@ -52,26 +53,25 @@ export async function signIn(tx: Tx, userId: string, { byLink = false } = {}): P
   return issue(tx, userId, id, 0);
 }
 
-function findToken({ db, now }: Pick<Tx, 'db' | 'now'>, kind: 'access' | 'refresh', secret: string) {
-  return db
+const findToken = compiledFirst((db, kind: 'access' | 'refresh', hash: string, now: number) =>
+  db
     .selectFrom('token')
     .innerJoin('signIn', 'signIn.id', 'token.signInId')
     .innerJoin('account', 'account.id', 'signIn.userId')
     .select(['account.id', 'account.role', 'token.signInId', 'token.generation'])
-    .where('token.hash', '=', hashOf(secret))
+    .where('token.hash', '=', hash)
     .where('token.kind', '=', kind)
-    .where('token.expiresAt', '>', now)
-    .executeTakeFirst();
-}
+    .where('token.expiresAt', '>', now),
+);
 
 export function authenticate({ db, now }: Services, accessToken: string): Promise<Caller | undefined> {
-  return findToken({ db, now: now() }, 'access', accessToken);
+  return findToken(db, 'access', hashOf(accessToken), now());
 }
 
 /** A refresh token lasts until one of its successors is used, so a lost reply signs nobody out. */
 export async function refresh(tx: Tx, refreshToken: string): Promise<Required<Tokens>> {
   const { id, signInId, generation } =
-    (await findToken(tx, 'refresh', refreshToken)) ?? refuse('unauthorized');
+    (await findToken(tx.db, 'refresh', hashOf(refreshToken), tx.now)) ?? refuse('unauthorized');
   await tx.db
     .deleteFrom('token')
     .where('signInId', '=', signInId)

@@ -4,6 +4,7 @@ import { exerciseSchema, type Exercise } from '@/domain/training/exercise';
 import type { ExerciseKinds } from '@/domain/training/personal-records';
 import { templateSchema, type Template } from '@/domain/training/template';
 import { codecFor } from '../db/codec';
+import { compiled } from '../db/compiled';
 import type { Db } from '../db/schema';
 
 export const exerciseCodec = codecFor<Exercise>(exerciseSchema);
@@ -38,11 +39,15 @@ export async function readTemplates(db: Db, callerId: string): Promise<Template[
   return (await visible.selectAll().orderBy('id').execute()).map(templateCodec.decode);
 }
 
+const inLibrary = compiled((db, ids: string[]) =>
+  db.selectFrom('exercise').select('id').where('id', 'in', ids),
+);
+
 /** A retired exercise still counts, so that a workout done offline is never refused for it. So do the owner's own. */
 export async function requireExercises(db: Db, ids: readonly string[], ownerId?: string): Promise<void> {
   const wanted = [...new Set(ids)];
   if (wanted.length === 0) return;
-  const found = await db.selectFrom('exercise').select('id').where('id', 'in', wanted).execute();
+  const { rows: found } = await inLibrary(db, wanted);
   if (found.length === wanted.length) return;
   const own = await db
     .selectFrom('ledger')

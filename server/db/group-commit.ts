@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Db } from './schema';
 
 type Work<T> = (db: Db) => Promise<T>;
@@ -11,6 +11,10 @@ interface Waiting {
 
 // Beyond this, the first in a group would wait too long for the last.
 const LONGEST_GROUP_MS = 15;
+
+const BEGIN_PIECE = CompiledQuery.raw('savepoint piece');
+const UNDO_PIECE = CompiledQuery.raw('rollback to piece');
+const END_PIECE = CompiledQuery.raw('release piece');
 
 /**
  * SQLite has one writer, and most of a small transaction's time is its flush to disk. Work that arrives together
@@ -27,15 +31,15 @@ export function groupCommits(db: Db): <T>(work: Work<T>) => Promise<T> {
         const deadline = performance.now() + LONGEST_GROUP_MS;
         for (const [index, { work, resolve, reject }] of queue.entries()) {
           taken = index + 1;
-          await sql`savepoint piece`.execute(trx);
+          await trx.executeQuery(BEGIN_PIECE);
           try {
             const result = await work(trx);
             answers.push(() => resolve(result));
           } catch (error) {
-            await sql`rollback to piece`.execute(trx);
+            await trx.executeQuery(UNDO_PIECE);
             answers.push(() => reject(error));
           }
-          await sql`release piece`.execute(trx);
+          await trx.executeQuery(END_PIECE);
           if (performance.now() > deadline) break;
         }
       });

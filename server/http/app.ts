@@ -12,6 +12,9 @@ import type { Method, Route } from './route';
 import { securityHeaders } from './security-headers';
 import { webApp } from './web-app';
 
+// A smaller reply fits a connection's first round trip as it is.
+const SMALLEST_COMPRESSED = '8kb';
+
 function handlerFor(route: Route, services: Services): RequestHandler<Record<string, string>> {
   const { limit } = services;
   return async (request, response) => {
@@ -39,7 +42,7 @@ function handlerFor(route: Route, services: Services): RequestHandler<Record<str
 export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
   // Behind a proxy that is not trusted, every visitor has its address and shares one rate limit.
   const app = express().set('trust proxy', services.settings.TRUST_PROXY);
-  app.use(securityHeaders(services.publicUrl), compression());
+  app.use(securityHeaders(services.publicUrl), compression({ threshold: SMALLEST_COMPRESSED }));
   app.use('/auth', cookieParser());
   for (const route of routes) {
     app[route.method.toLowerCase() as Lowercase<Method>](route.path, handlerFor(route, services));

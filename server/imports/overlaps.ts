@@ -2,6 +2,7 @@ import { addDays } from '@/domain/calendar';
 import { isCoveredBy, type Rival } from '@/domain/imports/overlap';
 import type { Row } from '@/domain/sync';
 import type { WorkoutLog } from '@/domain/training/workout-log';
+import { compiled } from '../db/compiled';
 import type { Db } from '../db/schema';
 import type { RecordWriter } from '../records/write';
 import { followRecord } from './keys';
@@ -11,14 +12,8 @@ export interface HeldWorkout extends Rival {
   date: string;
 }
 
-/**
- * Her workouts on or beside these dates. One that she has edited counts as her own, wherever it came from,
- * so that no import ever takes her work away.
- */
-export async function workoutsNear(db: Db, userId: string, dates: readonly string[]): Promise<HeldWorkout[]> {
-  if (dates.length === 0) return [];
-  const days = new Set(dates.flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]));
-  const rows = await db
+const workoutsOn = compiled((db, userId: string, days: string[]) =>
+  db
     .selectFrom('workoutLog')
     .innerJoin('ledger', 'ledger.id', 'workoutLog.id')
     .leftJoin('importKey', (join) =>
@@ -27,8 +22,17 @@ export async function workoutsNear(db: Db, userId: string, dates: readonly strin
     .select(['workoutLog.id', 'date', 'startedAt', 'endedAt', 'origin'])
     .select((eb) => eb('sets', '<>', '[]').as('hasSets'))
     .where('workoutLog.userId', '=', userId)
-    .where('date', 'in', [...days])
-    .execute();
+    .where('date', 'in', days),
+);
+
+/**
+ * Her workouts on or beside these dates. One that she has edited counts as her own, wherever it came from,
+ * so that no import ever takes her work away.
+ */
+export async function workoutsNear(db: Db, userId: string, dates: readonly string[]): Promise<HeldWorkout[]> {
+  if (dates.length === 0) return [];
+  const days = new Set(dates.flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]));
+  const { rows } = await workoutsOn(db, userId, [...days]);
   return rows.map((row) => ({ ...row, hasSets: Boolean(row.hasSets) }));
 }
 

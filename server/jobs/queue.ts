@@ -1,3 +1,4 @@
+import { compiled } from '../db/compiled';
 import type { Services, Tx } from '../services';
 
 /** A job may run more than once, so `run` must be safe to repeat. */
@@ -10,7 +11,28 @@ export interface Job<Payload> {
   waitsForQuiet?: boolean;
 }
 
-/** Equal jobs merge into one row, which keeps the earlier time unless the job waits for quiet. */
+/** Equal jobs merge into one row, which keeps the earlier or the later of their times. */
+const upsert = (keptIf: '<' | '>') =>
+  compiled((db, row: { key: string; kind: string; payload: string; runAt: number }) =>
+    db
+      .insertInto('job')
+      .values(row)
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet((eb) => ({
+          version: eb('job.version', '+', 1),
+          attempts: 0,
+          runAt: eb
+            .case()
+            .when('job.runAt', keptIf, row.runAt)
+            .then(eb.ref('job.runAt'))
+            .else(eb.ref('excluded.runAt'))
+            .end(),
+        })),
+      ),
+  );
+const keepEarlier = upsert('<');
+const keepLater = upsert('>');
+
 export async function enqueue<Payload>(
   tx: Tx,
   job: Job<Payload>,
@@ -19,21 +41,7 @@ export async function enqueue<Payload>(
 ): Promise<void> {
   const json = JSON.stringify(payload);
   const runAt = tx.now + delayMs;
-  await tx.db
-    .insertInto('job')
-    .values({ key: `${job.kind}:${json}`, kind: job.kind, payload: json, runAt })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((eb) => ({
-        version: eb('job.version', '+', 1),
-        attempts: 0,
-        runAt: eb
-          .case()
-          .when('job.runAt', job.waitsForQuiet ? '>' : '<', runAt)
-          .then(eb.ref('job.runAt'))
-          .else(eb.ref('excluded.runAt'))
-          .end(),
-      })),
-    )
-    .execute();
+  const save = job.waitsForQuiet ? keepLater : keepEarlier;
+  await save(tx.db, { key: `${job.kind}:${json}`, kind: job.kind, payload: json, runAt });
   tx.publish({ type: 'jobQueued', runAt });
 }

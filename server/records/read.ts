@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
+import { fromKeys } from '@/domain/collections';
 import type { History, RecordType, RecordValues, Stored } from '@/domain/records/history';
+import { RECORD_TYPES } from '@/domain/records/registry';
 import { MAX_REQUEST_BYTES, type Row } from '@/domain/sync';
+import { compiled, compiledFirst } from '../db/compiled';
 import type { Db } from '../db/schema';
 import { asRecordDb, recordCodec } from './tables';
 
@@ -48,8 +51,12 @@ export async function readHistory<T extends RecordType>(
   return history as Pick<History, T>;
 }
 
+const findProfile = compiledFirst((db, id: string) =>
+  db.selectFrom('profile').selectAll().where('id', '=', id),
+);
+
 export async function readProfile(db: Db, userId: string): Promise<RecordValues['profile'] | undefined> {
-  const row = await db.selectFrom('profile').selectAll().where('id', '=', userId).executeTakeFirst();
+  const row = await findProfile(db, userId);
   return row && recordCodec('profile').decode(row);
 }
 
@@ -63,6 +70,15 @@ function selectRows(db: Db, userId: string, type: RecordType) {
     .where('ledger.userId', '=', userId)
     .where('ledger.type', '=', type);
 }
+
+const ROWS = fromKeys(RECORD_TYPES, (type) => ({
+  byId: compiledFirst((db, userId: string, id: string) =>
+    selectRows(db, userId, type).where('ledger.id', '=', id),
+  ),
+  between: compiled((db, userId: string, after: number, upTo: number) =>
+    selectRows(db, userId, type).where('ledger.seq', '>', after).where('ledger.seq', '<=', upTo),
+  ),
+}));
 
 function toRow(
   type: RecordType,
@@ -78,7 +94,7 @@ export async function readRow(
   type: RecordType,
   id: string,
 ): Promise<Row | undefined> {
-  const found = await selectRows(db, userId, type).where('ledger.id', '=', id).executeTakeFirst();
+  const found = await ROWS[type].byId(db, userId, id);
   return found && toRow(type, found);
 }
 
@@ -88,26 +104,27 @@ export interface Changes {
   hasMore: boolean;
 }
 
-/** What changed after `cursor`, oldest first. A row that changes again meanwhile comes with a later call. */
-export async function readChanges(db: Db, userId: string, cursor: number, limit: number): Promise<Changes> {
-  const entries = await db
+const entriesAfter = compiled((db, userId: string, cursor: number, limit: number) =>
+  db
     .selectFrom('ledger')
     .select(['type', 'seq', 'bytes'])
     .where('userId', '=', userId)
     .where('seq', '>', cursor)
     .orderBy('seq')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit),
+);
+
+/** What changed after `cursor`, oldest first. A row that changes again meanwhile comes with a later call. */
+export async function readChanges(db: Db, userId: string, cursor: number, limit: number): Promise<Changes> {
+  const { rows: entries } = await entriesAfter(db, userId, cursor, limit + 1);
   let room = MAX_REQUEST_BYTES;
   const page = entries.slice(0, limit).filter(({ bytes }, index) => (room -= bytes) >= 0 || index === 0);
   const upTo = page.at(-1)?.seq ?? cursor;
 
   const changes: Row[] = [];
   for (const type of new Set(page.map((entry) => entry.type))) {
-    const rows = selectRows(db, userId, type)
-      .where('ledger.seq', '>', cursor)
-      .where('ledger.seq', '<=', upTo);
-    for (const found of await rows.execute()) changes.push(toRow(type, found));
+    const { rows } = await ROWS[type].between(db, userId, cursor, upTo);
+    for (const found of rows) changes.push(toRow(type, found));
   }
   const hasMore = entries.length > page.length || changes.length < page.length;
   return { changes: changes.sort((a, b) => a.seq - b.seq), cursor: upTo, hasMore };

@@ -1,12 +1,12 @@
 import { MAX_RECORDS_MB } from '@/domain/allowances';
-import { groupBy, sum } from '@/domain/collections';
 import { MEGABYTE } from '@/domain/media';
 import { refuse } from '@/domain/problem';
 import type { RecordType, RecordValues } from '@/domain/records/history';
 import type { Row } from '@/domain/sync';
-import { fromInserted, inBatches } from '../db/batches';
+import { inBatches } from '../db/batches';
+import { compiled, compiledFirst } from '../db/compiled';
 import type { Tx } from '../services';
-import { asRecordDb, recordCodec } from './tables';
+import { storeRows } from './store-rows';
 
 /** `editedAt` defaults to now. A change worked out from other records passes the stamp that the row already has. */
 export type Change = {
@@ -24,47 +24,17 @@ export interface RecordWriter {
   requireRoom(): void;
 }
 
-// Even a tombstone has its ids, its stamp and its place in the indexes.
-const ROW_BYTES = 150;
-const bytesOf = ({ value }: Row): number => ROW_BYTES + Buffer.byteLength(JSON.stringify(value));
+const lockAccount = compiledFirst((db, id: string) =>
+  db
+    .updateTable('account')
+    .set((eb) => ({ cursor: eb.ref('cursor') }))
+    .where('id', '=', id)
+    .returning(['cursor', 'coachId', 'recordBytes']),
+);
 
-/** Gives the number of bytes by which her records have grown. */
-async function store({ db }: Tx, userId: string, rows: Row[]): Promise<number> {
-  const entries = rows.map((row) => {
-    const { id, type, seq, editedAt } = row;
-    return { id, userId, type, seq, editedAt, bytes: bytesOf(row) };
-  });
-  const ids = rows.map(({ id }) => id);
-  const replaced = await db.selectFrom('ledger').select('bytes').where('id', 'in', ids).execute();
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('ledger')
-    .values(entries)
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(fromInserted(['seq', 'editedAt', 'bytes']))
-        .whereRef('ledger.userId', '=', 'excluded.userId')
-        .whereRef('ledger.type', '=', 'excluded.type'),
-    )
-    .executeTakeFirstOrThrow();
-  // Not a refusal: rows before this one are already written, so the whole transaction has to go.
-  if (Number(numInsertedOrUpdatedRows) !== rows.length)
-    throw new Error('A record id belongs to another record.');
-
-  for (const [type, ofType] of groupBy(rows, (row) => row.type)) {
-    const codec = recordCodec(type);
-    const deleted = ofType.filter(({ value }) => !value).map(({ id }) => id);
-    const live = ofType.flatMap(({ id, value }) => (value ? [{ ...codec.encode(value), id, userId }] : []));
-    if (deleted.length > 0) await asRecordDb(db).deleteFrom(type).where('id', 'in', deleted).execute();
-    if (live.length === 0) continue;
-    await asRecordDb(db)
-      .insertInto(type)
-      .values(live as never)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(fromInserted(codec.fields)))
-      .execute();
-  }
-  return sum(entries.map(({ bytes }) => bytes)) - sum(replaced.map(({ bytes }) => bytes));
-}
+const saveCounters = compiled((db, id: string, counters: { cursor: number; recordBytes: number }) =>
+  db.updateTable('account').set(counters).where('id', '=', id),
+);
 
 /**
  * The only way to change a user's records. It holds her lock until the transaction ends, so her cursor counts
@@ -75,11 +45,7 @@ export async function withRecords<T>(
   userId: string,
   work: (writer: RecordWriter) => Promise<T>,
 ): Promise<T> {
-  const account = tx.db.updateTable('account').where('id', '=', userId);
-  const locked = await account
-    .set((eb) => ({ cursor: eb.ref('cursor') }))
-    .returning(['cursor', 'coachId', 'recordBytes'])
-    .executeTakeFirst();
+  const locked = await lockAccount(tx.db, userId);
   const { coachId, cursor: before, recordBytes: held } = locked ?? refuse('notFound');
   let [cursor, recordBytes] = [before, held];
 
@@ -93,7 +59,7 @@ export async function withRecords<T>(
         editedAt: change.editedAt ?? tx.now,
         seq: ++cursor,
       }));
-      for (const batch of inBatches(rows)) recordBytes += await store(tx, userId, batch);
+      for (const batch of inBatches(rows)) recordBytes += await storeRows(tx.db, userId, batch);
       return rows;
     },
     requireRoom() {
@@ -102,7 +68,7 @@ export async function withRecords<T>(
   });
 
   if (cursor !== before) {
-    await account.set({ cursor, recordBytes }).execute();
+    await saveCounters(tx.db, userId, { cursor, recordBytes });
     tx.publish({ type: 'frame', userId, frame: { type: 'sync', cursor } });
     if (coachId) tx.publish({ type: 'frame', userId: coachId, frame: { type: 'stale', memberId: userId } });
   }

@@ -5,6 +5,7 @@ import { isRecordType } from '@/domain/records/registry';
 import type { Row, Verdict, Write } from '@/domain/sync';
 import type { WorkoutLog } from '@/domain/training/workout-log';
 import { unitsOf } from '@/domain/units/convert';
+import { compiled } from '../db/compiled';
 import type { Tables } from '../db/schema';
 import { toApiError } from '../http/errors';
 import { displaceImports } from '../imports/overlaps';
@@ -17,20 +18,18 @@ import { judge, type Owner } from './judge';
 
 type Receipt = Insertable<Tables['receipt']>;
 
+const receiptsOf = compiled((db, userId: string, writeIds: string[]) =>
+  db.selectFrom('receipt').selectAll().where('userId', '=', userId).where('writeId', 'in', writeIds),
+);
+
+const saveReceipts = compiled((db, receipts: Receipt[]) => db.insertInto('receipt').values(receipts));
+
 /** Applies writes in order. Each leaves a receipt in the same transaction, so sending it again changes nothing. */
 export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): Promise<Verdict[]> {
   return withRecords(tx, userId, async (records) => {
     const owner: Required<Owner> = { userId, profile: await readProfile(tx.db, userId), known: {} };
-    const earlier = await tx.db
-      .selectFrom('receipt')
-      .selectAll()
-      .where('userId', '=', userId)
-      .where(
-        'writeId',
-        'in',
-        writes.map(({ writeId }) => writeId),
-      )
-      .execute();
+    const writeIds = writes.map(({ writeId }) => writeId);
+    const { rows: earlier } = await receiptsOf(tx.db, userId, writeIds);
     const receipts = new Map<string, Receipt>(earlier.map((receipt) => [receipt.writeId, receipt]));
     const changed: RecordType[] = [];
     const verdicts: Verdict[] = [];
@@ -77,7 +76,7 @@ export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): P
       [...workouts.values()].filter((log) => log !== null),
     );
     const fresh = [...receipts.values()].slice(earlier.length);
-    if (fresh.length > 0) await tx.db.insertInto('receipt').values(fresh).execute();
+    if (fresh.length > 0) await saveReceipts(tx.db, fresh);
     await deriveAfter(tx, userId, changed);
     await keepBasisAfter(tx, userId, changed);
     return verdicts;

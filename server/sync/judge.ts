@@ -1,24 +1,26 @@
 import { refuse } from '@/domain/problem';
 import { admit, referencesOf } from '@/domain/records/admit';
-import type { History, RecordType } from '@/domain/records/history';
+import type { History } from '@/domain/records/history';
 import { isRecordType, RECORDS, typesReadBy } from '@/domain/records/registry';
 import type { Profile } from '@/domain/people/profile';
 import type { Row, Write } from '@/domain/sync';
 import { requireExercises } from '../catalogue/queries';
+import { compiledFirst } from '../db/compiled';
 import type { Db } from '../db/schema';
 import { followPhotoFile } from '../media/photo-files';
 import { readHistory } from '../records/read';
 import type { Change } from '../records/write';
 import type { Tx } from '../services';
 
-function ledgerEntry(db: Db, id: string): Promise<{ userId: string; type: RecordType } | undefined> {
-  return db.selectFrom('ledger').select(['userId', 'type']).where('id', '=', id).executeTakeFirst();
-}
+const ledgerEntry = compiledFirst((db, id: string) =>
+  db.selectFrom('ledger').select(['userId', 'type']).where('id', '=', id),
+);
+
+const account = compiledFirst((db, id: string) => db.selectFrom('account').select('id').where('id', '=', id));
 
 /** An account's id is kept for its profile, which may not have been made yet. */
 async function isTaken(db: Db, id: string): Promise<boolean> {
-  const account = db.selectFrom('account').select('id').where('id', '=', id);
-  return Boolean((await ledgerEntry(db, id)) ?? (await account.executeTakeFirst()));
+  return Boolean((await ledgerEntry(db, id)) ?? (await account(db, id)));
 }
 
 export interface Owner {

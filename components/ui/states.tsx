@@ -19,7 +19,7 @@ interface EmptyProps {
 
 export function EmptyState({ icon, title, text, action }: EmptyProps): ReactNode {
   return (
-    <Column align="center" style={{ paddingVertical: space.xl, paddingHorizontal: space.sm }}>
+    <Column testID="empty" align="center" style={{ paddingVertical: space.xl, paddingHorizontal: space.sm }}>
       <IconDisc name={icon} size={56} />
       <Column gap="xs" style={{ maxWidth: 380 }}>
         <Text center variant="heading">

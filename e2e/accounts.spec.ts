@@ -16,14 +16,17 @@ test('the first admin invites a coach, who is given the member who was waiting',
   await button(admin, 'Invite').click();
   await field(admin, 'E-mail').fill('coach@example.test');
   await button(admin.getByRole('dialog'), 'Invite').click();
+  const link = await text(admin, /#token=/).innerText();
+  await button(admin, 'Done').click();
 
   const coach = await open();
-  await coach.goto((await server.mailTo('coach@example.test')).link);
+  await coach.goto(link);
   await button(coach, 'Continue').click();
   await button(coach, 'Not now').click();
   await field(coach, 'Name').fill('Cora Coleman');
   await button(coach, 'Continue').click();
   await expect(button(coach, /Ann Archer/)).toBeVisible();
+  await expect(button(admin, /Cora Coleman.*1 member/)).toBeVisible();
   await expect(text(memberPage, /Cora Coleman can set one for you/)).toBeVisible();
 });
 

@@ -48,6 +48,9 @@ export const passwordChangeSchema = z.object({
 });
 const specialty = z.enum(SPECIALTIES).nullable().default(null);
 export const inviteSchema = z.object({ email, role: z.enum(STAFF_ROLES), specialty });
+export type Invitee = z.output<typeof inviteSchema>;
+export const invitationSchema = z.object({ link: z.string().describe('Signs her in once, within 7 days.') });
+export type Invitation = z.output<typeof invitationSchema>;
 
 export const staffEditSchema = z.object({
   name: text(80),

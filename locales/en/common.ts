@@ -28,6 +28,7 @@ export const common = {
   inUnit: '{{label}}, {{unit}}',
   outOf: '{{part}} of {{total}}',
   step: 'Step {{step}} of {{total}}',
+  copied: 'Copied',
   leaveTitle: 'Leave without saving?',
   leaveText: 'Your changes will be lost.',
   leave: 'Leave',

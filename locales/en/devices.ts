@@ -32,7 +32,6 @@ export const devices = {
     provider: 'Provider',
     key: 'Key',
     copy: 'Copy the key',
-    copied: 'Copied',
   },
   history: 'History from other apps',
   pastImports: 'Files that you have imported',

@@ -73,6 +73,8 @@ export async function confirmAddress(tx: Tx, userId: string, caller: Caller | un
     .returning('role')
     .executeTakeFirst();
   if (!confirmed) return;
+  // An admin may still hold one.
+  await tx.db.deleteFrom('link').where('userId', '=', userId).where('purpose', '=', 'invite').execute();
   if (evict) await revoke(tx, 'userId', userId);
   if (confirmed.role === 'coach') await startCoaching(tx, userId);
   tx.publish({ type: 'frame', userId, frame: { type: 'stale' } });

@@ -3,15 +3,19 @@ import type { Insertable } from 'kysely';
 import type { Me, Person, StaffRole } from '@/domain/people/account';
 import { refuse } from '@/domain/problem';
 import type { Db, Tables } from '../db/schema';
+import { announce } from '../events/announce';
 import { readProfile } from '../records/read';
 import type { Tx } from '../services';
 
-/** Makes changes to who is who run one at a time. Take it before any user's own lock. */
-export async function lockPeople({ db }: Tx): Promise<void> {
+/** Makes changes to who is who run one at a time, and tells the admins of each. Take it before any user's own lock. */
+export async function lockPeople(tx: Tx): Promise<void> {
+  const { db } = tx;
   await db
     .updateTable('service')
     .set((eb) => ({ isDemo: eb.ref('isDemo') }))
     .execute();
+  const admins = await db.selectFrom('account').select('id').where('role', '=', 'admin').execute();
+  announce(tx, 'admin/people', admins.map(({ id }) => id));
 }
 
 export async function createAccount(

@@ -113,6 +113,21 @@ test.each([
   expect((await server.anonymous.call('POST', '/auth/magic', { token })).status).toBe(status);
 });
 
+test('an admin can pass on the link herself, and can never use one to sign in as someone who has joined', async () => {
+  const server = await startServer();
+  const admin = await server.admin();
+  const invitee = { role: 'coach', email: 'cora@example.test' };
+  const tokenFrom = async () => (await admin.post('/admin/invites', invitee)).link.split('#token=')[1];
+  const [kept, passedOn] = [await tokenFrom(), await tokenFrom()];
+  const socket = await listenAs(server, admin);
+
+  const cora = clientOf(server, await server.anonymous.post('/auth/magic', { token: passedOn }));
+  expect(await cora.get('/me')).toMatchObject(invitee);
+  await socket.receives({ type: 'stale', topic: 'admin/people' });
+  expect((await server.anonymous.call('POST', '/auth/magic', { token: kept })).status).toBe(401);
+  expect((await admin.call('POST', '/admin/invites', invitee)).body.error.code).toBe('emailTaken');
+});
+
 test('an invite is refused for a member’s address', async () => {
   const server = await startServer();
   const [ann, admin] = [await server.member(), await server.admin()];

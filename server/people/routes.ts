@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id } from '@/domain/fields';
 import {
+  invitationSchema,
   inviteSchema,
   meSchema,
   personSchema,
@@ -9,12 +10,11 @@ import {
 } from '@/domain/people/account';
 import { onboardingSchema } from '@/domain/people/onboarding';
 import { refuse } from '@/domain/problem';
-import { mailLinkJob } from '../auth/links';
 import { listOf, pageQuery, toPage } from '../http/paging';
 import { route } from '../http/route';
-import { enqueue } from '../jobs/queue';
-import { ensureStaffAccount, lockPeople, readMe, selectPeople, toPerson } from './accounts';
+import { lockPeople, readMe, selectPeople, toPerson } from './accounts';
 import { setCoach } from './coaching';
+import { invite } from './invite';
 import { onboard } from './onboard';
 import { deactivate, editStaff, reactivate } from './team';
 
@@ -60,17 +60,13 @@ export const peopleRoutes = [
   }),
 
   route('POST /admin/invites', {
-    summary: 'Make a coach or admin account, and mail its sign-in link',
+    summary: 'Make a coach or admin account, mail its sign-in link, and give one to pass on by hand',
     access: 'admin',
     body: inviteSchema,
-    async handle({ services, body: { email, role, specialty }, limit }) {
-      await limit('mail', email);
-      await services.transact(async (tx) => {
-        const staffId = await ensureStaffAccount(tx, email, role);
-        if (role === 'coach' && specialty)
-          await tx.db.updateTable('account').set({ specialty }).where('id', '=', staffId).execute();
-        await enqueue(tx, mailLinkJob, { email, purpose: 'invite' });
-      });
+    reply: invitationSchema,
+    async handle({ services, body, limit }) {
+      await limit('mail', body.email);
+      return services.transact((tx) => invite(tx, services.publicUrl, body));
     },
   }),
 

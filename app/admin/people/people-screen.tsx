@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { ListAndDetail } from '@/components/ui/list-and-detail';
 import { ListRow } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
 import { EmptyState, QueryState } from '@/components/ui/states';
@@ -14,6 +15,7 @@ import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
 import { byId, groupBy } from '@/domain/collections';
 import type { Person } from '@/domain/people/account';
+import { plain } from '@/domain/people/search';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { InviteDialog } from './invite-dialog';
 import { PersonDetail } from './person-screen';
@@ -21,6 +23,12 @@ import { coachLine, nameOf, usePeople } from './use-people';
 
 type Group = 'team' | 'members';
 const groupOf = ({ role }: Person): Group => (role === 'member' ? 'members' : 'team');
+
+function lackOfCoaches(people: Person[]): 'needsFirstCoach' | 'needsCoach' | undefined {
+  const coaches = people.filter(({ role }) => role === 'coach');
+  if (coaches.length === 0) return 'needsFirstCoach';
+  return coaches.some(({ acceptingMembers }) => acceptingMembers) ? undefined : 'needsCoach';
+}
 
 interface ListProps {
   people: Person[];
@@ -35,13 +43,15 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
   const isWide = useIsWide();
   const everyone = byId(people);
   const membersOf = groupBy(people, ({ coachId }) => coachId);
-  const wanted = search.trim().toLowerCase();
+  const wanted = plain(search.trim());
   const shown = people
     .filter(
       (person) =>
-        groupOf(person) === group && `${person.name ?? ''} ${person.email}`.toLowerCase().includes(wanted),
+        groupOf(person) === group && plain(`${person.name ?? ''} ${person.email}`).includes(wanted),
     )
     .sort((a, b) => Number(b.active) - Number(a.active) || nameOf(a).localeCompare(nameOf(b)));
+
+  const lack = lackOfCoaches(people);
 
   function detailOf({ id, role, coachId, name, specialty }: Person): string {
     if (role === 'admin') return t('people.role.admin');
@@ -59,6 +69,7 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
   return (
     <LongList
       items={shown}
+      header={lack && <Notice tone="accent" text={t(`admin.${lack}`)} />}
       empty={
         <EmptyState
           icon="people-outline"

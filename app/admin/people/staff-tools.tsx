@@ -82,7 +82,10 @@ export function StaffTools({ person, role, people }: Props): ReactNode {
         />
       )}
       {!person.hasSignedIn && (
+        <>
+        <Notice text={t('admin.notJoined')} />
         <Button variant="secondary" title={t('admin.inviteAgain')} onPress={() => setDialog('invite')} />
+        </>
       )}
       {person.id !== userId && (
         <Button variant="danger" title={t('admin.deactivate')} onPress={() => setDialog('deactivate')} />

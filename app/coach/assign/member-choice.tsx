@@ -6,9 +6,10 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Input } from '@/components/ui/text-field';
 import { needsPlan } from '@/domain/people/attention';
+import { matching } from '@/domain/people/search';
 import type { RosterEntry } from '@/domain/training/assignment';
 import { facts } from '@/locales/prescription';
-import { caution, matching, planLine } from '../members/roster';
+import { caution, planLine } from '../members/roster';
 
 interface Props {
   members: RosterEntry[];

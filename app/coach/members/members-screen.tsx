@@ -15,12 +15,13 @@ import type { ScreenProps } from '@/constants/routes';
 import { useMe } from '@/context/account';
 import { addDays } from '@/domain/calendar';
 import { mostPressingFirst, type Reason } from '@/domain/people/attention';
+import { matching } from '@/domain/people/search';
 import type { RosterEntry } from '@/domain/training/assignment';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useToday } from '@/hooks/use-today';
 import { ReasonChips, useAssessed, type Assessed } from './attention';
 import { MemberPage } from './member-page';
-import { hasHealthFlag, matching, planLine, useRoster } from './roster';
+import { hasHealthFlag, planLine, useRoster } from './roster';
 
 const hasAny =
   (...wanted: Reason[]) =>

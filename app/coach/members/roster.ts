@@ -14,19 +14,6 @@ export function caution(member: RosterEntry): string | false {
   return member.hurtLastTime ? t('history.pain') : hasHealthFlag(member) && t('coach.healthFlag');
 }
 
-/** Those whose names hold what was typed, in order of name. */
-export function matching<Named extends { name: string | null }>(
-  people: readonly Named[],
-  search: string,
-): Named[] {
-  const plain = (words: string | null): string =>
-    (words ?? '').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  const wanted = plain(search.trim());
-  return people
-    .filter(({ name }) => plain(name).includes(wanted))
-    .sort((a, b) => (a.name ?? '').localeCompare(b.name ?? ''));
-}
-
 export function planLine({ plan }: RosterEntry): string {
   if (!plan || plan.state === 'archived') return t('coach.noPlan');
   if (plan.state !== 'running') return facts(plan.title, t(`plans.state.${plan.state}`));

@@ -11,12 +11,12 @@ import type { ScreenProps } from '@/constants/routes';
 import { useAccount } from '@/context/account';
 import { compareText } from '@/domain/calendar';
 import type { Thread } from '@/domain/chat/message';
+import { matching } from '@/domain/people/search';
 import { useRun } from '@/hooks/use-action';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useThreads } from '@/hooks/use-threads';
 import { ThreadRow } from '../../shared/chat/thread-row';
 import { useQueuedMessages } from '../../shared/chat/use-conversation';
-import { matching } from '../members/roster';
 import { ThreadPage } from './thread-screen';
 
 const latestFirst = (a: Thread, b: Thread): number => compareText(b.last?.sentAt ?? '', a.last?.sentAt ?? '');

@@ -1,18 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
+import { CopyButton } from '@/components/ui/copy-button';
 import { Dialog } from '@/components/ui/dialog';
 import { Column } from '@/components/ui/stack';
 import { Hint, Text } from '@/components/ui/text';
 import type { NewDeviceLink } from '@/domain/imports/providers';
-import { useRun } from '@/hooks/use-action';
-import { copyText } from '@/services/clipboard';
 import { serverUrl } from '@/services/server-url';
 
 export function KeyDialog({ link, onClose }: { link: NewDeviceLink; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const run = useRun();
-  const [copied, setCopied] = useState(false);
   const facts = [
     ['address', `${serverUrl}/imports`],
     ['provider', link.provider],
@@ -35,15 +32,7 @@ export function KeyDialog({ link, onClose }: { link: NewDeviceLink; onClose(): v
           </Text>
         </Column>
       ))}
-      {copyText && (
-        <Button
-          compact
-          variant="secondary"
-          icon={copied ? 'checkmark' : 'copy-outline'}
-          title={t(copied ? 'devices.key.copied' : 'devices.key.copy')}
-          onPress={() => run(async () => copyText?.(link.key).then(() => setCopied(true)))}
-        />
-      )}
+      <CopyButton title={t('devices.key.copy')} text={link.key} />
     </Dialog>
   );
 }

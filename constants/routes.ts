@@ -48,6 +48,7 @@ export type CoachView = 'chat' | 'sessions' | 'classes' | 'communities';
 export type MeetingRoutes = {
   Room: { roomId: string };
   Class: { classId: string };
+  Reminders: undefined;
 };
 
 export type CommunityRoutes = {
@@ -84,7 +85,6 @@ export type MemberRoutes = {
   Devices: undefined;
   Import: undefined;
   OwnExercises: undefined;
-  Reminders: undefined;
   Suggestions: undefined;
   Suggestion: { templateId: string };
 };

@@ -86,4 +86,8 @@ test('a coach opens weekly slots, which a member abroad books in her own time an
   await button(member, /^Cancel session: /).click();
   await button(member, 'Cancel session').click();
   await expect(button(member, /^Book: /)).toHaveCount(2);
+  await expect(text(coach, /^Session with Ann Archer is cancelled: .*09:00–09:30/)).toBeVisible();
+  await button(coach, 'View').click();
+  await expect(text(coach, 'Cancelled')).toBeVisible();
+  await expect(text(coach, /is cancelled/)).toBeHidden();
 });

@@ -130,6 +130,8 @@ const ROUTE_ACCESS = {
   'GET /sessions': signedIn,
   'POST /sessions/:sessionId/cancel': theirSession,
   'GET /appointments': signedIn,
+  'GET /meeting-changes': signedIn,
+  'DELETE /meeting-changes/:meetingId': only(SIGNED_IN, 403, () => ({ params: { meetingId: randomUUID() } })),
   'GET /classes': signedIn,
   'GET /classes/:classId': only(SIGNED_IN, 403, aClass()),
   'PUT /classes/:classId': herClass((server) => ({ ...CLASS, ...timing(server) })),

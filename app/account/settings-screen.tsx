@@ -79,11 +79,11 @@ export function SettingsScreen(): ReactNode {
             onPress={() => setEditing(true)}
           />
         )}
-        {role === 'member' && (
+        {role !== 'admin' && (
           <ListRow
             leading={<Icon name="notifications-outline" />}
             title={t('common.reminders')}
-            detail={t('reminders.summary')}
+            detail={t('reminders.summary', { context: role })}
             onPress={() => navigation.navigate('Reminders')}
           />
         )}

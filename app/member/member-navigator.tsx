@@ -8,7 +8,11 @@ import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { COMMUNITY_SCREENS } from '../shared/communities/routes';
 import { ClassScreen } from '../shared/meetings/class-screen';
+import { MeetingChangeBar } from '../shared/meetings/meeting-change-bar';
 import { RoomScreen } from '../shared/meetings/room-screen';
+import { ReminderBar, ReminderTaps } from '../shared/reminders/reminder-bar';
+import { Reminders } from '../shared/reminders/reminders';
+import { RemindersScreen } from '../shared/reminders/reminders-screen';
 import { SHARED_SCREENS } from '../shared/shared-screens';
 import { CoachScreen } from './coach/coach-screen';
 import { EarlierChatScreen } from './coach/earlier-chats';
@@ -29,9 +33,6 @@ import { ResumeBar } from './player/resume-bar';
 import { SummaryScreen } from './player/summary-screen';
 import { useTimerAlert } from './player/use-timer-alert';
 import { ProgressScreen } from './progress/progress-screen';
-import { ReminderBar, ReminderTaps } from './reminders/reminder-bar';
-import { Reminders } from './reminders/reminders';
-import { RemindersScreen } from './reminders/reminders-screen';
 import { TodayScreen } from './today/today-screen';
 
 const tabs: TabTable<keyof MemberTabs> = {
@@ -79,6 +80,7 @@ const Navigator = createRoleNavigator({
   screens: { ...screens, ...SHARED_SCREENS, ...COMMUNITY_SCREENS },
   bar: (
     <>
+      <MeetingChangeBar />
       <ReminderBar />
       <ResumeBar />
     </>

@@ -71,3 +71,10 @@ export const appointmentSchema = z.object({
   end: instant,
 });
 export type Appointment = z.output<typeof appointmentSchema>;
+
+/** News that someone else has called off or moved an appointment. The times are its latest. */
+export const meetingChangeSchema = appointmentSchema.omit({ roomId: true }).extend({
+  change: z.enum(['cancelled', 'moved']),
+  title: z.string().nullable().describe('Null for a session with someone whose account is deleted.'),
+});
+export type MeetingChange = z.output<typeof meetingChangeSchema>;

@@ -16,6 +16,8 @@ export const meetings = {
   sessionWith: 'Session with {{name}}',
   at: { session: 'Session at {{time}}', class: 'Class at {{time}}', masterclass: 'Masterclass at {{time}}' },
   with: 'With {{name}}',
+  yourSession: 'Your session',
+  change: { cancelled: '{{title}} is cancelled: {{when}}', moved: '{{title}} has a new time: {{when}}' },
   next: 'Coming up',
   minutes: 'min',
 };
@@ -38,6 +40,9 @@ export const sessions = {
   cancelFrees: '{{when}}, with {{name}}. The time becomes free to book again.',
   cancelBlocks:
     '{{when}}, with {{name}}. With {{hours}} hours or less to go, the time cannot be booked again until the coach reopens it.',
+  cancelFrees_coach:
+    '{{when}}, with {{name}}, who is told in the app. The slot opens again, so remove it if you cannot make that time.',
+  cancelBlocks_coach: '{{when}}, with {{name}}, who is told in the app. The slot stays closed unless you reopen it.',
   book: 'Book a session',
   with: 'With',
   yourCoach: 'Your coach',
@@ -96,7 +101,7 @@ export const classes = {
   type: 'Type',
   cancel: 'Cancel class',
   cancelTitle: 'Cancel this class?',
-  cancelText: 'Everyone who registered will see that it is cancelled. This cannot be undone.',
+  cancelText: 'Everyone who registered is told in the app. This cannot be undone.',
   replay: 'Replay',
   watch: 'Watch replay',
   noReplay: 'No replay has been added.',

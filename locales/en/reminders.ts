@@ -2,6 +2,7 @@ const inApp = 'Reminders appear only inside the app.';
 
 export const reminders = {
   summary: 'Workouts, sessions, habits and quiet hours',
+  summary_coach: 'Sessions, classes and quiet hours',
   workoutAt: 'Workout at {{time}}',
   habitsTitle: 'Your habits',
   habitsBody: 'How did today go?',

@@ -1,4 +1,3 @@
-import type { Updateable } from 'kysely';
 import { classStatusAt, MOST_CLASSES_AHEAD, type ClassInput } from '@/domain/meetings/live-class';
 import { checkTiming, spanAt } from '@/domain/meetings/meeting';
 import { refuse } from '@/domain/problem';
@@ -7,6 +6,7 @@ import type { Tables } from '../db/schema';
 import { announce } from '../events/announce';
 import { attachUpload, discardUpload } from '../media/uploads';
 import type { Tx } from '../services';
+import { tellOfChange } from '../sessions/changes';
 import { lockDiary, refuseClash } from '../sessions/diary';
 
 type ClassRow = Tables['liveClass'];
@@ -23,14 +23,21 @@ async function lockOwnClass(tx: Tx, hostId: string, id: string): Promise<ClassRo
 
 export async function updateClass(
   tx: Tx,
-  { id, hostId }: ClassRow,
-  changes: Updateable<ClassRow>,
+  before: ClassRow,
+  changes: Partial<ClassRow>,
 ): Promise<void> {
+  const { id, hostId, kind, title, start, end, status } = { ...before, ...changes };
   await tx.db.updateTable('liveClass').set(changes).where('id', '=', id).execute();
   const guests = await tx.db.selectFrom('registration').select('userId').where('classId', '=', id).execute();
+  const guestIds = guests.map(({ userId }) => userId);
+  const isCancelled = status === 'cancelled' && before.status !== 'cancelled';
+  if (isCancelled || start !== before.start) {
+    const change = isCancelled ? 'cancelled' : 'moved';
+    await tellOfChange(tx, guestIds, { id, change, kind, title, withId: null, start, end });
+  }
   announce(tx, 'classes');
   announce(tx, `rooms/${id}`);
-  announce(tx, 'appointments', [hostId, ...guests.map(({ userId }) => userId)]);
+  announce(tx, 'appointments', [hostId, ...guestIds]);
 }
 
 /** Makes the class, or changes it until it starts. */

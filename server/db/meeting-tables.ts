@@ -1,5 +1,5 @@
 import type { ClassKind, ClassStatus } from '@/domain/meetings/live-class';
-import type { Span } from '@/domain/meetings/meeting';
+import type { MeetingChange, Span } from '@/domain/meetings/meeting';
 import type { SessionStatus } from '@/domain/meetings/session';
 
 interface Timed extends Span {
@@ -29,5 +29,12 @@ export interface MeetingTables {
     replayKey: string | null;
   };
   registration: { classId: string; userId: string };
+  /** It outlives its meeting, which goes when the host deletes her account. */
+  meetingChange: Span &
+    Pick<MeetingChange, 'id' | 'change' | 'kind' | 'title'> & {
+      userId: string;
+      /** A session's other party, who is named in place of a title. */
+      withId: string | null;
+    };
   presence: { roomId: string; userId: string; joinedAt: number; seenAt: number };
 }

@@ -15,6 +15,7 @@ import * as imports from './migrations/012-imports';
 import * as devices from './migrations/013-devices';
 import * as rateLimits from './migrations/014-rate-limits';
 import * as recordBytes from './migrations/015-record-bytes';
+import * as meetingChanges from './migrations/016-meeting-changes';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -34,6 +35,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-devices': devices,
   '014-rate-limits': rateLimits,
   '015-record-bytes': recordBytes,
+  '016-meeting-changes': meetingChanges,
 };
 
 const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };

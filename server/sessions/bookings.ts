@@ -9,6 +9,7 @@ import { announce } from '../events/announce';
 import { enqueue, type Job } from '../jobs/queue';
 import { readProfile } from '../records/read';
 import type { Tx } from '../services';
+import { retractCancellation, tellOfCancelledSession } from './changes';
 import { findSession, selectSessionsAhead } from './queries';
 import { announceSlots } from './slots';
 
@@ -64,6 +65,7 @@ export async function bookSlot(tx: Tx, memberId: string, slotId: string): Promis
   if (!booked) refuse('slotTaken');
   for (const at of [start + NO_SHOW_MS, end])
     await enqueue(tx, sessionTimeoutJob, { id: session.id, at }, at - now);
+  await retractCancellation(tx, session);
   announceSession(tx, session);
   announceSlots(tx, coachId);
   return session.id;
@@ -77,5 +79,6 @@ export async function cancelSession(tx: Tx, userId: string, sessionId: string): 
   if (status !== 'booked') refuse('alreadyStarted');
   const slotId = cancellingFreesSlot(session, tx.now) ? null : session.slotId;
   await updateSession(tx, session, { status: 'cancelled', slotId });
+  await tellOfCancelledSession(tx, session, userId);
   announceSlots(tx, session.coachId);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id } from '@/domain/fields';
-import { appointmentSchema, expertSchema } from '@/domain/meetings/meeting';
+import { appointmentSchema, expertSchema, meetingChangeSchema } from '@/domain/meetings/meeting';
 import { NOTICE_HOURS, sessionSchema, slotInputSchema, slotSchema } from '@/domain/meetings/session';
 import { refuse } from '@/domain/problem';
 import { listOf, pageOf, pageQuery } from '../http/paging';
@@ -8,6 +8,7 @@ import { route } from '../http/route';
 import { pageByTime, whenQuery } from '../http/time-paging';
 import { readAppointments } from './appointments';
 import { bookSlot, cancelSession } from './bookings';
+import { dismissChange, readMeetingChanges } from './changes';
 import { findSession, selectSessions, toSession } from './queries';
 import { openSlots, removeSlot, reopenSlot, selectOpenSlots, selectSlots, toSlot } from './slots';
 
@@ -119,5 +120,21 @@ export const sessionRoutes = [
     reply: listOf(appointmentSchema),
     handle: async ({ services, caller, query }) =>
       pageOf(await readAppointments(services.db, caller.id, services.now()), query),
+  }),
+
+  route('GET /meeting-changes', {
+    summary: "The caller's sessions and classes that someone else has cancelled or moved, soonest first",
+    access: 'signedIn',
+    query: pageQuery,
+    reply: listOf(meetingChangeSchema),
+    handle: async ({ services, caller, query }) =>
+      pageOf(await readMeetingChanges(services.db, caller.id, services.now()), query),
+  }),
+
+  route('DELETE /meeting-changes/:meetingId', {
+    summary: 'Stop telling the caller of a change',
+    access: 'signedIn',
+    handle: ({ services, caller, params }) =>
+      services.transact((tx) => dismissChange(tx, caller.id, params.meetingId)),
   }),
 ];

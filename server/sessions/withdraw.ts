@@ -3,6 +3,7 @@ import { selectClassesAhead } from '../classes/queries';
 import { lockRow } from '../db/lock-row';
 import type { Tx } from '../services';
 import { updateSession } from './bookings';
+import { tellOfCancelledSession } from './changes';
 import { selectSessionsAhead } from './queries';
 import { announceSlots } from './slots';
 
@@ -15,6 +16,7 @@ export async function withdrawFromMeetings(tx: Tx, userId: string): Promise<void
   announceSlots(tx, userId);
   for (const session of await selectSessionsAhead(db, userId, now).execute()) {
     await updateSession(tx, session, { status: 'cancelled', slotId: null });
+    await tellOfCancelledSession(tx, session, userId);
     if (session.coachId !== userId) announceSlots(tx, session.coachId);
   }
   await db.deleteFrom('registration').where('userId', '=', userId).execute();

@@ -74,6 +74,7 @@ function SessionCard({ session }: { session: Session }): ReactNode {
             when,
             name,
             hours: NOTICE_HOURS,
+            context: isMember ? undefined : 'coach',
           })}
           confirmTitle={t('sessions.cancel')}
           cancelTitle={t('sessions.keep')}

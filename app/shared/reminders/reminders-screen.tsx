@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Hint } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useAccount } from '@/context/account';
+import { useAccount, useMe } from '@/context/account';
 import { useToast } from '@/context/toast';
 import { fromKeys } from '@/domain/collections';
 import { LEAD_MINUTES, silencedKinds } from '@/domain/reminders/plan';
@@ -35,6 +35,7 @@ export function RemindersScreen(): ReactNode {
   const navigation = useNavigation();
   const toast = useToast();
   const { store } = useAccount();
+  const isMember = useMe().role === 'member';
   const prefs = useReminderPrefs();
   const [intake] = useRecords('intake');
   const [opened] = useState<Typed>({
@@ -68,24 +69,24 @@ export function RemindersScreen(): ReactNode {
       <ChooseMany
         {...form.field('kinds')}
         label={t('reminders.remindMe')}
-        options={REMINDER_KINDS.map((value) => ({
+        options={REMINDER_KINDS.filter((kind) => isMember || kind === 'sessions').map((value) => ({
           value,
           title: t(`reminders.kind.${value}`),
           detail:
             value === 'habits' ? t('reminders.onceADay') : t('reminders.before', { count: LEAD_MINUTES }),
         }))}
       />
-      <Row align="flex-start">
+      {isMember && <Row align="flex-start">
         {time('workoutTime')}
         {time('habitTime')}
-      </Row>
+      </Row>}
       <Section title={t('reminders.quiet')}>
         <Row align="flex-start">
           {time('quietStart')}
           {time('quietEnd')}
         </Row>
         <Hint>{t('reminders.quietHint')}</Hint>
-        {typed &&
+        {isMember && typed &&
           silencedKinds(typed, intake).map((kind) => (
             <Notice key={kind} tone="accent" icon="moon" text={t(`reminders.silenced.${kind}`)} />
           ))}

@@ -4,7 +4,11 @@ import { libraryScreens } from '../library/staff/routes';
 import { CommunitiesScreen } from '../moderation/communities-screen';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import { COMMUNITY_SCREENS } from '../shared/communities/routes';
+import { MeetingChangeBar } from '../shared/meetings/meeting-change-bar';
 import { RoomScreen } from '../shared/meetings/room-screen';
+import { ReminderBar, ReminderTaps } from '../shared/reminders/reminder-bar';
+import { Reminders } from '../shared/reminders/reminders';
+import { RemindersScreen } from '../shared/reminders/reminders-screen';
 import { AssignScreen } from './assign/assign-screen';
 import { BuilderScreen } from './builder/builder-screen';
 import { MemberScreen } from './members/member-page';
@@ -56,6 +60,9 @@ export const CoachNavigator = createRoleNavigator({
     Assign: { path: 'assign', component: AssignScreen },
     Template: { path: 'templates/:templateId', component: TemplateScreen },
     Builder: { path: 'builder', component: BuilderScreen },
+    Reminders: { path: 'settings/reminders', component: RemindersScreen },
     ...MEMBER_SCREENS,
   },
+  bar: (<><MeetingChangeBar /><ReminderBar /></>),
+  listener: (<><Reminders /><ReminderTaps /></>),
 });

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/context/account';
 import { localTime } from '@/domain/calendar';
 import { spanOf } from '@/domain/meetings/meeting';
 import { upcomingHabits, upcomingWorkouts, type Upcoming } from '@/domain/reminders/plan';
@@ -8,7 +9,7 @@ import { useHistory, useProfile, useRecords } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
 import type { Reminder } from '@/services/notifier-types';
-import { useAppointments } from '../../shared/meetings/use-meetings';
+import { meetingsTab, useAppointments } from '../meetings/use-meetings';
 
 /** Something upcoming, with what its reminder says and the screen that a tap opens. */
 export type Announced = Upcoming & Required<Pick<Reminder, 'title' | 'body' | 'opens'>>;
@@ -41,6 +42,7 @@ function useHabits(): Announced[] {
 function useMeetings(): Announced[] {
   const { t } = useTranslation();
   const { timeZone } = useProfile();
+  const { role } = useMe();
   return (useAppointments().data ?? []).map((meeting) => {
     const { id, kind } = meeting;
     const { start, end } = spanOf(meeting);
@@ -50,7 +52,7 @@ function useMeetings(): Announced[] {
       body: kind === 'session' ? t('meetings.with', { name: meeting.title }) : meeting.title,
       opens:
         kind === 'session'
-          ? { name: 'Tabs', params: { screen: 'Coach', params: { view: 'sessions' } }, pop: true }
+          ? meetingsTab(role, kind)
           : { name: 'Class', params: { classId: id } },
     };
   });

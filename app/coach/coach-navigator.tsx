@@ -63,6 +63,16 @@ export const CoachNavigator = createRoleNavigator({
     Reminders: { path: 'settings/reminders', component: RemindersScreen },
     ...MEMBER_SCREENS,
   },
-  bar: (<><MeetingChangeBar /><ReminderBar /></>),
-  listener: (<><Reminders /><ReminderTaps /></>),
+  bar: (
+    <>
+      <MeetingChangeBar />
+      <ReminderBar />
+    </>
+  ),
+  listener: (
+    <>
+      <Reminders />
+      <ReminderTaps />
+    </>
+  ),
 });

@@ -37,7 +37,9 @@ export type Message = z.output<typeof messageSchema>;
 export const threadSchema = z.object({
   id,
   memberId: id,
-  coachId: id,
+  coachId: id
+    .nullable()
+    .describe("Null once the coach has deleted her account. Only the member's messages remain."),
   name: z.string().nullable().describe("The other person's."),
   specialty: z.enum(SPECIALTIES).nullable(),
   isCurrent: z.boolean().describe('False for a former coach. Only the member can then read it.'),

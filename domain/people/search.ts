@@ -2,7 +2,10 @@
 export const plain = (words: string): string => words.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** Those whose names hold what was typed, in order of name. */
-export function matching<Named extends { name: string | null }>(people: readonly Named[], search: string): Named[] {
+export function matching<Named extends { name: string | null }>(
+  people: readonly Named[],
+  search: string,
+): Named[] {
   const wanted = plain(search.trim());
   return people
     .filter(({ name }) => plain(name ?? '').includes(wanted))

@@ -38,7 +38,7 @@ export const account = {
     member:
       'This deletes {{email}} with all your logs, goals, photos, messages and posts, and cancels your bookings.',
     coach:
-      'This deletes {{email}} with your chats, posts, saved plans and replays. Your sessions and classes are cancelled, and your members move to other coaches.',
+      'This deletes {{email}} with your messages, posts, saved plans and replays. Your sessions and classes are cancelled, and your members move to other coaches.',
     admin: 'This deletes {{email}} with your posts. Exercises, badges and communities stay.',
   } satisfies Record<Role, string>,
   exportFirst: 'To keep a copy, export your data first.',

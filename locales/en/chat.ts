@@ -12,7 +12,6 @@ export const chat = {
   typingShort: 'Typing…',
   unread_one: '1 unread message',
   unread_other: '{{count}} unread messages',
-  yesterday: 'Yesterday',
   earlier: 'Show earlier messages',
   none: 'No messages yet',
   fromYou: 'You: {{words}}',
@@ -23,7 +22,9 @@ export const chat = {
   noCoach: 'No coach yet',
   noCoachText: 'Write whenever you like. It is sent as soon as you are matched.',
   earlierChats: 'Chats with former coaches',
-  onlyYou: 'A former coach. Only you can read this.',
+  formerCoach: 'A former coach',
+  onlyYours: 'They deleted their account, so only your own messages remain.',
+  onlyYou: 'Only you can read this chat now.',
 
   search: 'Search chats',
   choose: 'Choose a chat',

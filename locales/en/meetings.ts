@@ -42,7 +42,8 @@ export const sessions = {
     '{{when}}, with {{name}}. With {{hours}} hours or less to go, the time cannot be booked again until the coach reopens it.',
   cancelFrees_coach:
     '{{when}}, with {{name}}, who is told in the app. The slot opens again, so remove it if you cannot make that time.',
-  cancelBlocks_coach: '{{when}}, with {{name}}, who is told in the app. The slot stays closed unless you reopen it.',
+  cancelBlocks_coach:
+    '{{when}}, with {{name}}, who is told in the app. The slot stays closed unless you reopen it.',
   book: 'Book a session',
   with: 'With',
   yourCoach: 'Your coach',

@@ -16,11 +16,12 @@ async function lockPresentThread({ db }: Tx, memberId: string): Promise<{ id: st
     .returning('coachId')
     .executeTakeFirst();
   const coachId = (member ?? refuse('notFound', 'threadId')).coachId ?? refuse('noCoach');
-  return db
+  const { id } = await db
     .selectFrom('thread')
-    .select(['id', 'coachId'])
+    .select('id')
     .where((eb) => eb.and({ memberId, coachId }))
     .executeTakeFirstOrThrow();
+  return { id, coachId };
 }
 
 /** A member's message goes to her present coach, whichever of her threads it names. A repeat changes nothing. */

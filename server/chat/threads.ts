@@ -16,6 +16,12 @@ function threadsOf(db: Db, userId: string) {
     );
 }
 
+const isCurrent = ({
+  coachId,
+  presentCoachId,
+}: Record<'coachId' | 'presentCoachId', string | null>): boolean =>
+  coachId !== null && coachId === presentCoachId;
+
 export interface OwnThread {
   id: string;
   memberId: string;
@@ -24,10 +30,11 @@ export interface OwnThread {
 }
 
 export async function findThread(db: Db, userId: string, threadId: string): Promise<OwnThread> {
-  const { id, memberId, coachId, presentCoachId } =
+  const thread =
     (await threadsOf(db, userId).where('thread.id', '=', threadId).executeTakeFirst()) ??
     refuse('notFound', 'threadId');
-  const coachIfPresent = coachId === presentCoachId ? coachId : undefined;
+  const coachIfPresent = isCurrent(thread) ? (thread.coachId ?? undefined) : undefined;
+  const { id, memberId } = thread;
   return { id, memberId, otherId: userId === memberId ? coachIfPresent : memberId };
 }
 
@@ -41,7 +48,7 @@ export async function seesChatImage(db: Db, userId: string, key: string): Promis
 /** Up to `count` threads, in id order. */
 export async function listThreads(db: Db, userId: string, after: string, count: number): Promise<Thread[]> {
   const rows = await threadsOf(db, userId)
-    .innerJoin('account as other', (join) =>
+    .leftJoin('account as other', (join) =>
       join.on((eb) =>
         eb(
           'other.id',
@@ -80,7 +87,7 @@ export async function listThreads(db: Db, userId: string, after: string, count: 
   const lastOf = new Map(latest.map((row) => [row.threadId, toMessage(row)]));
   return rows.map(({ id, memberId, coachId, presentCoachId, name, specialty, unread }) => ({
     ...{ id, memberId, coachId, name, specialty },
-    isCurrent: coachId === presentCoachId,
+    isCurrent: isCurrent({ coachId, presentCoachId }),
     unread: unread ?? 0,
     last: lastOf.get(id) ?? null,
   }));

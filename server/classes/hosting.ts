@@ -21,11 +21,7 @@ async function lockOwnClass(tx: Tx, hostId: string, id: string): Promise<ClassRo
   return liveClass?.hostId === hostId ? liveClass : refuse('notFound');
 }
 
-export async function updateClass(
-  tx: Tx,
-  before: ClassRow,
-  changes: Partial<ClassRow>,
-): Promise<void> {
+export async function updateClass(tx: Tx, before: ClassRow, changes: Partial<ClassRow>): Promise<void> {
   const { id, hostId, kind, title, start, end, status } = { ...before, ...changes };
   await tx.db.updateTable('liveClass').set(changes).where('id', '=', id).execute();
   const guests = await tx.db.selectFrom('registration').select('userId').where('classId', '=', id).execute();

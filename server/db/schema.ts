@@ -103,7 +103,8 @@ export interface Tables extends RecordTables, ImportTables, BadgeTables, Meeting
   link: { hash: string; userId: string | null; purpose: LinkPurpose; expiresAt: number };
   pushToken: PushToken & { userId: string; signInId: string };
   message: MessageRow;
-  thread: { id: string; memberId: string; coachId: string };
+  /** With no coach, it holds a member's own side of a chat with one who has deleted her account. */
+  thread: { id: string; memberId: string; coachId: string | null };
   ledger: LedgerTable;
   receipt: { userId: string; writeId: string; status: Verdict['status']; problem: string | null };
   job: JobTable;

@@ -15,7 +15,11 @@ export async function lockPeople(tx: Tx): Promise<void> {
     .set((eb) => ({ isDemo: eb.ref('isDemo') }))
     .execute();
   const admins = await db.selectFrom('account').select('id').where('role', '=', 'admin').execute();
-  announce(tx, 'admin/people', admins.map(({ id }) => id));
+  announce(
+    tx,
+    'admin/people',
+    admins.map(({ id }) => id),
+  );
 }
 
 export async function createAccount(

@@ -6,7 +6,11 @@ import type { Tx } from '../services';
 import { ensureStaffAccount, lockPeople } from './accounts';
 
 /** Someone who has joined is refused, since the link would let an admin sign in as her and read her members' logs. */
-export async function invite(tx: Tx, publicUrl: string, { email, role, specialty }: Invitee): Promise<Invitation> {
+export async function invite(
+  tx: Tx,
+  publicUrl: string,
+  { email, role, specialty }: Invitee,
+): Promise<Invitation> {
   await lockPeople(tx);
   const id = await ensureStaffAccount(tx, email, role);
   const waiting = await tx.db

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { ONBOARDING, PASSWORD, signUp } from '@/test/client';
 import { busyMember, storedFiles, tablesHolding } from '@/test/footprint';
 import { startServer } from '@/test/server';
+import { sendMessage } from '../chat/messages';
 
 test('she is hidden at once, and after a restart nothing of hers is in any table or the media store', async () => {
   const server = await startServer({ onDisk: true });
@@ -73,6 +75,30 @@ test('when a coach leaves, her members get another and keep their logs', async (
   expect(await tablesHolding(server, [coach.id, coach.email])).toEqual([]);
   expect(await member.get('/me')).toMatchObject({ coachId: next.id });
   expect(await member.list('workouts')).toHaveLength(2);
+});
+
+test('when a coach leaves, her messages go, and a member keeps her own with their photos', async () => {
+  const server = await startServer();
+  const { coach, member, neighbour } = await busyMember(server);
+  const reply = { threadId: null, clientId: randomUUID(), body: 'Thank you', imageKey: null };
+  await server.services.transact((tx) => sendMessage(tx, member.id, reply));
+  const { threadId } = await member.get('/me');
+  const [, hers] = (await member.get(`/threads/${threadId}/messages`)).items;
+  await coach.ok('DELETE', '/me');
+  await server.settle();
+
+  const { items: threads } = await member.get('/threads');
+  expect(threads).toMatchObject([{ coachId: null, name: null, isCurrent: false, unread: 0 }]);
+  const path = `/threads/${threads[0].id}/messages`;
+  const { items: kept } = await member.get(path);
+  expect(kept).toMatchObject([
+    { seq: 2, body: 'Thank you' },
+    { seq: 1, body: 'Hello' },
+  ]);
+  expect((await member.call('GET', `/media/${kept[1].imageKey}`)).status).toBe(200);
+  expect((await member.call('GET', `/media/${hers.imageKey}`)).status).toBe(404);
+  expect((await neighbour.get('/threads')).items).toEqual([]);
+  expect((await (await server.coach()).call('GET', path)).status).toBe(404);
 });
 
 test('the last admin cannot leave', async () => {

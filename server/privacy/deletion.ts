@@ -8,6 +8,7 @@ import { discardUpload } from '../media/uploads';
 import { lockPeople } from '../people/accounts';
 import { shutOut } from '../people/team';
 import type { Services, Tx } from '../services';
+import { deleteChats } from './chats';
 
 // Lets the requests and jobs that she already has in progress finish first.
 const PURGE_AFTER_MS = 1000;
@@ -47,18 +48,6 @@ export const purgeAccountJob: Job<{ userId: string }> = {
     });
   },
 };
-
-/** Both sides of each chat go, with their pictures. */
-async function deleteChats(tx: Tx, userId: string): Promise<void> {
-  const threads = tx.db
-    .selectFrom('thread')
-    .select('id')
-    .where((eb) => eb.or({ memberId: userId, coachId: userId }));
-  const pictured = tx.db.selectFrom('message').select('imageKey').where('imageKey', 'is not', null);
-  for (const { imageKey } of await pictured.where('threadId', 'in', threads).execute())
-    if (imageKey) await discardUpload(tx, imageKey);
-  await tx.db.deleteFrom('thread').where('id', 'in', threads).execute();
-}
 
 async function requireAnotherAdmin({ db }: Tx, id: string): Promise<void> {
   const other = await db

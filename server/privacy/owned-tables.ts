@@ -59,6 +59,15 @@ export const UNEXPORTED_TABLES = {
   exportedAnotherWay: ['account', 'media'],
   secrets: ['signIn', 'token', 'link'],
   workedOutFromHerLogs: ['measureBest', 'recentRecords'],
-  bookkeeping: ['ledger', 'receipt', 'job', 'presence', 'meetingChange', 'importKey', 'importChange', 'rateLimit'],
+  bookkeeping: [
+    'ledger',
+    'receipt',
+    'job',
+    'presence',
+    'meetingChange',
+    'importKey',
+    'importChange',
+    'rateLimit',
+  ],
   nobodys: ['service', 'badge', 'community'],
 };

@@ -21,7 +21,9 @@ export async function tellOfChange(tx: Tx, userIds: readonly string[], change: C
     await db
       .insertInto('meetingChange')
       .values(batch.map((userId) => ({ ...change, userId })))
-      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(fromInserted(Object.keys(change))))
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'id']).doUpdateSet(fromInserted(Object.keys(change))),
+      )
       .execute();
   }
   announce(tx, TOPIC, userIds);
@@ -46,7 +48,11 @@ export async function retractCancellation(tx: Tx, { memberId, coachId, start }: 
     .where('start', '=', start)
     .returning('userId')
     .execute();
-  announce(tx, TOPIC, retracted.map(({ userId }) => userId));
+  announce(
+    tx,
+    TOPIC,
+    retracted.map(({ userId }) => userId),
+  );
 }
 
 export async function dismissChange(tx: Tx, userId: string, id: string): Promise<void> {

@@ -46,8 +46,7 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
   const wanted = plain(search.trim());
   const shown = people
     .filter(
-      (person) =>
-        groupOf(person) === group && plain(`${person.name ?? ''} ${person.email}`).includes(wanted),
+      (person) => groupOf(person) === group && plain(`${person.name ?? ''} ${person.email}`).includes(wanted),
     )
     .sort((a, b) => Number(b.active) - Number(a.active) || nameOf(a).localeCompare(nameOf(b)));
 

@@ -83,8 +83,8 @@ export function StaffTools({ person, role, people }: Props): ReactNode {
       )}
       {!person.hasSignedIn && (
         <>
-        <Notice text={t('admin.notJoined')} />
-        <Button variant="secondary" title={t('admin.inviteAgain')} onPress={() => setDialog('invite')} />
+          <Notice text={t('admin.notJoined')} />
+          <Button variant="secondary" title={t('admin.inviteAgain')} onPress={() => setDialog('invite')} />
         </>
       )}
       {person.id !== userId && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
@@ -32,9 +33,15 @@ export function EarlierChatsDialog({ threads, onClose }: { threads: Thread[]; on
 export function EarlierChatScreen({ route }: ScreenProps<'EarlierChat'>): ReactNode {
   const { t } = useTranslation();
   const { threadId } = route.params;
-  const name = useThreads().data?.find(({ id }) => id === threadId)?.name ?? t('people.role.coach');
+  const thread = useThreads().data?.find(({ id }) => id === threadId);
+  const name = thread?.name ?? t('chat.formerCoach');
   return (
-    <Screen title={name} subtitle={t('chat.onlyYou')} scrolls={false}>
+    <Screen
+      title={name}
+      subtitle={t('chat.onlyYou')}
+      scrolls={false}
+      pinned={thread?.coachId === null && <Notice text={t('chat.onlyYours')} />}
+    >
       <Conversation
         readOnly
         threadId={threadId}

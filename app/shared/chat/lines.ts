@@ -1,9 +1,7 @@
-import { addDays, localDate, localTime, type IsoDate } from '@/domain/calendar';
+import { localDate, localTime, type IsoDate } from '@/domain/calendar';
 import { readUpTo } from '@/domain/chat/history';
 import type { Message } from '@/domain/chat/message';
 import type { Problem } from '@/domain/problem';
-import { formatDate } from '@/locales/dates';
-import { t } from '@/locales/i18n';
 import type { QueuedMessage } from '@/store/chat/queue';
 
 /** One bubble. */
@@ -46,10 +44,4 @@ export function toLines(
       problem,
     }));
   return [...waiting.reverse(), ...sent];
-}
-
-export function dayName(date: IsoDate, today: IsoDate): string {
-  if (date === today) return t('common.today');
-  if (date === addDays(today, -1)) return t('chat.yesterday');
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
 }

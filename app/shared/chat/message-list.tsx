@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useToday } from '@/hooks/use-today';
+import { formatDay } from '@/locales/meetings';
 import { Bubble } from './bubble';
-import { dayName, type Line } from './lines';
+import type { Line } from './lines';
 
 interface Props {
   lines: Line[];
@@ -48,7 +49,7 @@ export function MessageList({ lines, loadOlder }: Props): ReactNode {
         <Column>
           {item.opensDay && (
             <Text bold center variant="caption" color="secondary">
-              {dayName(item.opensDay, today)}
+              {formatDay(item.opensDay, today)}
             </Text>
           )}
           <Bubble line={item} />

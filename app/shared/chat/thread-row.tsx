@@ -9,7 +9,7 @@ import { localDate, localTime } from '@/domain/calendar';
 import type { Thread } from '@/domain/chat/message';
 import { useProfile } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
-import { dayName } from './lines';
+import { formatDay } from '@/locales/meetings';
 import { useIsTyping } from './use-conversation';
 
 interface Props {
@@ -18,12 +18,12 @@ interface Props {
   onPress(): void;
 }
 
-export function ThreadRow({ thread: { id, name, last, unread }, ...row }: Props): ReactNode {
+export function ThreadRow({ thread: { id, coachId, name, last, unread }, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const { id: userId, timeZone } = useProfile();
   const today = useToday();
   const isTyping = useIsTyping(id);
-  const title = name ?? t('chat.unnamed');
+  const title = name ?? t(coachId ? 'chat.unnamed' : 'chat.formerCoach');
 
   function preview(): string {
     if (isTyping) return t('chat.typingShort');
@@ -34,7 +34,7 @@ export function ThreadRow({ thread: { id, name, last, unread }, ...row }: Props)
 
   function when(sentAt: number): string {
     const date = localDate(sentAt, timeZone);
-    return date === today ? localTime(sentAt, timeZone) : dayName(date, today);
+    return date === today ? localTime(sentAt, timeZone) : formatDay(date, today);
   }
 
   const trailing = last && (

@@ -76,17 +76,20 @@ export function RemindersScreen(): ReactNode {
             value === 'habits' ? t('reminders.onceADay') : t('reminders.before', { count: LEAD_MINUTES }),
         }))}
       />
-      {isMember && <Row align="flex-start">
-        {time('workoutTime')}
-        {time('habitTime')}
-      </Row>}
+      {isMember && (
+        <Row align="flex-start">
+          {time('workoutTime')}
+          {time('habitTime')}
+        </Row>
+      )}
       <Section title={t('reminders.quiet')}>
         <Row align="flex-start">
           {time('quietStart')}
           {time('quietEnd')}
         </Row>
         <Hint>{t('reminders.quietHint')}</Hint>
-        {isMember && typed &&
+        {isMember &&
+          typed &&
           silencedKinds(typed, intake).map((kind) => (
             <Notice key={kind} tone="accent" icon="moon" text={t(`reminders.silenced.${kind}`)} />
           ))}

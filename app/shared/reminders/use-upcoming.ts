@@ -50,10 +50,7 @@ function useMeetings(): Announced[] {
       ...{ id, kind: 'sessions', startsAt: start, endsAt: end },
       title: t(`meetings.at.${kind}`, { time: localTime(start, timeZone) }),
       body: kind === 'session' ? t('meetings.with', { name: meeting.title }) : meeting.title,
-      opens:
-        kind === 'session'
-          ? meetingsTab(role, kind)
-          : { name: 'Class', params: { classId: id } },
+      opens: kind === 'session' ? meetingsTab(role, kind) : { name: 'Class', params: { classId: id } },
     };
   });
 }

@@ -54,7 +54,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await createTable(
     db,
     'thread',
-    { id: primaryKey, memberId: childOf('account'), coachId: childOf('account') },
+    { id: primaryKey, memberId: childOf('account'), coachId: linkTo('account') },
     { unique: ['memberId', 'coachId'], indexes: [['coachId']] },
   );
   await createTable(

@@ -50,9 +50,31 @@ test('an admin adds a badge from a form, and a member who qualifies gets it with
   await button(page, 'Save').click();
   await expect(button(page, 'Retire')).toBeVisible();
   await button(page, 'Back').click();
-  await tab(page, 'Ours').click();
+  await tab(page, 'Added').click();
   await expect(button(page, /Twice/)).toBeVisible();
 
   const hers = await open(member);
   await expect(celebration(hers)).toContainText(/You earned 2 badges.*<b>Twice<\/b>.*First workout/);
+});
+
+test('on a laptop, a typed title is not lost without a question', async ({ server, open }) => {
+  const page = await open(await server.admin(), { viewport: { width: 1280, height: 800 } });
+  await mainTab(page, 'Badges').click();
+  await button(page, /^First workout/).click();
+  await field(page, 'Title').fill('Off the mark');
+  await button(page, /^5 workouts/).click();
+  await button(page, 'Stay').click();
+  await mainTab(page, 'People').click();
+  await mainTab(page, 'Badges').click();
+  await expect(field(page, 'Title')).toHaveValue('Off the mark');
+  await button(page, /^5 workouts/).click();
+  await button(page, 'Leave').click();
+  await expect(field(page, 'Title')).toHaveValue('5 workouts');
+
+  await mainTab(page, 'People').click();
+  await button(page, 'Invite').click();
+  await field(page, 'E-mail').fill('cora@example.test');
+  await page.keyboard.press('Escape');
+  await button(page, 'Stay').click();
+  await expect(field(page, 'E-mail')).toHaveValue('cora@example.test');
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { LeaveDialog } from './leave-dialog';
 
 interface Props {
   title: string;
@@ -13,6 +14,9 @@ interface Props {
 
 export function FormDialog({ title, form, submitTitle, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const [leaving, setLeaving] = useState(false);
+  // Escape and Android's Back are also pressed to put away a keyboard or a list. Only Cancel is sure.
+  const askToClose = form.dirty ? () => setLeaving(true) : onClose;
   const footer = (
     <>
       <Button grow variant="secondary" title={t('common.cancel')} onPress={onClose} />
@@ -20,8 +24,9 @@ export function FormDialog({ title, form, submitTitle, onClose, children }: Prop
     </>
   );
   return (
-    <Dialog title={title} onClose={onClose} holdsInput={form.dirty} footer={footer}>
+    <Dialog title={title} onClose={askToClose} holdsInput={form.dirty} footer={footer}>
       {children}
+      {leaving && <LeaveDialog onLeave={onClose} onStay={() => setLeaving(false)} />}
     </Dialog>
   );
 }

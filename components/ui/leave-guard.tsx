@@ -1,24 +1,19 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './confirm-dialog';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { LeaveDialog } from './leave-dialog';
+
+/** Given by a view that swaps a form away without leaving its screen, and so has to ask by itself. */
+export const ReportUnsaved = createContext<((unsaved: boolean) => void) | undefined>(undefined);
 
 /** Asks before she leaves a screen with unsaved answers. */
 export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const report = use(ReportUnsaved);
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-  return (
-    <ConfirmDialog
-      destructive
-      title={t('common.leaveTitle')}
-      text={t('common.leaveText')}
-      confirmTitle={t('common.leave')}
-      cancelTitle={t('common.stay')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(undefined)}
-    />
-  );
+  useEffect(() => {
+    report?.(unsaved);
+    return () => report?.(false);
+  }, [report, unsaved]);
+  return leaving && <LeaveDialog onLeave={() => navigation.dispatch(leaving)} onStay={() => setLeaving(undefined)} />;
 }

@@ -149,7 +149,7 @@ export const badges = {
     addTitle: 'New badge',
     search: 'Search badges',
     shelves: 'Which badges',
-    shelf: { all: 'All', custom: 'Ours', retired: 'Retired' },
+    shelf: { all: 'All', custom: 'Added', retired: 'Retired' },
     none: 'No badges here',
     noneText: 'Try another search, or add a badge of your own.',
     choose: 'Choose a badge',

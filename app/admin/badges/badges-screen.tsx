@@ -35,7 +35,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
   const query = useManagedBadges();
   const [shelf, setShelf] = useState<Shelf>('all');
   const [search, setSearch] = useState('');
-  const selected = isWide ? route.params?.selected : undefined;
+  const selected = route.params?.selected;
 
   const open = (badgeId: string): void =>
     isWide
@@ -95,7 +95,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
                 leading={<Medal badge={badge} size={44} />}
                 title={badge.title}
                 detail={t('badges.admin.holders', { count: badge.holders })}
-                selected={badge.id === selected}
+                selected={isWide && badge.id === selected}
                 onPress={() => open(badge.id)}
               />
             )}
@@ -107,9 +107,8 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      detail={
-        selected && query.data ? <BadgeForm key={selected} id={selected} all={query.data} /> : undefined
-      }
+      selected={selected}
+      detail={(id) => query.data && <BadgeForm id={id} all={query.data} />}
       placeholder={
         <EmptyState
           icon="ribbon-outline"

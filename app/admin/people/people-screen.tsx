@@ -139,7 +139,7 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      detail={selected ? <PersonDetail key={selected} personId={selected} /> : undefined}
+      selected={selected} detail={(id) => <PersonDetail personId={id} />}
       placeholder={
         <EmptyState icon="person-outline" title={t('admin.choosePerson')} text={t('admin.privacy')} />
       }

@@ -154,7 +154,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      detail={selected ? <MemberPage memberId={selected} /> : undefined}
+      selected={selected} detail={(id) => <MemberPage memberId={id} />}
       placeholder={
         <EmptyState
           icon="person-outline"

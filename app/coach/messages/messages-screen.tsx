@@ -98,7 +98,7 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      detail={selected ? <ThreadPage memberId={selected} /> : undefined}
+      selected={selected} detail={(id) => <ThreadPage memberId={id} />}
       placeholder={
         <EmptyState icon="chatbubbles-outline" title={t('chat.choose')} text={t('chat.chooseText')} />
       }

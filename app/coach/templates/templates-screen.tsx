@@ -100,7 +100,7 @@ export function TemplatesScreen({ route }: ScreenProps<'Templates'>): ReactNode 
   return (
     <ListAndDetail
       list={list}
-      detail={selected ? <TemplateDetail key={selected} templateId={selected} /> : undefined}
+      selected={route.params?.selected} detail={(id) => <TemplateDetail templateId={id} />}
       placeholder={
         <EmptyState
           icon="barbell-outline"

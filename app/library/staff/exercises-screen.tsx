@@ -87,11 +87,7 @@ export function ExercisesScreen({ route }: ScreenProps<'Exercises'>): ReactNode 
     <>
       <ListAndDetail
         list={list}
-        detail={
-          selected ? (
-            <ExercisePage key={selected} exerciseId={selected} tools={tools} onOpen={open} />
-          ) : undefined
-        }
+        selected={route.params?.selected} detail={(id) => <ExercisePage exerciseId={id} tools={tools} onOpen={open} />}
         placeholder={
           <EmptyState icon="barbell-outline" title={t('library.choose')} text={t('library.chooseText')} />
         }

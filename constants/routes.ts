@@ -98,7 +98,7 @@ export type CoachTabs = {
 };
 
 export type CoachRoutes = {
-  Member: { memberId: string };
+  Member: { memberId: string; view?: 'badges' };
   Thread: { memberId: string };
   Wins: undefined;
   /** With a member, it starts by choosing a plan. With a template, it starts by choosing members. */

@@ -26,6 +26,11 @@ export function useMemberName(): string | undefined {
   return useSubject().isOwn ? undefined : name;
 }
 
+/** Options for `t` that pick a string's `_coach` form, where it would otherwise speak to the member. */
+export function useVoice(): { context: 'coach' | undefined } {
+  return { context: useSubject().isOwn ? undefined : 'coach' };
+}
+
 export function useUnits(): Units {
   return unitsOf(useProfile());
 }

@@ -15,7 +15,6 @@ import { usePostWrites } from '../shared/communities/use-posts';
 
 function Verdicts({ post }: { post: FlaggedPost }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { run, busy } = useAction();
   const send = usePostWrites(post);
   const { id, hidden, reasons, communityName } = post;
@@ -43,12 +42,6 @@ function Verdicts({ post }: { post: FlaggedPost }): ReactNode {
         ))}
       </Chips>
       <Row gap="sm">
-        <Button
-          compact
-          variant="quiet"
-          title={t('moderation.open')}
-          onPress={() => navigation.navigate('Post', { postId: id })}
-        />
         {verdict(t(hidden ? 'communities.restore' : 'moderation.keep'), false)}
         {reasons.length > 0 && verdict(t(hidden ? 'moderation.keepHidden' : 'communities.hide'), true)}
       </Row>
@@ -58,6 +51,7 @@ function Verdicts({ post }: { post: FlaggedPost }): ReactNode {
 
 export function Queue({ view }: { view: ModerationView }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <PagedCards
       pages={usePages<FlaggedPost>('/moderation', { filter: { view } })}
@@ -69,7 +63,17 @@ export function Queue({ view }: { view: ModerationView }): ReactNode {
         />
       }
       renderItem={(post) => (
-        <PostCard post={post}>
+        <PostCard
+          post={post}
+          action={
+            <Button
+              compact
+              variant="quiet"
+              title={t('moderation.open')}
+              onPress={() => navigation.navigate('Post', { postId: post.id })}
+            />
+          }
+        >
           <Verdicts post={post} />
         </PostCard>
       )}

@@ -7,7 +7,7 @@ import { trendOf } from '@/domain/body/trend';
 import { waistToHeight } from '@/domain/body/waist';
 import type { Stored } from '@/domain/records/history';
 import { useDailyWeights } from '@/hooks/use-goals';
-import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
+import { useProfile, useRecords, useUnits, useVoice } from '@/hooks/use-history';
 import { formatChange } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { formatMeasurement } from '@/locales/goals';
@@ -28,6 +28,7 @@ type Entry = Stored<'measurement'>;
 function Figures({ latest: { kind, date, valueMetric }, first }: { latest: Entry; first: Entry }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const voice = useVoice();
   const { heightCm } = useProfile();
   const trend = trendOf(useDailyWeights()).at(-1);
   const format = (metric: number): string => formatMeasurement(metric, kind, units);
@@ -66,7 +67,7 @@ function Figures({ latest: { kind, date, valueMetric }, first }: { latest: Entry
         <Notice
           icon="body"
           title={t('body.waistToHeight', { ratio: waist.ratio.toFixed(2) })}
-          text={t(`body.waistBand.${waist.band}`, { half: format(heightCm / 2) })}
+          text={t(`body.waistBand.${waist.band}`, { ...voice, half: format(heightCm / 2) })}
         />
       )}
     </>

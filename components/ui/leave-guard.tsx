@@ -15,5 +15,9 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactNode {
     report?.(unsaved);
     return () => report?.(false);
   }, [report, unsaved]);
-  return leaving && <LeaveDialog onLeave={() => navigation.dispatch(leaving)} onStay={() => setLeaving(undefined)} />;
+  return (
+    leaving && (
+      <LeaveDialog onLeave={() => navigation.dispatch(leaving)} onStay={() => setLeaving(undefined)} />
+    )
+  );
 }

@@ -33,7 +33,8 @@ export function ListAndDetail({ selected, list, detail, placeholder }: Props): R
   if (shown !== selected && !unsaved) setShown(selected);
   if (!isWide && !unsaved) return list;
 
-  const select = (id: string | undefined): void => navigation.dispatch(CommonActions.setParams({ selected: id }));
+  const select = (id: string | undefined): void =>
+    navigation.dispatch(CommonActions.setParams({ selected: id }));
   // Coming back to the tab chooses nothing, and she should find her form as she left it.
   const isLeaving = shown !== selected && (selected !== undefined || !isWide);
   return (
@@ -43,7 +44,9 @@ export function ListAndDetail({ selected, list, detail, placeholder }: Props): R
           <ScreenChrome value={{ onBack: chrome.onBack }}>{list}</ScreenChrome>
         </View>
       )}
-      <ScreenChrome value={isWide ? { status: chrome.status } : { ...chrome, onBack: () => select(undefined) }}>
+      <ScreenChrome
+        value={isWide ? { status: chrome.status } : { ...chrome, onBack: () => select(undefined) }}
+      >
         <ReportUnsaved key={shown} value={setUnsaved}>
           {(shown && detail(shown)) || <Screen centered>{placeholder}</Screen>}
         </ReportUnsaved>

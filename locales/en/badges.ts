@@ -37,7 +37,7 @@ export const badges = {
   },
   wins: {
     title: 'Recent wins',
-    period: 'Badges and records of the last two weeks',
+    period: 'In the last two weeks',
     badges_one: '1 badge',
     badges_other: '{{count}} badges',
     none: 'Nothing new lately',

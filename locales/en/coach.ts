@@ -1,7 +1,7 @@
 export const coach = {
   noMembers: 'No members yet',
   noMembersText: 'New members are matched with you as they join.',
-  notAcceptingText: 'You are not taking new members. You can change that under More.',
+  notAcceptingText: 'You are not taking new members. You can change that in Settings, under Your profile.',
   needAttention: 'Need attention',
   trainedLately: 'Trained in 7 days',
   search: 'Search members',
@@ -24,6 +24,7 @@ export const coach = {
   },
   healthFlag: 'Health flag',
   painOn: 'Pain reported on {{date}}',
+  seeWorkout: 'See workout',
   kept: '{{percent}} adherence',
   chooseMember: 'Choose a member',
   chooseMemberText: 'See their plan, workouts and progress, or assign what comes next.',
@@ -31,7 +32,7 @@ export const coach = {
   view: { plans: 'Plans', week: 'Week', history: 'History', meals: 'Meals', progress: 'Progress' },
   born: 'Born {{year}}',
   noPlan: 'No plan',
-  noPlanText: 'Assign plan suggests the ones that fit best.',
+  noPlanText: 'Choose Assign to see the plans that fit best.',
   healthTitle: 'Advised to see a doctor before starting',
   answers: 'Training answers',
   answer: {

@@ -8,6 +8,7 @@ export const communities = {
   members_other: '{{count}} members',
   none: 'No communities yet',
   noneText: 'Groups of people with similar aims appear here once an admin sets them up.',
+  noneText_admin: 'Create one for members with a similar aim, such as walking every day.',
   join: 'Join',
   leave: 'Leave',
   leaveTitle: 'Leave this community?',

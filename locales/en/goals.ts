@@ -54,11 +54,11 @@ export const goals = {
   forecastText:
     'Between {{from}} and {{to}}, if the last four weeks carry on. Loss often slows, so this may move.',
   tooEarly: 'Too early to say',
-  needsMore_one: 'One more weigh-in will give your pace.',
-  needsMore_other: '{{count}} more weigh-ins, on different days, will give your pace.',
-  needsMoreBy_one: 'One more weigh-in, on or after {{date}}, will give your pace.',
+  needsMore_one: 'One more weigh-in will show the pace.',
+  needsMore_other: '{{count}} more weigh-ins, on different days, will show the pace.',
+  needsMoreBy_one: 'One more weigh-in, on or after {{date}}, will show the pace.',
   needsMoreBy_other:
-    '{{count}} more weigh-ins on different days, the last on or after {{date}}, will give your pace.',
+    '{{count}} more weigh-ins on different days, the last on or after {{date}}, will show the pace.',
   noForecast: 'No honest date just now',
   noForecastText:
     'The last four weeks have not moved clearly enough towards the target. That can change quickly.',
@@ -73,14 +73,21 @@ export const goals = {
   nextMilestone: 'Next milestone',
 
   jumpTitle: 'The scale is up, but your trend is still falling',
+  jumpTitle_coach: 'The scale is up, but the trend is still falling',
   jumpText:
     'A jump of {{amount}} in a few days is nearly always water, salt or a late meal. It usually passes.',
   plateauTitle: 'Your weight has held level for three weeks',
+  plateauTitle_coach: 'Weight has held level for three weeks',
+  plateauText_coach: 'A waist measurement may show what the scale does not.',
+  plateauWithGains_coach: 'In the last four weeks: {{gains}}.',
   plateauText:
     'This happens to almost everyone. A waist measurement may show what the scale does not, and your coach can help.',
   plateauWithGains:
     'This happens to almost everyone, and it is not the whole picture. In the last four weeks: {{gains}}.',
   waistDown: '{{amount}} off your waist',
+  waistDown_coach: '{{amount}} off the waist',
+  rapidTitle_coach: 'Losing weight too fast',
+  rapidText_coach: 'About {{amount}} a week. The app has asked them to have a word with you.',
   rapidTitle: 'Please have a word with your coach',
   rapidText:
     'You have been losing about {{amount}} a week. That is faster than is safe to keep up without medical advice.',
@@ -147,6 +154,7 @@ export const review = {
   invite: 'The week in figures, and one thing to focus on',
   soFar: 'This week so far',
   focusTitle: 'One thing to focus on',
+  focusTitle_coach: 'What the app suggests to them',
   focus: {
     pain: '{{title}} hurt this week. Swap it for now, and ask your coach about it.',
     rapidLoss:

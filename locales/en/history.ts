@@ -86,7 +86,7 @@ export const records = {
     hold: 'Time',
     distance: 'Distance',
   } satisfies Record<TrendMeasure, string>,
-  singleText: 'What you might lift once, worked out from sets of up to 10 reps. There is no need to try it.',
+  singleText: 'What might be lifted once, worked out from sets of up to 10 reps. There is no need to try it.',
   chartNeedsTwo: 'The chart appears once there are two days to compare.',
   none: 'Not done yet',
   noneText: 'Sets and personal bests appear here after the first time.',

@@ -139,7 +139,8 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      selected={selected} detail={(id) => <PersonDetail personId={id} />}
+      selected={selected}
+      detail={(id) => <PersonDetail personId={id} />}
       placeholder={
         <EmptyState icon="person-outline" title={t('admin.choosePerson')} text={t('admin.privacy')} />
       }

@@ -11,7 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { EmptyState } from '@/components/ui/states';
-import type { ScreenProps } from '@/constants/routes';
+import { Hint } from '@/components/ui/text';
+import type { CoachRoutes, ScreenProps } from '@/constants/routes';
 import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { formatAmount } from '@/locales/amounts';
@@ -23,16 +24,21 @@ import { PainNotice } from './pain-notice';
 
 const VIEWS = ['plans', 'week', 'history', 'meals', 'progress'] as const;
 
-function MemberViews(): ReactNode {
+function MemberViews({ onBadges }: { onBadges?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: memberId, name, birthYear, sex, heightCm } = useProfile();
   const units = useUnits();
   const isWide = useIsWide();
   const [intake] = useRecords('intake');
-  const [view, setView] = useState<(typeof VIEWS)[number]>('plans');
-  const [progressView, setProgressView] = useState<ProgressView>('goals');
+  const [view, setView] = useState<(typeof VIEWS)[number]>(onBadges ? 'progress' : 'plans');
+  const [progressView, setProgressView] = useState<ProgressView>(onBadges ? 'badges' : 'goals');
   const { Panel, isList } = PROGRESS_VIEWS[progressView];
+  const about = facts(
+    birthYear !== null && t('coach.born', { year: birthYear }),
+    sex !== 'undisclosed' && t(`onboarding.about.${sex}`),
+    heightCm !== null && formatAmount(heightCm, 'height', units),
+  );
   const noPlan = (
     <Card>
       <EmptyState icon="clipboard-outline" title={t('coach.noPlan')} text={t('coach.noPlanText')} />
@@ -42,11 +48,7 @@ function MemberViews(): ReactNode {
   return (
     <Screen
       title={name}
-      subtitle={facts(
-        birthYear !== null && t('coach.born', { year: birthYear }),
-        sex !== 'undisclosed' && t(`onboarding.about.${sex}`),
-        heightCm !== null && formatAmount(heightCm, 'height', units),
-      )}
+      subtitle={isWide ? about : undefined}
       scrolls={view !== 'history' && !(view === 'progress' && isList)}
       scrollKey={view + progressView}
       actions={
@@ -79,6 +81,7 @@ function MemberViews(): ReactNode {
     >
       {view === 'plans' && (
         <>
+          {!isWide && about !== '' && <Hint>{about}</Hint>}
           <PainNotice />
           <HealthFlagNotice intake={intake} />
           <PlanList whenNone={noPlan} />
@@ -95,14 +98,14 @@ function MemberViews(): ReactNode {
   );
 }
 
-export function MemberPage({ memberId }: { memberId: string }): ReactNode {
+export function MemberPage({ memberId, view }: CoachRoutes['Member']): ReactNode {
   return (
     <MemberRecords memberId={memberId}>
-      <MemberViews />
+      <MemberViews onBadges={view === 'badges'} />
     </MemberRecords>
   );
 }
 
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
-  return <MemberPage memberId={route.params.memberId} />;
+  return <MemberPage {...route.params} />;
 }

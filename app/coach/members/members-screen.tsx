@@ -154,7 +154,8 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      selected={selected} detail={(id) => <MemberPage memberId={id} />}
+      selected={selected}
+      detail={(id) => <MemberPage memberId={id} />}
       placeholder={
         <EmptyState
           icon="person-outline"

@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { useExercises } from '@/context/catalogues';
 import { compareText } from '@/domain/calendar';
 import { useRecords } from '@/hooks/use-history';
+import { useOpen } from '@/hooks/use-open';
 import { formatDate } from '@/locales/dates';
 import { listed } from '@/locales/fitting';
 import { titleOf } from '@/locales/prescription';
@@ -12,6 +13,7 @@ import { titleOf } from '@/locales/prescription';
 export function PainNotice(): ReactNode {
   const { t } = useTranslation();
   const exercises = useExercises();
+  const open = useOpen();
   const latest = [...useRecords('workoutLog')].sort((a, b) => compareText(a.startedAt, b.startedAt)).at(-1);
   if (!latest?.painIn.length) return null;
   return (
@@ -20,6 +22,7 @@ export function PainNotice(): ReactNode {
       icon="bandage"
       title={t('coach.painOn', { date: formatDate(latest.date, 'medium') })}
       text={listed(latest.painIn.map((id) => titleOf(exercises.get(id))))}
+      action={{ title: t('coach.seeWorkout'), onPress: () => open('WorkoutLog', { logId: latest.id }) }}
     />
   );
 }

@@ -98,7 +98,8 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
   return (
     <ListAndDetail
       list={list}
-      selected={selected} detail={(id) => <ThreadPage memberId={id} />}
+      selected={selected}
+      detail={(id) => <ThreadPage memberId={id} />}
       placeholder={
         <EmptyState icon="chatbubbles-outline" title={t('chat.choose')} text={t('chat.chooseText')} />
       }

@@ -1,17 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
 import { EmptyState } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
+import type { Session } from '@/domain/meetings/session';
+import { useThreads } from '@/hooks/use-threads';
 import { ClassList } from '../../shared/meetings/class-list';
 import { SessionList } from '../../shared/meetings/session-list';
 import { ClassDialog } from './class-dialog';
 import { SlotList } from './slot-list';
 
 const VIEWS = ['sessions', 'slots', 'classes'] as const;
+
+/** Anyone can book her, but she sees the logs of only her own members, who are those that she has a chat with. */
+function LogsButton({ session: { memberId, memberName } }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useThreads().data?.some((thread) => thread.memberId === memberId)) return null;
+  return (
+    <IconButton
+      outlined
+      icon="person-outline"
+      label={t('chat.seeLogs', { name: memberName })}
+      onPress={() => navigation.navigate('Member', { memberId })}
+    />
+  );
+}
 
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +47,7 @@ export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
     >
       {view === 'sessions' && (
         <SessionList
+          actionFor={(session) => <LogsButton session={session} />}
           empty={
             <EmptyState
               icon="calendar-outline"

@@ -100,7 +100,8 @@ export function TemplatesScreen({ route }: ScreenProps<'Templates'>): ReactNode 
   return (
     <ListAndDetail
       list={list}
-      selected={route.params?.selected} detail={(id) => <TemplateDetail templateId={id} />}
+      selected={route.params?.selected}
+      detail={(id) => <TemplateDetail templateId={id} />}
       placeholder={
         <EmptyState
           icon="barbell-outline"

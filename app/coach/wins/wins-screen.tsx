@@ -3,12 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Medal } from '@/components/badges/medal';
-import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
+import { Row } from '@/components/ui/stack';
 import { EmptyState, QueryState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { useBadges, useExercises } from '@/context/catalogues';
 import type { Wins } from '@/domain/badges/wins';
@@ -19,11 +22,22 @@ import { formatDate } from '@/locales/dates';
 import { facts, titleOf } from '@/locales/prescription';
 import { formatRecord } from '@/locales/records';
 
-const MOST_BADGES = 4;
-const MOST_RECORDS = 2;
+const MOST_BADGES = 2;
+const MARK = 28;
 
 const latestOf = ({ badges, records }: Wins): string =>
   [badges[0]?.date ?? '', records[0]?.date ?? ''].sort().at(-1) ?? '';
+
+function Win({ mark, text }: { mark: ReactNode; text: string }): ReactNode {
+  return (
+    <Row gap="sm" style={{ marginTop: space.sm }}>
+      {mark}
+      <Text grow variant="small">
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 function MemberWins({ id: memberId, name, badges, records }: Wins): ReactNode {
   const { t } = useTranslation();
@@ -31,45 +45,41 @@ function MemberWins({ id: memberId, name, badges, records }: Wins): ReactNode {
   const units = useUnits();
   const catalogue = byId(useBadges());
   const exercises = useExercises();
+  const [record] = records;
   return (
-    <>
-      <ListRow
-        selected
-        leading={<Avatar name={name} size={36} />}
-        title={name}
-        detail={facts(
-          badges.length > 0 && t('badges.wins.badges', { count: badges.length }),
-          records.length > 0 && t('records.count', { count: records.length }),
-        )}
-        onPress={() => navigation.navigate('Member', { memberId })}
-      />
+    <ListRow
+      title={name}
+      detail={facts(
+        badges.length > 0 && t('badges.wins.badges', { count: badges.length }),
+        records.length > 0 && t('records.count', { count: records.length }),
+      )}
+      action={
+        <IconButton
+          icon="chatbubble-outline"
+          label={t('chat.messageMember', { name })}
+          onPress={() => navigation.navigate('Thread', { memberId })}
+        />
+      }
+      onPress={() => navigation.navigate('Member', { memberId, view: 'badges' })}
+    >
       {badges.slice(0, MOST_BADGES).map(({ badgeId, date }) => {
         const badge = catalogue.get(badgeId);
-        return (
-          badge && (
-            <ListRow
-              key={badgeId}
-              leading={<Medal badge={badge} size={36} />}
-              title={badge.title}
-              detail={formatDate(date, 'medium')}
-              onPress={() => navigation.navigate('Badge', { badgeId, memberId })}
-            />
-          )
-        );
+        const text = facts(badge?.title, formatDate(date, 'short'));
+        return badge && <Win key={badgeId} mark={<Medal badge={badge} size={MARK} />} text={text} />;
       })}
-      {records.slice(0, MOST_RECORDS).map(({ logId, date, kind, set }) => (
-        <ListRow
-          key={`${logId} ${set.exerciseId} ${kind}`}
-          leading={<IconDisc name="trophy" size={36} />}
-          title={titleOf(exercises.get(set.exerciseId))}
-          detail={facts(
-            t('common.labelled', { label: t(`records.kind.${kind}`), value: formatRecord(kind, set, units) }),
-            formatDate(date, 'medium'),
+      {record && (
+        <Win
+          mark={<IconDisc name="trophy" size={MARK} />}
+          text={facts(
+            t('common.labelled', {
+              label: titleOf(exercises.get(record.set.exerciseId)),
+              value: formatRecord(record.kind, record.set, units),
+            }),
+            formatDate(record.date, 'short'),
           )}
-          onPress={() => navigation.navigate('RecordBoard', { memberId })}
         />
-      ))}
-    </>
+      )}
+    </ListRow>
   );
 }
 

@@ -87,7 +87,8 @@ export function ExercisesScreen({ route }: ScreenProps<'Exercises'>): ReactNode 
     <>
       <ListAndDetail
         list={list}
-        selected={route.params?.selected} detail={(id) => <ExercisePage exerciseId={id} tools={tools} onOpen={open} />}
+        selected={route.params?.selected}
+        detail={(id) => <ExercisePage exerciseId={id} tools={tools} onOpen={open} />}
         placeholder={
           <EmptyState icon="barbell-outline" title={t('library.choose')} text={t('library.chooseText')} />
         }

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Hint } from '@/components/ui/text';
+import { useMe } from '@/context/account';
 import type { Community } from '@/domain/community';
 import { useAction } from '@/hooks/use-action';
 import { useSend } from '@/hooks/use-send';
@@ -35,9 +36,14 @@ interface Props {
 export function CommunityRows({ communities, actionFor }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { role } = useMe();
   if (communities.length === 0)
     return (
-      <EmptyState icon="people-outline" title={t('communities.none')} text={t('communities.noneText')} />
+      <EmptyState
+        icon="people-outline"
+        title={t('communities.none')}
+        text={t('communities.noneText', { context: role })}
+      />
     );
   return (
     <ListCard>

@@ -7,11 +7,18 @@ import type { Post } from '@/domain/community';
 import { SentPhoto } from '../photos/sent-photo';
 import { Byline } from './byline';
 
-export function PostCard({ post, children }: { post: Post; children: ReactNode }): ReactNode {
+interface Props {
+  post: Post;
+  /** Beside its writer's name. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function PostCard({ post, action, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
-      <Byline of={post} />
+      <Byline of={post} action={action} />
       {post.hidden && (
         <Chips>
           <Chip tone="accent" icon="eye-off-outline" text={t('communities.hidden')} />

@@ -25,7 +25,7 @@ import { useClock, useSessionWrites } from './use-meetings';
 
 const TONES: Partial<Record<SessionStatus, Tone>> = { booked: 'accent', live: 'success' };
 
-function SessionCard({ session }: { session: Session }): ReactNode {
+function SessionCard({ session, action }: { session: Session; action: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const clock = useClock();
   const send = useSessionWrites();
@@ -49,6 +49,7 @@ function SessionCard({ session }: { session: Session }): ReactNode {
           <Text>{name}</Text>
           {isMember && <Hint>{specialtyOf(session.expert)}</Hint>}
         </Column>
+        {action}
       </Row>
       {door !== 'roomClosed' && (
         <Row>
@@ -86,12 +87,19 @@ function SessionCard({ session }: { session: Session }): ReactNode {
   );
 }
 
-export function SessionList({ empty, footer }: { empty?: ReactNode; footer?: ReactNode }): ReactNode {
+interface Props {
+  empty?: ReactNode;
+  footer?: ReactNode;
+  /** Beside the other party's name. */
+  actionFor?(session: Session): ReactNode;
+}
+
+export function SessionList({ empty, footer, actionFor }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <MeetingList<Session>
       path="/sessions"
-      renderItem={(session) => <SessionCard session={session} />}
+      renderItem={(session) => <SessionCard session={session} action={actionFor?.(session)} />}
       empty={{ upcoming: empty, past: <EmptyState icon="calendar-outline" title={t('sessions.nonePast')} /> }}
       footer={footer}
     />

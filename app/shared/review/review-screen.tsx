@@ -18,7 +18,7 @@ import { isoDate } from '@/domain/fields';
 import { REVIEW_EVIDENCE, reviewWeek, type Focus } from '@/domain/review';
 import { useBadgeStandings } from '@/hooks/use-badge-standings';
 import { useGoals } from '@/hooks/use-goals';
-import { useHistory, useMemberName, useProfile, useUnits } from '@/hooks/use-history';
+import { useHistory, useMemberName, useProfile, useUnits, useVoice } from '@/hooks/use-history';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
@@ -29,6 +29,7 @@ import { titleOf } from '@/locales/prescription';
 function FocusCard({ focus }: { focus: Focus }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const voice = useVoice();
   const exercises = useExercises();
   const words = {
     ...focus,
@@ -40,7 +41,7 @@ function FocusCard({ focus }: { focus: Focus }): ReactNode {
   return (
     <Card current gap="xs">
       <Text bold variant="small" color="accentText">
-        {t('review.focusTitle')}
+        {t('review.focusTitle', voice)}
       </Text>
       <Text>{t(`review.focus.${focus.type}`, words)}</Text>
     </Card>

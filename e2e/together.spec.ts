@@ -86,8 +86,9 @@ test('a coach opens weekly slots, which a member abroad books in her own time an
   await button(member, /^Cancel session: /).click();
   await button(member, 'Cancel session').click();
   await expect(button(member, /^Book: /)).toHaveCount(2);
-  await expect(text(coach, /^Session with Ann Archer is cancelled: .*09:00–09:30/)).toBeVisible();
+  const news = coach.getByRole('status').filter({ hasText: 'Session with Ann Archer is cancelled' });
+  await expect(news).toContainText('09:00–09:30');
   await button(coach, 'View').click();
   await expect(text(coach, 'Cancelled')).toBeVisible();
-  await expect(text(coach, /is cancelled/)).toBeHidden();
+  await expect(news).toBeHidden();
 });

@@ -61,6 +61,18 @@ test('there is no deficit before she answers, after a yes, or without a goal to 
   ]);
 });
 
+test.each([
+  ['until she answers', { nutritionAnswers: [] }, {}],
+  ['after a yes', { nutritionAnswers: answers({ cautions: ['eatingDisorder'] }) }, {}],
+  ['when her training answers mention pregnancy', {}, { isPregnant: true }],
+])('%s her coach can raise her target, but not lower it', (_when, more, present) => {
+  const withCoach = (kcal) => ({ ...more, coachTarget: [{ date: TODAY, kcal, authorName: 'Cora' }] });
+  expect(target(withCoach(2076), present)).toEqual(target(more, present));
+  expect(target(withCoach(2076), present).kcal).toBe(2077);
+  expect(target(withCoach(2400), present)).toMatchObject({ kcal: 2400, setBy: 'Cora' });
+  expect(target(withCoach(2400), { ...present, heightCm: null })).toBeUndefined();
+});
+
 test('without a height there is only the target that her coach sets', () => {
   expect(target({}, { heightCm: null })).toBeUndefined();
   const coachTarget = [

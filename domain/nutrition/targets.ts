@@ -58,6 +58,17 @@ export function basisFrom(
   return { date, sex, birthYear, heightCm, hasLossGoal, isPregnant };
 }
 
+/** Why she may not be shown a deficit, whoever sets it. */
+function deficitBar(
+  { nutritionAnswers }: Evidence,
+  { isPregnant }: TargetBasis,
+  date: IsoDate,
+): 'unanswered' | 'caution' | undefined {
+  const answers = inForce(nutritionAnswers, date);
+  if (!answers) return 'unanswered';
+  return answers.cautions.length > 0 || isPregnant ? 'caution' : undefined;
+}
+
 /** Mifflin-St Jeor. Without a height there is no automatic target. */
 function workOut(basis: TargetBasis, evidence: Evidence, date: IsoDate): Working | undefined {
   const { sex, birthYear, heightCm } = basis;
@@ -65,16 +76,12 @@ function workOut(basis: TargetBasis, evidence: Evidence, date: IsoDate): Working
   const weightKg = (weighIns.findLast((weighIn) => weighIn.date <= date) ?? weighIns[0])?.valueMetric;
   if (heightCm === null || birthYear === null || weightKg === undefined) return undefined;
 
-  const answers = inForce(evidence.nutritionAnswers, date);
-  const activity = answers?.activity ?? 'light';
+  const activity = inForce(evidence.nutritionAnswers, date)?.activity ?? 'light';
   const age = Number(date.slice(0, 4)) - birthYear;
   const restingKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + SEX_OFFSETS[sex];
   const maintenanceKcal = Math.round(restingKcal * ACTIVITY_FACTORS[activity]);
 
-  let aim: Working['aim'] = basis.hasLossGoal ? 'losing' : 'noLossGoal';
-  if (!answers) aim = 'unanswered';
-  else if (answers.cautions.length > 0 || basis.isPregnant) aim = 'caution';
-
+  const aim = deficitBar(evidence, basis, date) ?? (basis.hasLossGoal ? 'losing' : 'noLossGoal');
   const wanted = maintenanceKcal - (aim === 'losing' ? DEFICIT_KCAL : 0);
   const raisedTo = wanted < FLOORS[sex] ? FLOORS[sex] : null;
   const kcal = raisedTo ?? wanted;
@@ -86,14 +93,16 @@ export const macrosFor = (kcal: number): Record<Macro, number> =>
 
 /** `present` is today's basis. An earlier day uses the one that was saved for it, or else the oldest. */
 export function targetOn(date: IsoDate, evidence: Evidence, present: TargetBasis): Target | undefined {
+  const bases = [...evidence.targetBasis, present].sort((a, b) => compareText(a.date, b.date));
+  const basis = date >= present.date ? present : (inForce(bases, date) ?? bases[0] ?? present);
+  const working = workOut(basis, evidence, date);
   const set = inForce(evidence.coachTarget, date);
-  if (set?.kcal) {
+  // Without a height, nothing shows that the coach's figure is not a deficit.
+  const lowest = deficitBar(evidence, basis, date) ? (working?.kcal ?? Infinity) : 0;
+  if (set?.kcal && set.kcal >= lowest) {
     const usual = macrosFor(set.kcal);
     const macros = fromKeys(MACROS, (macro) => set[macro] ?? usual[macro]);
     return { kcal: set.kcal, ...macros, setBy: set.authorName };
   }
-  const bases = [...evidence.targetBasis, present].sort((a, b) => compareText(a.date, b.date));
-  const basis = date >= present.date ? present : (inForce(bases, date) ?? bases[0] ?? present);
-  const working = workOut(basis, evidence, date);
   return working && { kcal: working.kcal, ...macrosFor(working.kcal), working };
 }

@@ -54,7 +54,7 @@ export const meals = {
     how: 'How this target is worked out',
     setBy: '{{name}} set this target: {{kcal}} a day.',
     noHeight: 'Add your height in Settings to get a calorie target.',
-    noHeightCoach: 'There is no automatic target without a height. You can set one.',
+    noHeightCoach: 'There is no automatic target without a height.',
     addHeight: 'Settings',
     resting: 'Used at rest',
     restingFrom: 'From {{weight}}, {{height}}, age {{age}} and sex, by the Mifflin-St Jeor formula',
@@ -77,14 +77,17 @@ export const meals = {
     setHint: 'It applies from today. Earlier days keep the target that they had.',
     setMacrosHint: 'Left blank, they are 25%, 45% and 30% of the calories.',
     useAutomatic: 'Use the automatic target',
-    unansweredCoach: 'The questions on pregnancy, breastfeeding and eating disorders are not answered yet.',
-    cautionCoach: 'Take care with a deficit',
+    unansweredCoach: 'The health questions are not answered yet',
+    onlyHigher: 'So the target keeps weight level. You can set a higher one, but a lower one is not shown.',
+    noneYet: 'So, without a height to work from, no target is shown.',
+    unused: 'The {{kcal}} that was set is not in use.',
   },
 
   questions: {
     title: 'Your calorie target',
     promptTitle: 'Two questions about your target',
     prompt: 'Until you answer, it is set to keep your weight level.',
+    promptWithCoach: 'Your answers help your coach to set one that is safe for you.',
     answer: 'Answer',
     activity: 'How active is a usual week?',
     level: {

@@ -18,6 +18,7 @@ import { useRecords } from '@/hooks/use-history';
 import { useTargetOn } from '@/hooks/use-meals';
 import { useToday } from '@/hooks/use-today';
 import { formatDate } from '@/locales/dates';
+import { formatKcal } from '@/locales/meals';
 import { facts } from '@/locales/prescription';
 import { memberKey } from '@/store/stay-fresh';
 
@@ -33,17 +34,29 @@ function usePut(name: 'meal-target' | 'meal-tip', onDone: () => void): (body: ob
   };
 }
 
-/** What a coach should know before she lowers a target. */
+/** Why a lower target would not be used. */
 export function Cautions(): ReactNode {
   const { t } = useTranslation();
-  const answers = inForce(useRecords('nutritionAnswers'), useToday());
+  const today = useToday();
+  const answers = inForce(useRecords('nutritionAnswers'), today);
+  const setKcal = inForce(useRecords('coachTarget'), today)?.kcal;
+  const target = useTargetOn(today);
   const [intake] = useRecords('intake');
   const text = facts(
     ...(answers?.cautions ?? []).map((caution) => t(`meals.questions.caution.${caution}`)),
     intake?.healthFlags.includes('pregnancy') && t('intake.health.pregnancy'),
   );
-  if (text) return <Notice tone="accent" icon="medkit" title={t('meals.target.cautionCoach')} text={text} />;
-  return !answers && <Notice text={t('meals.target.unansweredCoach')} />;
+  if (answers && !text) return null;
+  const limit = t(target ? 'meals.target.onlyHigher' : 'meals.target.noneYet');
+  const unused = setKcal && !target?.setBy && t('meals.target.unused', { kcal: formatKcal(setKcal) });
+  return (
+    <Notice
+      tone="accent"
+      icon="medkit"
+      title={text || t('meals.target.unansweredCoach')}
+      text={unused ? `${limit} ${unused}` : limit}
+    />
+  );
 }
 
 export function SetTargetDialog({ onClose }: { onClose(): void }): ReactNode {
@@ -54,7 +67,7 @@ export function SetTargetDialog({ onClose }: { onClose(): void }): ReactNode {
   const put = usePut('meal-target', onClose);
   const { run, busy } = useAction();
   const form = useForm({
-    initialValues: { kcal: String(target?.kcal ?? ''), ...typeMacros(set) },
+    initialValues: { kcal: String(set?.kcal ?? target?.kcal ?? ''), ...typeMacros(set) },
     schema: targetSchema,
     numbers: ['kcal', ...MACROS],
     onSubmit: put,
@@ -73,7 +86,7 @@ export function SetTargetDialog({ onClose }: { onClose(): void }): ReactNode {
       />
       <MacroFields form={form} hint={t('meals.target.setMacrosHint')} />
       <FormProblem form={form} />
-      {target?.setBy ? (
+      {set?.kcal ? (
         <Button
           compact
           variant="secondary"

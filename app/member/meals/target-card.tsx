@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 import type { IsoDate } from '@/domain/calendar';
+import { inForce } from '@/domain/nutrition/targets';
 import { useProfile, useRecords } from '@/hooks/use-history';
 import { useTargetOn } from '@/hooks/use-meals';
 import { QuestionsDialog } from './questions-dialog';
@@ -19,6 +20,7 @@ export function TargetCard({ date }: { date: IsoDate }): ReactNode {
   const target = useTargetOn(date);
   const { heightCm } = useProfile();
   const answered = useRecords('nutritionAnswers').length > 0;
+  const hasCoachTarget = Boolean(inForce(useRecords('coachTarget'), date)?.kcal);
   const [open, setOpen] = useState<'working' | 'questions'>();
   const close = (): void => setOpen(undefined);
   const ask = (): void => setOpen('questions');
@@ -32,11 +34,11 @@ export function TargetCard({ date }: { date: IsoDate }): ReactNode {
           action={{ title: t('meals.target.addHeight'), onPress: () => navigation.navigate('Settings') }}
         />
       )}
-      {target?.working && !answered && (
+      {(target || hasCoachTarget) && !answered && (
         <Notice
           tone="accent"
           title={t('meals.questions.promptTitle')}
-          text={t('meals.questions.prompt')}
+          text={t(target?.working ? 'meals.questions.prompt' : 'meals.questions.promptWithCoach')}
           action={{ title: t('meals.questions.answer'), onPress: ask }}
         />
       )}

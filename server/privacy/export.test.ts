@@ -41,6 +41,7 @@ test('the export holds every kind of thing that she owns, and no secret or stran
     expect(json(table).length, table).toBeGreaterThan(0);
     expect(csv(table), table).toHaveLength(json(table).length);
   }
+  expect(csv('workoutSet').map(({ exercise }) => exercise)).toContain('Zercher carry');
   expect(json('account')).toMatchObject({ email: member.email });
   expect(json('message')).toMatchObject([
     { sender: 'Ann Archer', body: 'Hello', sentAt: `${TODAY}T09:00:00.000Z` },

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { byId } from '@/domain/collections';
-import type { Stored } from '@/domain/records/history';
+import { withOwnExercises } from '@/domain/imports/own-exercise';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import { readExercises } from '../catalogue/queries';
 import { readMe } from '../people/accounts';
@@ -35,9 +35,9 @@ const withInstants = (row: object): object =>
   );
 
 /** A row for each set, with its exercise by name, since a workout's own row holds them only as JSON. */
-async function setRows({ db }: Services, logs: Stored<'workoutLog'>[]): Promise<object[]> {
-  const exercises = byId(await readExercises(db));
-  return logs.flatMap(({ id, date, sets }) =>
+async function setRows({ db }: Services, userId: string): Promise<object[]> {
+  const exercises = withOwnExercises(byId(await readExercises(db)), await readAll(db, userId, 'ownExercise'));
+  return (await readAll(db, userId, 'workoutLog')).flatMap(({ id, date, sets }) =>
     sets.map((set) => ({ date, workoutLogId: id, exercise: exercises.get(set.exerciseId)?.title, ...set })),
   );
 }
@@ -60,7 +60,7 @@ export async function* exportOf(services: Services, userId: string): AsyncGenera
   const { db } = services;
   yield { name: 'json/account.json', content: json(await readMe(db, userId)) };
   for (const type of RECORD_TYPES) yield* filesFor(type, await readAll(db, userId, type));
-  yield* filesFor('workoutSet', await setRows(services, await readAll(db, userId, 'workoutLog')));
+  yield* filesFor('workoutSet', await setRows(services, userId));
   for (const [table, read] of Object.entries(EXPORTED_TABLES)) {
     const rows: object[] = await read(db, userId).execute();
     yield* filesFor(table, rows.map(withInstants));

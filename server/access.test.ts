@@ -77,6 +77,7 @@ const ROUTE_ACCESS = {
   'POST /auth/magic': anyone,
   'POST /auth/refresh': only(EVERYONE, 403, () => ({ body: { refreshToken: '' } })),
   'POST /auth/first-admin': anyone,
+  'POST /auth/deleted': anyone,
   'POST /auth/logout': signedIn,
   'PUT /me/password': signedIn,
   'GET /me': signedIn,

@@ -6,16 +6,18 @@ import { observable } from '@/services/observable';
 import { storage } from '@/services/storage';
 import { vault } from '@/services/tokens';
 import { openAccount, type Account } from './account';
+import { deletedOwners, markKept } from './kept-copies';
 
 export type Session =
   | { status: 'opening'; isReturning?: boolean }
   | { status: 'unreadable'; problem: Problem }
-  | { status: 'signedOut'; expired: boolean }
+  | { status: 'signedOut'; reason?: 'expired' | 'deleted' }
   | { status: 'signedIn'; account: Account };
 
 const KEY = 'signed-in-user';
 const SIGN_OUT_WAIT_MS = 3000;
 
+const ignore = (): void => undefined;
 const inTurn = createTurns();
 const { get, set: become, subscribe } = observable<Session>({ status: 'opening' });
 
@@ -25,6 +27,19 @@ async function enter(userId: string): Promise<void> {
   become({ status: 'signedIn', account });
 }
 
+/** Wipes what was kept for anyone who has since deleted her account. If it fails, the next start tries again. */
+async function wipeDeleted(): Promise<void> {
+  for (const userId of await deletedOwners()) {
+    await inTurn(async () => {
+      // Closing an account also cancels the device's reminders, which may be someone else's by now.
+      if (get().status !== 'signedOut') return;
+      await (await openAccount(userId, ignore)).close({ wipe: true });
+      await markKept(userId, false);
+      become({ status: 'signedOut', reason: 'deleted' });
+    });
+  }
+}
+
 /** An expired sign-in keeps her unsent changes, for when she signs in again. Signing out wipes them. */
 async function leave(account: Account, { expired }: { expired: boolean }): Promise<void> {
   const current = get();
@@ -32,9 +47,11 @@ async function leave(account: Account, { expired }: { expired: boolean }): Promi
   // Another tab may by now be signed in as someone else.
   await storage
     .update([KEY], (entries) => (entries.get(KEY) === account.userId ? [[KEY, null]] : []))
-    .finally(() => become({ status: 'signedOut', expired }));
+    .finally(() => become({ status: 'signedOut', reason: expired ? 'expired' : undefined }));
   await account.close({ wipe: !expired });
   await vault.save(undefined);
+  await markKept(account.userId, expired);
+  wipeDeleted().catch(ignore);
 }
 
 /** Who is signed in on this device. */
@@ -47,7 +64,10 @@ export const session = {
     inTurn(async () => {
       if (get().status === 'signedIn') return;
       const userId = (await storage.read(KEY)).get(KEY);
-      if (!userId) return become({ status: 'signedOut', expired: false });
+      if (!userId) {
+        wipeDeleted().catch(ignore);
+        return become({ status: 'signedOut' });
+      }
       become({ status: 'opening', isReturning: true });
       await enter(userId);
     }).catch((error: unknown) => {
@@ -63,7 +83,10 @@ export const session = {
       const current = get();
       const before = current.status === 'signedIn' ? current.account : undefined;
       const sameUser = before?.userId === tokens.userId;
-      if (!sameUser) await before?.close({ wipe: false });
+      if (before && !sameUser) {
+        await before.close({ wipe: false });
+        await markKept(before.userId, true);
+      }
       await vault.save(tokens);
       await write(storage, [[KEY, tokens.userId]]);
       if (!sameUser) await enter(tokens.userId);
@@ -74,7 +97,7 @@ export const session = {
       // Offline the server cannot be told, but the device must still forget her.
       await account.api
         .request('POST', '/auth/logout', undefined, { timeout: SIGN_OUT_WAIT_MS })
-        .catch(() => undefined);
+        .catch(ignore);
       await leave(account, { expired: false });
     }),
 

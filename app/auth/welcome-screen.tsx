@@ -52,7 +52,9 @@ export function WelcomeScreen(): ReactNode {
   const current = useSession();
   return (
     <AuthFrame title={t('auth.welcomeTitle')} text={t('auth.welcomeText')}>
-      {current.status === 'signedOut' && current.expired && <Notice tone="accent" text={t('auth.expired')} />}
+      {current.status === 'signedOut' && current.reason && (
+        <Notice tone="accent" text={t(`auth.${current.reason}`)} />
+      )}
       {demo ? (
         <DemoPeople {...demo} />
       ) : (

@@ -22,7 +22,7 @@ test('12. after she exports her data and deletes her account, signing in fails a
   const coach = await server.coach();
   const member = await server.member();
   await member.save('mealEntry', { date: londonDate(), slot: 'lunch', name: 'Soup', kcal: 300 });
-  const page = await open(member);
+  const [page, tablet] = [await open(member), await open(member)];
   await button(page, 'Settings').click();
 
   const [download] = await Promise.all([
@@ -39,6 +39,9 @@ test('12. after she exports her data and deletes her account, signing in fails a
   await button(page, 'Delete').click();
   await expect(text(page, 'Your account has been deleted.')).toBeVisible();
   expect(await storedKeys(page)).not.toContain(member.id);
+
+  await expect(text(tablet, /^That account was deleted/)).toBeVisible();
+  expect(await storedKeys(tablet)).not.toContain(member.id);
 
   await page.goto('/app/sign-in');
   await field(page, 'E-mail').fill(member.email);

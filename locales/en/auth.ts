@@ -8,6 +8,7 @@ export const auth = {
   },
   getStarted: 'Get started',
   haveAccount: 'I already have an account',
+  deleted: 'That account was deleted, so its data has been removed from this device.',
   expired: 'You have been signed out. Sign in again, and anything not yet sent will go then.',
   demoTitle: 'Try it as a fictional person',
   signInTitle: 'Welcome back',

@@ -43,7 +43,7 @@ export const mailLinkJob: Job<{ email: string; purpose: Exclude<LinkPurpose, 'fi
     const account = await db.selectFrom('account').select('id').where('email', '=', email).executeTakeFirst();
     if (!account) return;
     const link = await transact((tx) => createLink(tx, publicUrl, purpose, account.id));
-    await mailer({
+    await mailer(account.id, {
       to: email,
       subject: t(`mail.${purpose}.subject`),
       text: t(`mail.${purpose}.body`, { link }),

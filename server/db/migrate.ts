@@ -16,6 +16,7 @@ import * as devices from './migrations/013-devices';
 import * as rateLimits from './migrations/014-rate-limits';
 import * as recordBytes from './migrations/015-record-bytes';
 import * as meetingChanges from './migrations/016-meeting-changes';
+import * as deletedAccounts from './migrations/017-deleted-accounts';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014-rate-limits': rateLimits,
   '015-record-bytes': recordBytes,
   '016-meeting-changes': meetingChanges,
+  '017-deleted-accounts': deletedAccounts,
 };
 
 const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };

@@ -92,6 +92,8 @@ type RecordTables = { [T in RecordType]: Columns<RecordValues[T]> & { id: string
 export interface Tables extends RecordTables, ImportTables, BadgeTables, MeetingTables, CommunityTables {
   service: { id: 1; epoch: string; catalogueHash: string; isDemo: Flag };
   account: AccountTable;
+  /** The hash of each deleted account's id, by which her other devices learn to wipe their copy. */
+  deletedAccount: { idDigest: string };
   signIn: { id: string; userId: string; byLink: Flag; createdAt: number };
   token: {
     hash: string;

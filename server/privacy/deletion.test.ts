@@ -9,10 +9,12 @@ import { sendMessage } from '../chat/messages';
 test('she is hidden at once, and after a restart nothing of hers is in any table or the media store', async () => {
   const server = await startServer({ onDisk: true });
   const { watch, admin, coach, member, neighbour, communityId, theirs, rows } = await busyMember(server);
+  for (const { email } of [member, neighbour]) await server.anonymous.post('/auth/magic', { email });
   await server.settle();
   const hers = [member.id, member.email, ONBOARDING.name, ...Object.values(rows).map(({ id }) => id)];
   const files = await storedFiles(server);
   expect(files).toHaveLength(5);
+  expect(await server.mailTo(member.email)).toHaveLength(1);
   expect(await tablesHolding(server, hers)).toEqual(
     expect.arrayContaining([
       ...RECORD_TYPES,
@@ -43,6 +45,8 @@ test('she is hidden at once, and after a restart nothing of hers is in any table
   await server.settle();
   expect(await tablesHolding(server, hers)).toEqual([]);
   expect(await storedFiles(server)).toEqual([]);
+  expect(await server.mailTo(member.email)).toEqual([]);
+  expect(await server.mailTo(neighbour.email)).toHaveLength(1);
   expect(await server.db.selectFrom('media').selectAll().execute()).toEqual([]);
   expect((await neighbour.get(`/communities/${communityId}/posts`)).items).toMatchObject([
     { body: 'From next door', likes: 0, comments: 0 },
@@ -64,6 +68,15 @@ test('signing in fails at once, and her address can start a new, empty account',
   const again = await signUp(server, member.email);
   await server.settle();
   expect(await again.list('measurements')).toEqual([]);
+});
+
+test('a device is told of a deletion, but an account that is live or merely unknown is not called deleted', async () => {
+  const server = await startServer();
+  const [gone, staying] = [await server.member(), await server.member()];
+  await gone.ok('DELETE', '/me');
+  await server.settle();
+  const ask = async (userId) => (await server.anonymous.post('/auth/deleted', { userId })).deleted;
+  expect([await ask(gone.id), await ask(staying.id), await ask(randomUUID())]).toEqual([true, false, false]);
 });
 
 test('when a coach leaves, her members get another and keep their logs', async () => {

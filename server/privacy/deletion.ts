@@ -1,9 +1,11 @@
 import { refuse } from '@/domain/problem';
+import { hashOf } from '../auth/secrets';
 import type { Caller } from '../auth/sign-ins';
 import { deletePosts } from '../communities/posts';
 import { unlink } from '../devices/links';
 import { announce } from '../events/announce';
 import { enqueue, type Job } from '../jobs/queue';
+import { removeFromOutbox } from '../mail/mailer';
 import { discardUpload } from '../media/uploads';
 import { lockPeople } from '../people/accounts';
 import { shutOut } from '../people/team';
@@ -32,11 +34,12 @@ async function deleteSomeRecords({ transact }: Services, userId: string): Promis
   return numDeletedRows > 0n;
 }
 
-/** Every table that holds anything of hers cascades from `account`, so only files and jobs need a word here. */
+/** Every table that holds anything of hers cascades from `account`, so only files, mail and jobs need a word here. */
 export const purgeAccountJob: Job<{ userId: string }> = {
   kind: 'purgeAccount',
   async run(services, { userId }) {
     while (await deleteSomeRecords(services, userId));
+    await removeFromOutbox(services.settings.DATA_DIR, userId);
     await services.transact(async (tx) => {
       const uploads = await tx.db.selectFrom('media').selectAll().where('uploadedBy', '=', userId).execute();
       for (const { id, purpose, status } of uploads) {
@@ -71,6 +74,11 @@ export async function closeAccount(tx: Tx, { id, role }: Caller): Promise<void> 
     .set({ deletedAt: tx.now, email: `${id}@deleted.invalid`, passwordHash: null, coachId: null })
     .where('id', '=', id)
     .execute();
+  await db
+    .insertInto('deletedAccount')
+    .values({ idDigest: hashOf(id) })
+    .onConflict((held) => held.doNothing())
+    .execute();
   await shutOut(tx, id);
   await unlink(tx, id);
 
@@ -82,4 +90,10 @@ export async function closeAccount(tx: Tx, { id, role }: Caller): Promise<void> 
 
   for (const name of [id, email]) await dropJobsNaming(tx, name);
   await enqueue(tx, purgeAccountJob, { userId: id }, PURGE_AFTER_MS);
+}
+
+/** An id that is merely unknown, as after a restore, is not deleted: a device may hold the only copy. */
+export async function wasDeleted({ db }: Services, userId: string): Promise<boolean> {
+  const mark = db.selectFrom('deletedAccount').select('idDigest').where('idDigest', '=', hashOf(userId));
+  return (await mark.executeTakeFirst()) !== undefined;
 }

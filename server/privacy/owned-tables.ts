@@ -69,5 +69,5 @@ export const UNEXPORTED_TABLES = {
     'importChange',
     'rateLimit',
   ],
-  nobodys: ['service', 'badge', 'community'],
+  nobodys: ['service', 'badge', 'community', 'deletedAccount'],
 };

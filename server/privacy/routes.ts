@@ -1,9 +1,10 @@
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { localDate } from '@/domain/calendar';
+import { id } from '@/domain/fields';
 import { exportFileName } from '@/domain/people/export';
 import { route } from '../http/route';
-import { closeAccount } from './deletion';
+import { closeAccount, wasDeleted } from './deletion';
 import { exportOf } from './export';
 import { zipOf } from './zip';
 
@@ -30,5 +31,13 @@ export const privacyRoutes = [
       response.status(202);
       return {};
     },
+  }),
+
+  route('POST /auth/deleted', {
+    summary: 'Whether an account was deleted. A signed-out device asks before it wipes the copy that it kept',
+    access: 'anyone',
+    body: z.object({ userId: id }),
+    reply: z.object({ deleted: z.boolean() }),
+    handle: async ({ services, body }) => ({ deleted: await wasDeleted(services, body.userId) }),
   }),
 ];

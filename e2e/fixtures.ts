@@ -23,9 +23,19 @@ function closeCelebrations(page) {
   return page.addLocatorHandler(dialog, () => dialog.getByRole('button', { name: 'Lovely' }).click());
 }
 
+/** Otherwise a reminder bar would come and go with the time of day. */
+function allowNotifications(context) {
+  return context.addInitScript(() => {
+    if (window.Notification) Object.defineProperty(Notification, 'permission', { value: 'granted' });
+  });
+}
+
 export const test = base.extend({
   /** `test.use({ celebrations: 'stay' })` leaves badge celebrations open. */
   celebrations: ['close', { option: true }],
+
+  /** `test.use({ notifications: 'denied' })` lets reminders appear inside the app. */
+  notifications: ['granted', { option: true }],
 
   /** `test.use({ serverCommand: 'demo' })` runs the demo instead. */
   serverCommand: ['start', { option: true }],
@@ -56,9 +66,10 @@ export const test = base.extend({
     expect(unexpected, 'errors in the browser').toEqual([]);
   },
 
-  async context({ context, pageErrors }, use) {
+  async context({ context, pageErrors, notifications }, use) {
     pageErrors.watch(context);
     await controlNetwork(context);
+    if (notifications === 'granted') await allowNotifications(context);
     await use(context);
   },
 
@@ -68,13 +79,14 @@ export const test = base.extend({
   },
 
   /** Opens a page in a browser of its own, signed in as `person` if one is given. */
-  async open({ browser, baseURL, pageErrors, celebrations }, use) {
+  async open({ browser, baseURL, pageErrors, celebrations, notifications }, use) {
     const contexts = [];
     await use(async (person, contextOptions) => {
       const context = await browser.newContext({ baseURL, ...contextOptions });
       contexts.push(context);
       pageErrors.watch(context);
       await controlNetwork(context);
+      if (notifications === 'granted') await allowNotifications(context);
       const page = await context.newPage();
       if (celebrations === 'close') await closeCelebrations(page);
       if (person) await signIn(page, person);

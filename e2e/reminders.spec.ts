@@ -1,6 +1,8 @@
 import { expect, signIn, test } from './fixtures';
 import { assignSquats, button, field, text } from './steps';
 
+test.use({ notifications: 'denied' });
+
 test('without permission a reminder appears inside the app, once, and opens what it is about', async ({
   server,
   open,

@@ -5,6 +5,7 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { radius, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/context/theme';
 import type { Option } from './choices';
+import { DialogName } from './dialog-name';
 import { Field, useBoxStyles, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -44,6 +45,7 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
             activeColor={colors.card}
             style={styles.fill}
             containerStyle={styles.list}
+            flatListProps={{ ListHeaderComponent: <DialogName name={field.label} /> }}
             renderItem={(option: Option<Value>) => (
               <Touchable
                 role="radio"

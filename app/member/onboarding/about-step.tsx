@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import { ChooseOne } from '@/components/ui/choices';
 import { TextField } from '@/components/ui/text-field';
 import { onboardingSchema } from '@/domain/people/onboarding';
@@ -7,6 +8,9 @@ import { SEXES } from '@/domain/people/profile';
 import { StepFrame } from './step-frame';
 import { useAnswers } from './use-answers';
 import { useStepForm } from './use-step-form';
+
+// The web's spelling, which React Native translates for phones though its types leave it out.
+const BIRTH_YEAR = 'bday-year' as TextInputProps['autoComplete'];
 
 const schema = onboardingSchema.pick({ name: true, birthYear: true, sex: true });
 
@@ -28,7 +32,7 @@ export function AboutStep(): ReactNode {
         label={t('fields.birthYear')}
         hint={t('onboarding.about.yearHint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete={BIRTH_YEAR}
       />
       <ChooseOne
         {...form.field('sex')}

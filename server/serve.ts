@@ -10,6 +10,7 @@ import { stoppable } from './http/stoppable';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
 import { targetBasisJob } from './nutrition/basis';
+import { keepRostersReady } from './plans/roster';
 import { purgeAccountJob } from './privacy/deletion';
 import { clearRoomJob } from './rooms/presence';
 import { deriveEveryoneJob, deriveJob } from './records/derive';
@@ -60,11 +61,12 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
   server.on('clientError', answerClientError);
   const stopSocket = serveSocket(server, services);
   const stopJobs = runJobs(services, JOBS);
+  const stopRosters = keepRostersReady(services);
 
   return {
     port,
     async stop() {
-      await Promise.all([stopRequests(), stopSocket(), stopJobs()]);
+      await Promise.all([stopRequests(), stopSocket(), stopJobs(), stopRosters()]);
       await services.close();
     },
   };

@@ -1,52 +1,93 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY_MS, localDate } from '@/domain/calendar';
+import { localDate, MINUTE_MS } from '@/domain/calendar';
 import { fromKeys } from '@/domain/collections';
 import type { RosterEntry } from '@/domain/training/assignment';
+import type { Db } from '../db/schema';
 import { toPage, type Page, type PageQuery } from '../http/paging';
 import type { Services } from '../services';
 import { readRosterEntries } from './roster-entries';
 
-const MEMBERS_AT_ONCE = 50;
+// SQLite answers synchronously, so more would keep other requests waiting.
+const MEMBERS_AT_ONCE = 25;
+const STAMPS_AT_ONCE = 500;
 
-/**
- * A coach's list is fetched again whenever any member logs anything, so entries are remembered for the day.
- * The stamp is read from the database each time, which makes a write through another server count too.
- */
-const remembered = { day: 0, entries: new Map<string, { stamp: string; entry: RosterEntry }>() };
+/** An entry holds until its stamp changes. That is read from the database, so a write through another server counts. */
+type Memory = Map<string, { stamp: string; entry: RosterEntry }>;
+const memories = new WeakMap<Services, Memory>();
 
-export async function readRoster(
-  { db, now, epoch }: Services,
-  coachId: string,
-  { after = '', limit }: PageQuery,
-): Promise<Page<RosterEntry>> {
-  const rows = await db
+const selectCoached = (db: Db, after: string) =>
+  db
     .selectFrom('account')
     .innerJoin('profile', 'profile.id', 'account.id')
     .select(['account.id', 'account.cursor', 'profile.timeZone'])
-    .where('coachId', '=', coachId)
+    .where('coachId', 'is not', null)
     .where('account.id', '>', after)
-    .orderBy('account.id')
-    .limit(limit + 1)
-    .execute();
-  const page = toPage(rows, limit, ({ id }) => id);
+    .orderBy('account.id');
+
+/** Works out only the entries that are not remembered as they stand. */
+async function entriesOf(
+  services: Services,
+  rows: { id: string; cursor: number; timeZone: string }[],
+): Promise<RosterEntry[]> {
+  const { db, now, epoch } = services;
+  const memory: Memory = memories.get(services) ?? new Map();
+  memories.set(services, memory);
   const todayIn = fromKeys([...new Set(rows.map(({ timeZone }) => timeZone))], (zone) =>
     localDate(now(), zone),
   );
-  const members = page.items.map(({ id, cursor, timeZone }) => {
+  const members = rows.map(({ id, cursor, timeZone }) => {
     const today = todayIn[timeZone] ?? '';
     return { id, today, stamp: `${epoch} ${cursor} ${today}` };
   });
 
-  const day = Math.floor(now() / DAY_MS);
-  if (remembered.day !== day) Object.assign(remembered, { day, entries: new Map() });
-  const { entries } = remembered;
-  const changed = members.filter(({ id, stamp }) => entries.get(id)?.stamp !== stamp);
+  const changed = members.filter(({ id, stamp }) => memory.get(id)?.stamp !== stamp);
   while (changed.length > 0) {
     const batch = changed.splice(0, MEMBERS_AT_ONCE);
     for (const entry of await readRosterEntries(db, batch))
-      entries.set(entry.id, { entry, stamp: batch.find(({ id }) => id === entry.id)?.stamp ?? '' });
-    // SQLite answers synchronously, so a long list would keep other requests waiting.
+      memory.set(entry.id, { entry, stamp: batch.find(({ id }) => id === entry.id)?.stamp ?? '' });
     await setImmediate();
   }
-  return { ...page, items: members.flatMap(({ id }) => entries.get(id)?.entry ?? []) };
+  return members.flatMap(({ id }) => memory.get(id)?.entry ?? []);
+}
+
+export async function readRoster(
+  services: Services,
+  coachId: string,
+  { after = '', limit }: PageQuery,
+): Promise<Page<RosterEntry>> {
+  const hers = selectCoached(services.db, after).where('coachId', '=', coachId);
+  const page = toPage(await hers.limit(limit + 1).execute(), limit, ({ id }) => id);
+  return { ...page, items: await entriesOf(services, page.items) };
+}
+
+/** Brings every coached member's entry up to date, and forgets everyone else's. */
+export async function prepareRosters(services: Services, signal?: AbortSignal): Promise<void> {
+  const gone = new Set(memories.get(services)?.keys());
+  for (let after: string | undefined = ''; after !== undefined;) {
+    if (signal?.aborted) return;
+    const rows = await selectCoached(services.db, after).limit(STAMPS_AT_ONCE).execute();
+    for (const { id } of await entriesOf(services, rows)) gone.delete(id);
+    after = rows[STAMPS_AT_ONCE - 1]?.id;
+    await setImmediate();
+  }
+  for (const id of gone) memories.get(services)?.delete(id);
+}
+
+/** So that no coach waits for her whole list after midnight or a restart. Returns the function that stops it. */
+export function keepRostersReady(services: Services): () => Promise<void> {
+  const stopping = new AbortController();
+  let preparing: Promise<void> | undefined;
+  function prepare(): void {
+    preparing ??= prepareRosters(services, stopping.signal)
+      // A request does whatever is left undone here, and reports a failure.
+      .catch(() => undefined)
+      .finally(() => (preparing = undefined));
+  }
+  const timer = setInterval(prepare, MINUTE_MS);
+  prepare();
+  return async () => {
+    clearInterval(timer);
+    stopping.abort();
+    await preparing;
+  };
 }

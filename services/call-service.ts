@@ -2,6 +2,7 @@ import { HEARTBEAT_MS } from '@/domain/meetings/room';
 import { isPassing, problemIn, type Problem } from '@/domain/problem';
 import type { Request } from './http';
 import { createTurns } from './in-turn';
+import { observable } from './observable';
 
 export type CallState =
   | { status: 'idle' | 'joining' | 'connected' }
@@ -26,16 +27,13 @@ export function createLocalCallService(
   request: Request,
   watchConnection: (listener: () => void) => () => void,
 ): CallService {
-  const listeners = new Set<(state: CallState) => void>();
-  let state: CallState = { status: 'idle' };
+  const state = observable<CallState>({ status: 'idle' });
   let stay: { path: string; stop(): void } | undefined;
   // Requests go one at a time, so that a slow heartbeat cannot put her back in a room that she has left.
   const inOrder = createTurns();
 
   function report(next: CallState): void {
-    if (JSON.stringify(next) === JSON.stringify(state)) return;
-    state = next;
-    for (const listener of listeners) listener(next);
+    if (JSON.stringify(next) !== JSON.stringify(state.get())) state.set(next);
   }
 
   function leave(): Promise<void> {
@@ -54,7 +52,7 @@ export function createLocalCallService(
     let beating: Promise<void> | undefined;
 
     async function attend(): Promise<void> {
-      if (stay !== own || state.status === 'refused') return;
+      if (stay !== own || state.get().status === 'refused') return;
       const problem = await request('PUT', path).then(() => undefined, problemIn);
       if (stay !== own) return;
       report(
@@ -80,10 +78,7 @@ export function createLocalCallService(
   return {
     join,
     leave,
-    state: () => state,
-    onState(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    state: state.get,
+    onState: (listener) => state.subscribe(() => listener(state.get())),
   };
 }

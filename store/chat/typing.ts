@@ -1,3 +1,5 @@
+import { observable } from '@/services/observable';
+
 const TELL_EVERY_MS = 3000;
 const SHOWN_FOR_MS = 5000;
 
@@ -12,7 +14,7 @@ export interface Typing {
 
 export function createTyping(tell: (threadId: string) => void): Typing {
   const expiries = new Map<string, ReturnType<typeof setTimeout>>();
-  const listeners = new Set<() => void>();
+  const typingIn = observable<string[]>([]);
   let told = { threadId: '', at: 0 };
 
   function hear(threadId: string, isTyping: boolean): void {
@@ -23,7 +25,7 @@ export function createTyping(tell: (threadId: string) => void): Typing {
         setTimeout(() => hear(threadId, false), SHOWN_FOR_MS),
       );
     else expiries.delete(threadId);
-    for (const listener of listeners) listener();
+    typingIn.set([...expiries.keys()]);
   }
 
   return {
@@ -33,10 +35,7 @@ export function createTyping(tell: (threadId: string) => void): Typing {
       told = { threadId, at: Date.now() };
       tell(threadId);
     },
-    isTyping: (threadId) => expiries.has(threadId),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    isTyping: (threadId) => typingIn.get().includes(threadId),
+    subscribe: typingIn.subscribe,
   };
 }

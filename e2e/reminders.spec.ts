@@ -23,7 +23,7 @@ test('without permission a reminder appears inside the app, once, and opens what
   await field(page, 'Quiet until').fill('22:00');
   await button(page, 'Save').click();
 
-  await expect(text(page, 'Your habits: How did today go?').last()).toBeVisible();
+  await expect(text(page, 'Your habits · How did today go?').last()).toBeVisible();
   await button(page, 'View').last().click();
   await expect(page).toHaveURL(/\/habits$/);
   await page.reload();

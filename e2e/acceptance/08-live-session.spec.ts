@@ -2,6 +2,8 @@ import { openSlot } from '../../test/meetings';
 import { expect, setOffline, test } from '../fixtures';
 import { button, mainTab, tab, text } from '../steps';
 
+test.use({ notifications: 'denied' });
+
 test('8. a session booked 5 minutes ahead can be joined by both parties, and becomes live', async ({
   server,
   open,
@@ -20,7 +22,7 @@ test('8. a session booked 5 minutes ahead can be joined by both parties, and bec
   await button(her, 'Book').click();
   await expect(text(his, 'Booked')).toBeVisible();
   await mainTab(her, 'Today').click();
-  await expect(text(her, /^Session at \d\d:\d\d: With Cora Coleman/).first()).toBeVisible();
+  await expect(text(her, /^Session at \d\d:\d\d · With Cora Coleman/).first()).toBeVisible();
   await button(her, 'Join: Session with Cora Coleman').click();
   await expect(text(her, '1 person here')).toBeVisible();
   await expect(text(her, 'No sound or picture')).toBeVisible();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Bar } from '@/components/ui/bar';
 import { useAccount, useAccountState } from '@/context/account';
 import { useRun } from '@/hooks/use-action';
+import { facts } from '@/locales/prescription';
 import { notifier } from '@/services/notifier';
 import type { Reminder } from '@/services/notifier-types';
 import { dueReminders } from './reminders';
@@ -38,7 +39,7 @@ export function ReminderBar(): ReactNode {
     <Bar
       icon="notifications"
       color="accentText"
-      text={t('common.labelled', { label: reminder.title, value: reminder.body })}
+      text={facts(reminder.title, reminder.body)}
       action={{ title: t('reminders.view'), onPress: open }}
       onDismiss={dismiss}
     />

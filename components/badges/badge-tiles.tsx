@@ -9,6 +9,7 @@ import { formatDate } from '@/locales/dates';
 import { Card } from '../ui/card';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
+import { hasLargeText } from '../ui/text-size';
 import { StandingMedal } from './medal';
 
 function BadgeTile({ standing }: { standing: BadgeStanding }): ReactNode {
@@ -16,7 +17,7 @@ function BadgeTile({ standing }: { standing: BadgeStanding }): ReactNode {
   const units = useUnits();
   const { badge, award } = standing;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLargeText() && styles.wideCell]}>
       <Card
         gap="sm"
         label={describeStanding(standing, units)}
@@ -37,7 +38,7 @@ function BadgeTile({ standing }: { standing: BadgeStanding }): ReactNode {
   );
 }
 
-/** Three across. */
+/** Three across, or two with large text. */
 export function BadgeTiles({ standings }: { standings: readonly BadgeStanding[] }): ReactNode {
   return (
     <Row wrap gap="none" align="stretch" style={styles.grid}>
@@ -51,6 +52,7 @@ export function BadgeTiles({ standings }: { standings: readonly BadgeStanding[] 
 const styles = StyleSheet.create({
   grid: { margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
+  wideCell: { width: '50%' },
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.md },
   words: { alignSelf: 'stretch' },
 });

@@ -23,7 +23,7 @@ export function Bar({ icon, color, text, action, onDismiss }: Props): ReactNode 
     <Column role="status" align="center" style={styles.strip}>
       <Row style={styles.column}>
         <Icon name={icon} color={color} />
-        <Text grow variant="small" style={styles.text}>
+        <Text grow variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
           {text}
         </Text>
         <Button {...action} compact variant="quiet" />

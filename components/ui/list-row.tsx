@@ -5,6 +5,7 @@ import { themedStyles } from '@/context/theme';
 import { Icon } from './icon';
 import { Column } from './stack';
 import { Hint, Text } from './text';
+import { hasLargeText } from './text-size';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -34,6 +35,7 @@ export function ListRow({
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
+  const stacked = hasLargeText();
   const content = (
     <>
       {leading}
@@ -41,8 +43,9 @@ export function ListRow({
         <Text bold>{title}</Text>
         {detail ? <Hint>{detail}</Hint> : null}
         {children}
+        {stacked && <View style={styles.under}>{trailing}</View>}
       </Column>
-      {trailing}
+      {!stacked && trailing}
       {onPress && !action && !plain && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -62,6 +65,7 @@ export function ListRow({
 
 const useStyles = themedStyles((colors) => ({
   outer: { flexDirection: 'row', alignItems: 'center' },
+  under: { alignItems: 'flex-start' },
   withAction: { paddingRight: space.sm },
   selected: { backgroundColor: colors.accentWash },
   row: {

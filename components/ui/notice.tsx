@@ -6,6 +6,7 @@ import { TONES, type Tone } from './chip';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { hasLargeText } from './text-size';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -25,12 +26,14 @@ interface Props {
 export function Notice({ text, title, tone = 'neutral', icon = ICONS[tone], action }: Props): ReactNode {
   const { colors } = useTheme();
   const { ink, fill } = TONES[tone];
+  const stacked = hasLargeText();
+  const Layout = stacked ? Column : Row;
   return (
-    <Row
+    <Layout
       role={tone === 'danger' ? 'alert' : undefined}
       style={{ backgroundColor: colors[fill], borderRadius: radius.card, padding: space.md }}
     >
-      <Row grow align="flex-start">
+      <Row grow={!stacked} align="flex-start">
         <Icon name={icon} color={ink} />
         <Column grow gap="none">
           {title ? (
@@ -49,6 +52,6 @@ export function Notice({ text, title, tone = 'neutral', icon = ICONS[tone], acti
           style={{ marginVertical: -space.md, marginRight: -space.sm }}
         />
       )}
-    </Row>
+    </Layout>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from './button';
 import { Column, Row } from './stack';
 import { SystemBack } from './system-back';
 import { Hint, Text } from './text';
+import { hasLargeText } from './text-size';
 
 interface Props {
   title?: string;
@@ -68,7 +69,7 @@ export function Screen(props: Props): ReactNode {
                 {title}
               </Text>
             ) : null}
-            {subtitle ? <Hint numberOfLines={1}>{subtitle}</Hint> : null}
+            {subtitle ? <Hint numberOfLines={hasLargeText() ? 3 : 1}>{subtitle}</Hint> : null}
           </Column>
           {actions}
         </Row>

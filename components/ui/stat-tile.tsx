@@ -6,6 +6,7 @@ import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
+import { withTextSize } from './text-size';
 
 interface Props {
   label: string;
@@ -20,7 +21,7 @@ export function StatTile({ label, value, detail, edge = 'accent', icon, onPress 
   const { colors } = useTheme();
   const shape = {
     flex: 1,
-    minWidth: 92,
+    minWidth: withTextSize(92),
     padding: space.md,
     paddingRight: space.sm,
     paddingLeft: space.md + 2,

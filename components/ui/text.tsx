@@ -7,6 +7,8 @@ import { fromKeys } from '@/domain/collections';
 
 type Variant = keyof typeof typeScale;
 const BOLD_VARIANTS: Variant[] = ['display', 'title', 'figure', 'heading'];
+// As in the phones' own styles, large type grows less, or one word would not fit a line.
+const MOST_GROWTH: Partial<Record<Variant, number>> = { display: 1.4, title: 1.5, figure: 1.6, heading: 1.8 };
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -32,7 +34,13 @@ export function Text({
   const inks = useInks();
   const weight = (bold ?? BOLD_VARIANTS.includes(variant)) ? styles.bold : styles.regular;
   const extras = [center && styles.center, grow ? styles.grow : styles.shrink, tabular && styles.tabular];
-  return <NativeText {...rest} style={[styles[variant], weight, inks[color], extras, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      {...rest}
+      style={[styles[variant], weight, inks[color], extras, style]}
+    />
+  );
 }
 
 /** Supporting text. */

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { withTextSize } from '@/components/ui/text-size';
 import { space } from '@/constants/theme';
 import { useExercises } from '@/context/catalogues';
 import { RECENT_DAYS } from '@/domain/badges/wins';
@@ -33,9 +34,9 @@ function BoardRow({ id, standing }: BoardEntry): ReactNode {
         title={titleOf(exercise)}
         onPress={() => open('ExerciseHistory', { exerciseId: id })}
       />
-      <Row gap="sm" align="flex-start" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
+      <Row wrap gap="sm" align="flex-start" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
         {standing.map(({ kind, set, log }) => (
-          <Column grow key={kind} gap="none">
+          <Column grow key={kind} gap="none" style={{ minWidth: withTextSize(64) }}>
             <Text bold color={daysBetween(log.date, today) < RECENT_DAYS ? 'accentText' : 'text'}>
               {formatRecord(kind, set, units)}
             </Text>

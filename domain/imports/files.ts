@@ -35,6 +35,17 @@ export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_MB * MEGABYTE) refuse('fileTooLarge', 'file', { max: MAX_FILE_MB });
 }
 
+/** Parts of rows that were read, for which our logs have no place. */
+export const OMISSIONS = [
+  'rpe',
+  'supersets',
+  'workoutNotes',
+  'longNotes',
+  'longTimers',
+  'mealNotes',
+] as const;
+export type Omission = (typeof OMISSIONS)[number];
+
 export const fileReportSchema = z.object({
   format,
   added: z.number(),
@@ -44,6 +55,7 @@ export const fileReportSchema = z.object({
     .array(z.object({ line: z.number(), reason: z.string() }))
     .describe(`The first ${MAX_SKIPS_LISTED}.`),
   skippedCount: z.number(),
+  omitted: z.array(z.enum(OMISSIONS)).describe('What the file holds that is not brought in.'),
   sets: z.number(),
   from: isoDate.nullable(),
   to: isoDate.nullable(),

@@ -1,3 +1,5 @@
+import type { Omission } from '@/domain/imports/files';
+
 export const devices = {
   title: 'Devices and imports',
   hint: 'Your watch, and history from other apps',
@@ -92,6 +94,15 @@ export const devices = {
   import: 'Import',
   nothingNew: 'There is nothing new in this file.',
   imported: 'Imported. Your charts, records, goals and badges now include it.',
+  omittedTitle: 'Details left out',
+  omitted: {
+    rpe: 'How hard each set felt (RPE).',
+    supersets: 'Which exercises were supersets. Their sets are kept.',
+    workoutNotes: 'Notes on a whole workout. Notes on an exercise are kept.',
+    longNotes: 'The end of any note longer than {{max}} characters.',
+    longTimers: 'The length of any workout whose timer was left running. Its sets are kept.',
+    mealNotes: 'Notes on meals.',
+  } satisfies Record<Omission, string>,
   skippedTitle: 'Lines left out',
   line: 'Line {{line}}',
   more: 'And {{count, number}} more.',

@@ -7,10 +7,12 @@ export const importProblems = {
   fileTooLong: 'That file has more than {{max}} lines. Export a shorter period.',
   fileEmpty: 'That file is empty: it holds no workouts, weigh-ins or meals.',
   fileZipped:
-    'That is a zip file or a spreadsheet. Unzip it and choose a file inside, or save the sheet as “CSV UTF-8”.',
+    'That is a compressed file or a spreadsheet. Unzip it and choose a file inside, or save the sheet as “CSV UTF-8”.',
   fileNotUtf8:
     'That file is neither UTF-8 text nor a FIT file. If it is a table, open it and save it as “CSV UTF-8”.',
   fileDamaged: 'That FIT file is damaged or incomplete. Export it again.',
+  noActivity:
+    'That file holds no finished activity. Routes, planned workouts and weigh-ins are not read from FIT or TCX.',
   brokenXml: 'That TCX file is damaged or incomplete at line {{line}}. Export it again.',
   unclosedQuote: 'A quotation mark on line {{line}} is never closed, so the rest of the file cannot be read.',
   unknownFormat:
@@ -27,6 +29,7 @@ export const importProblems = {
   unclearStone: '“{{found}}” stone could mean a fraction or pounds. Write it like 14 st 2 lb.',
   notMeasured: 'It has no weight.',
   anotherTable: 'Another table starts here, so this line and the rest are left out.',
+  totalRow: 'It is a total of other lines.',
   externalIdTaken: 'That externalId already names another type of record.',
   wrongProvider: 'This key can import only as the provider “{{found}}”.',
   noHabitNamed: 'You have no habit called “{{found}}”.',

@@ -1,4 +1,4 @@
-import { MAX_SKIPS_LISTED } from '@/domain/imports/files';
+import { MAX_SKIPS_LISTED, type Omission } from '@/domain/imports/files';
 import type { MealEntry } from '@/domain/nutrition/meal-entry';
 import { ProblemError, type Problem } from '@/domain/problem';
 import type { LoggedSet } from '@/domain/training/workout-log';
@@ -35,6 +35,7 @@ export class Findings {
   readonly found: Found[] = [];
   readonly skipped: { line: number; problem: Problem }[] = [];
   skippedCount = 0;
+  readonly omitted = new Set<Omission>();
   private readonly repeats = new Map<string, number>();
 
   /** Files have no row ids, and identical rows are real repeats, so each is numbered among its like. */

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { FILE_FORMATS, type FileAnswers, type FileFormat, type FileReport } from '@/domain/imports/files';
+import {
+  FILE_FORMATS,
+  OMISSIONS,
+  type FileAnswers,
+  type FileFormat,
+  type FileReport,
+} from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
 import { unitsOf } from '@/domain/units/convert';
 import { describeProblem } from '@/locales/describe-problem';
@@ -94,6 +100,7 @@ export async function importFile(
     ...counts,
     skipped,
     skippedCount: findings.skippedCount,
+    omitted: OMISSIONS.filter((kind) => findings.omitted.has(kind)),
     from,
     to,
     ownExercises,

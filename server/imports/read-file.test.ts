@@ -8,6 +8,7 @@ async function read(content, answers = {}) {
     format,
     ids: findings.found.map(({ id }) => id),
     entries: findings.found.map(({ entry }) => entry),
+    omitted: [...findings.omitted].sort(),
     skipped: findings.skipped.map(({ line, problem }) => [line, problem.code]),
   };
 }
@@ -97,6 +98,41 @@ test('Hevy is read in her language, across midnight', async () => {
   ]);
 });
 
+test('what a workout file holds beyond our logs is named, and only if it is there', async () => {
+  const omittedFrom = async (...rows) => (await read(lines(...rows), { unit: 'kg' })).omitted;
+  expect(await omittedFrom(STRONG_HEADER, '2027-01-04 07:00,A,1h,Row,1,9,9,0,0,Slow,,')).toEqual([]);
+  expect(
+    await omittedFrom(STRONG_HEADER, `2027-01-04 07:00,A,9h,Row,1,9,9,0,0,${'so '.repeat(200)},Tired,8`),
+  ).toEqual([...['longNotes', 'longTimers', 'rpe', 'workoutNotes']]);
+  expect(
+    await omittedFrom(
+      'start_time,description,exercise_title,superset_id,weight_kg,reps,rpe',
+      '2027-01-04 07:00,Tired,Row,0,9,9,7.5',
+    ),
+  ).toEqual(['rpe', 'supersets', 'workoutNotes']);
+});
+
+test('a load of "1,080" lb that a spreadsheet has formatted is not read as one pound', async () => {
+  const file = lines(
+    STRONG_HEADER,
+    '2027-01-04 07:00,A,1h,Leg Press,1,"1,080",5,0,0,,,',
+    '2027-01-04 07:00,A,1h,Curl,1,1.250,5,0,0,,,',
+  );
+  expect((await read(file, { unit: 'lb' })).entries[0].sets).toMatchObject([
+    { weightKg: kg(1080) },
+    { weightKg: kg(1.25) },
+  ]);
+});
+
+test('a translated Strong header keeps its units, and is refused in another order', async () => {
+  const row = '2027-01-04 07:00,A,1h,Marche,1,10,0,500,0,,,';
+  const start = 'Date,Séance,Durée,Exercice,Série,Poids (kg),Réps,Distance (m),Secondes';
+  expect((await read(lines(`${start},Notes,Remarques,RPE`, row))).entries[0].sets).toMatchObject([
+    { weightKg: 10, distanceM: 500 },
+  ]);
+  expect(await refusal(lines(`${start},RPE,Notes,Remarques`, row))).toMatchObject({ code: 'unknownFormat' });
+});
+
 describe('weigh-ins', () => {
   const CLEAN = lines('Date,Weight (kg)', '2027-03-14 07:05,81.5', '2027-03-02 19:30,82');
 
@@ -112,6 +148,14 @@ describe('weigh-ins', () => {
     [
       'spelled dates',
       lines('Day,Time,Weight', '"Sunday, 14th March 2027",7:05,81.5 kg', '2027 Mar 2,19:30,82kg'),
+    ],
+    ['UTF-16', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+    [
+      'Excel’s own code page',
+      Buffer.from(
+        'sep=;\nDatum;Gewicht (kg);Größe\n14. März 2027 07:05;81,5\n2. März 2027 19:30;82',
+        'latin1',
+      ),
     ],
     ['spreadsheet day numbers', lines('Date,kg', '46460.295139,81.5', '46448.8125,82')],
     [
@@ -142,6 +186,27 @@ describe('weigh-ins', () => {
       entries: [{ weightKg: kg(198) }, { weightKg: kg(198) }],
       skipped: [[4, 'unclearStone']],
     });
+  });
+
+  test.each(['Weight (st),Weight (lb)', 'Stone,Pounds', 'Weight (st),lbs'])(
+    'under %s add the pounds to the stone',
+    async (titles) => {
+      const rows = ['14,2.5', '14,', '14.1,198', '14.5,2', ',2'].map(
+        (cells, day) => `2027-03-0${day + 1},${cells}`,
+      );
+      expect(await read(lines(`Date,${titles}`, ...rows))).toMatchObject({
+        entries: [{ weightKg: kg(198.5) }, { weightKg: kg(196) }, { weightKg: kg(198) }],
+        skipped: [
+          [5, 'unreadableNumber'],
+          [6, 'unreadableNumber'],
+        ],
+      });
+    },
+  );
+
+  test('do not lose their decimals to the next column', async () => {
+    const file = lines('Date,Weight (kg),BMI,Note', '2027-03-01,91,2,,', '2027-03-02,91,30,');
+    expect(await read(file)).toMatchObject({ entries: [{ weightKg: 91 }], skipped: [[2, 'extraCells']] });
   });
 
   test('that cannot be read are reported by line, never guessed', async () => {
@@ -185,6 +250,15 @@ describe('meals', () => {
     });
   });
 
+  test('leave out a day’s total, and say that notes are left out', async () => {
+    const file = lines('Date,Meal,Calories,Note', '2027-04-01,Lunch,400,Ate out', '2027-04-01,TOTAL,400,');
+    expect(await read(file)).toMatchObject({
+      entries: [{ kcal: 400 }],
+      skipped: [[3, 'totalRow']],
+      omitted: ['mealNotes'],
+    });
+  });
+
   test('from MyFitnessPal read "1,200" by the file’s other numbers, or not at all', async () => {
     const file = (fat) => lines('Date;Meal;Calories;Fat (g)', `1/31/2027;Elevenses;1,200;${fat}`);
     expect((await read(file('9.5'))).entries).toMatchObject([
@@ -215,7 +289,9 @@ test.each([
   ['fileEmpty', ''],
   ['fileEmpty', 'Date,Weight (kg)\n'],
   ['fileZipped', 'PK\x03\x04'],
-  ['fileNotUtf8', Buffer.from('\uFEFFDate,Weight (kg)\n2027-01-01,80', 'utf16le')],
+  ['fileZipped', Buffer.from('1f8b0800', 'hex')],
+  ['fileNotUtf8', Buffer.from(strongFile(['2027-01-04 07:00', 'Développé', 10, 5]), 'latin1')],
+  ['noActivity', fitFile()],
   ['fileDamaged', fitFile(WALK).slice(0, -5)],
   ['brokenXml', TCX_RUN.slice(0, -40)],
   ['unclosedQuote', lines('Date,kg,Note', '2027-01-01,80,"oops', '2027-01-02,80,')],

@@ -12,13 +12,17 @@ import { findHeader, openTable } from './table/table';
 /** Weigh-ins go last, as they ask the least of a header. */
 const TABLE_FORMATS = [strong, hevy, cronometer, myFitnessPal, weights];
 
-const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+/** Zip (and so .xlsx), gzip and the older .xls. */
+const isPacked = (bytes: Buffer): boolean => /^(504b0304|1f8b08|d0cf11e0)/.test(bytes.toString('hex', 0, 4));
 
-function textOf(bytes: Buffer): string {
+/** A spreadsheet's "Unicode text" is UTF-16, and starts with a mark that says so. */
+const MARKS: Partial<Record<string, string>> = { fffe: 'utf-16le', feff: 'utf-16be' };
+
+function unicodeIn(bytes: Buffer): string | undefined {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(MARKS[bytes.toString('hex', 0, 2)] ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
-    return refuse('fileNotUtf8', 'file');
+    return undefined;
   }
 }
 
@@ -29,17 +33,21 @@ async function readInto(
   timeZone: string,
 ): Promise<FileFormat> {
   if (bytes.length === 0) refuse('fileEmpty', 'file');
-  if (isZip(bytes)) refuse('fileZipped', 'file');
+  if (isPacked(bytes)) refuse('fileZipped', 'file');
   if (isFit(bytes)) {
     readFit(bytes, findings);
     return 'fit';
   }
-  const text = textOf(bytes);
-  if (isTcx(text)) {
-    await readTcx(text, timeZone, findings);
+  const unicode = unicodeIn(bytes);
+  if (unicode && isTcx(unicode)) {
+    await readTcx(unicode, timeZone, findings);
     return 'tcx';
   }
-  const start = findHeader(text, TABLE_FORMATS) ?? refuse('unknownFormat', 'file');
+  const text = unicode ?? bytes.toString('latin1');
+  const start = findHeader(text, TABLE_FORMATS);
+  // Excel's plain "CSV" does not name its code page. A wrong guess would garble names, but weigh-ins have none.
+  if (unicode === undefined && start?.format !== 'weights') refuse('fileNotUtf8', 'file');
+  if (!start) refuse('unknownFormat', 'file');
   await start.read(await openTable(text, start), answers, findings);
   return start.format;
 }
@@ -52,6 +60,7 @@ export async function readFile(
 ): Promise<{ format: FileFormat; findings: Findings }> {
   const findings = new Findings();
   const format = await readInto(findings, bytes, answers, timeZone);
-  if (findings.found.length + findings.skippedCount === 0) refuse('fileEmpty', 'file');
+  if (findings.found.length + findings.skippedCount === 0)
+    refuse(format === 'fit' || format === 'tcx' ? 'noActivity' : 'fileEmpty', 'file');
   return { format, findings };
 }

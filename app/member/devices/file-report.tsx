@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/stack';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { Hint, Text } from '@/components/ui/text';
 import { FILE_FORMATS, type FileReport } from '@/domain/imports/files';
+import { MAX_NOTE_LENGTH } from '@/domain/training/workout-log';
 import { formatCount } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { facts } from '@/locales/prescription';
@@ -17,7 +18,7 @@ const MOST_SHOWN = 30;
 /** What a file holds, and what importing it will do or has done. */
 export function FileReportView({ report, preview }: { report: FileReport; preview: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { format, added, updated, ignored, skipped, skippedCount, sets, ownExercises } = report;
+  const { format, added, updated, ignored, skipped, skippedCount, omitted, sets, ownExercises } = report;
   const tense = preview ? 'preview' : 'result';
   const [from, to] = [report.from, report.to].map((date) => date && formatDate(date, 'withYear'));
   const more = (total: number): ReactNode =>
@@ -43,6 +44,18 @@ export function FileReportView({ report, preview }: { report: FileReport; previe
           <StatTile edge="coral" label={t(`devices.${tense}.skipped`)} value={formatCount(skippedCount)} />
         </StatTiles>
       </Column>
+
+      {omitted.length > 0 && (
+        <Section title={t('devices.omittedTitle')}>
+          <Card gap="sm">
+            {omitted.map((kind) => (
+              <Text key={kind} variant="small">
+                {t(`devices.omitted.${kind}`, { max: MAX_NOTE_LENGTH })}
+              </Text>
+            ))}
+          </Card>
+        </Section>
+      )}
 
       {skippedCount > 0 && (
         <Section title={t('devices.skippedTitle')}>

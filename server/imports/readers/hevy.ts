@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { refuse } from '@/domain/problem';
 import { isoOf, momentReader } from '../table/dates';
-import { cellOf, eachRow, type TableFormat } from '../table/table';
+import { cellOf, eachRow, omissionNoter, type TableFormat } from '../table/table';
 import { addNote, setReader, workoutFinder } from './lifts';
 
 const onTheClock = (iso: string): number => DateTime.fromISO(iso, { zone: 'utc' }).toSeconds();
@@ -25,6 +25,11 @@ export const hevy: TableFormat = {
       const readMoment = await momentReader(table, started, answers);
       const readSet = setReader(table, columns, answers);
       const workoutOf = workoutFinder(findings);
+      const noteOmissions = omissionNoter(findings, {
+        rpe: header.find('rpe'),
+        supersets: header.find('supersetid'),
+        workoutNotes: header.find('description'),
+      });
       await eachRow(table, findings, (row) => {
         const start = isoOf(readMoment(cellOf(row, started)));
         function seconds(): number {
@@ -35,7 +40,8 @@ export const hevy: TableFormat = {
         const set = readSet(row);
         const workout = workoutOf(row, { start, title: cellOf(row, title), seconds });
         workout.sets.push(set);
-        addNote(workout, set.exercise, cellOf(row, notes));
+        noteOmissions(row);
+        addNote(findings, workout, set.exercise, cellOf(row, notes));
       });
     };
   },

@@ -56,7 +56,8 @@ export function setReader(table: Table, columns: SetColumns, answers: FileAnswer
     const label = cell('setType');
     const type = /^(\p{N}[\p{N}.,e+]*)?$/iu.test(label) ? 'work' : SET_TYPES.get(plain(label));
 
-    const weight = readAmount(cell('weight'), 'weightKg', true);
+    // A leg press can take 1,000 lb, but nothing takes 3,000.
+    const weight = readAmount(cell('weight'), 'weightKg', !/^[12][.,]/.test(cell('weight')));
     const weightUnit = () => statedUnit(weight, cell('weightUnit'), columns.weight) ?? answeredUnit(answers);
     const distance = readAmount(cell('distance'), 'distanceM');
     // Where the file names no unit of distance, miles go with pounds.
@@ -99,6 +100,7 @@ export function workoutFinder(findings: Findings): (row: Row, details: WorkoutDe
       refuse('tooMany', 'sets', { max: known.sets.length });
     if (known) return known;
     const seconds = readSeconds();
+    if (seconds > LONGEST_WORKOUT_SEC) findings.omitted.add('longTimers');
     const entry: WorkoutEntry = {
       type: 'workoutLog',
       start,
@@ -114,10 +116,13 @@ export function workoutFinder(findings: Findings): (row: Row, details: WorkoutDe
 }
 
 /** An exercise has one note in a workout. Files repeat it on every set, or give one for each. */
-export function addNote({ notes }: WorkoutEntry, exercise: string, cell: string): void {
+export function addNote(findings: Findings, { notes }: WorkoutEntry, exercise: string, cell: string): void {
   if (!cell) return;
   const text = cell.replace(/\r\n?/g, '\n');
   const note = notes.find((other) => other.exercise === exercise);
-  if (!note) notes.push({ exercise, text: clipped(text, MAX_NOTE_LENGTH) });
-  else if (!note.text.includes(text)) note.text = clipped(`${note.text}\n${text}`, MAX_NOTE_LENGTH);
+  if (note?.text.includes(text)) return;
+  const whole = note ? `${note.text}\n${text}` : text;
+  if (whole.length > MAX_NOTE_LENGTH) findings.omitted.add('longNotes');
+  if (note) note.text = clipped(whole, MAX_NOTE_LENGTH);
+  else notes.push({ exercise, text: clipped(whole, MAX_NOTE_LENGTH) });
 }

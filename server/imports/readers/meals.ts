@@ -5,7 +5,7 @@ import { clipped } from '../entries';
 import { momentReader } from '../table/dates';
 import { plain, type Column } from '../table/header';
 import { amountReader } from '../table/numbers';
-import { cellOf, eachRow, type TableFormat } from '../table/table';
+import { cellOf, eachRow, omissionNoter, type TableFormat } from '../table/table';
 import { valueIn } from '../table/units';
 
 const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
@@ -35,7 +35,9 @@ function mealFormat(format: FileFormat, names: Record<'meal' | 'name', string>):
       return async (table, answers, findings) => {
         const readMoment = await momentReader(table, dated, answers);
         const readAmount = amountReader(table);
+        const noteOmissions = omissionNoter(findings, { mealNotes: header.find('note notes') });
         await eachRow(table, findings, (row) => {
+          if (/^(daily)?totals?$/.test(plain(cellOf(row, meal)))) refuse('totalRow');
           const date = readMoment(cellOf(row, dated)).date ?? refuse('required', 'date');
           const slot = slotNamed(cellOf(row, meal));
           // Taken first, so that mending a bad row later does not renumber those after it.
@@ -53,6 +55,7 @@ function mealFormat(format: FileFormat, names: Record<'meal' | 'name', string>):
             carbsG: grams(carbs, 'carbsG'),
             fatG: grams(fat, 'fatG'),
           };
+          noteOmissions(row);
           findings.found.push({ line: row.line, id, entry });
         });
       };
@@ -62,5 +65,5 @@ function mealFormat(format: FileFormat, names: Record<'meal' | 'name', string>):
 
 export const cronometer = mealFormat('cronometer', { meal: 'group', name: 'foodname' });
 
-/** It names no foods, so an entry takes its meal's name. */
-export const myFitnessPal = mealFormat('myfitnesspal', { meal: 'meal', name: 'meal' });
+/** Its own export names no foods, so an entry then takes its meal's name. */
+export const myFitnessPal = mealFormat('myfitnesspal', { meal: 'meal', name: 'food meal' });

@@ -2,7 +2,7 @@ import { sum } from '@/domain/collections';
 import { isoOf, momentReader } from '../table/dates';
 import { Header, plain, type Column } from '../table/header';
 import { unreadable } from '../table/numbers';
-import { cellOf, eachRow, type TableFormat } from '../table/table';
+import { cellOf, eachRow, omissionNoter, type TableFormat } from '../table/table';
 import { addNote, exerciseIn, setReader, workoutFinder } from './lifts';
 
 /** Strong translates its headers, and keeps them in this order. */
@@ -57,6 +57,7 @@ function columnsOf(header: Header) {
     distanceUnit: header.find('distanceunit'),
     seconds: header.find('sec sekunden'),
     notes: header.find('notes notizen'),
+    omitted: { rpe: header.find('rpe'), workoutNotes: header.find('workoutnotes workoutnotizen') },
   };
 }
 
@@ -65,7 +66,12 @@ function translatedColumns({ columns }: Header, [date = '', , duration = '']: re
   const isLength = secondsIn(duration) > 0 && (!duration.includes(':') || columns.at(-1)?.name === 'rpe');
   const fits = columns.length === ENGLISH.columns.length && /^\d/.test(date) && isLength;
   // A row of data has the same shape, but a header has no digits.
-  return fits && columns.every(({ name }) => !/\d/.test(name)) ? columnsOf(ENGLISH) : undefined;
+  if (!fits || columns.some(({ name }) => /\d/.test(name))) return undefined;
+  // RPE is the same in every language, so it shows whether the order is the usual one.
+  if (columns.slice(0, -1).some(({ name }) => name === 'rpe')) return undefined;
+  const usual = columnsOf(ENGLISH);
+  const withUnit = (column?: Column) => column && { ...column, unit: columns[column.index]?.unit };
+  return usual && { ...usual, weight: withUnit(usual.weight), distance: withUnit(usual.distance) };
 }
 
 export const strong: TableFormat = {
@@ -77,6 +83,7 @@ export const strong: TableFormat = {
       const readMoment = await momentReader(table, columns.date, answers);
       const readSet = setReader(table, columns, answers);
       const workoutOf = workoutFinder(findings);
+      const noteOmissions = omissionNoter(findings, columns.omitted);
       await eachRow(table, findings, (row) => {
         const label = cellOf(row, columns.setType);
         const aside = label.length > 3 ? plain(label) : '';
@@ -90,7 +97,8 @@ export const strong: TableFormat = {
           seconds: () => durationIn(cellOf(row, columns.duration), columns.duration),
         });
         if (set) workout.sets.push(set);
-        addNote(workout, exercise, cellOf(row, columns.notes));
+        noteOmissions(row);
+        addNote(findings, workout, exercise, cellOf(row, columns.notes));
       });
     };
   },

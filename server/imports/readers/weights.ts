@@ -6,7 +6,7 @@ import { isoOf, momentReader, toTheMinute } from '../table/dates';
 import { Header, type Column } from '../table/header';
 import { amountReader, unreadable, type ReadAmount } from '../table/numbers';
 import { cellOf, eachRow, type Row, type Table, type TableFormat } from '../table/table';
-import { answeredUnit, statedUnit, toKg } from '../table/units';
+import { answeredUnit, statedUnit, toKg, valueIn } from '../table/units';
 
 const DATES =
   'datetime dateandtime timeofmeasurement measurementtime measuredat timestamp date dateofmeasurement ' +
@@ -26,12 +26,33 @@ const STONE =
 
 interface Columns {
   weight: Column;
+  /** Given when `weight` holds stone. It holds the pounds over, or else the whole weight. */
+  pounds?: Column;
   unit?: Column;
 }
 
+function weightColumns(header: Header): Columns | undefined {
+  const weight = header.find(WEIGHTS);
+  if (!weight) return undefined;
+  const [stone, pounds] = ['st', 'lb'].map((wanted) =>
+    header.columns.find(({ name, unit }) => unit === wanted && WEIGHTS.split(' ').includes(name)),
+  );
+  if (stone && pounds && weight.unit !== 'kg') return { weight: stone, pounds };
+  return { weight, unit: header.find('unit units weightunit einheit') };
+}
+
+/** "91,2" with no quotation marks, in a row whose last cells are empty, still fits under the header. */
+const isSplitAtComma = ({ cells }: Row, { header, delimiter }: Table, { index }: Column): boolean =>
+  delimiter === ',' &&
+  cells.length > header.width &&
+  /^\d+,\d\d?( ?\p{L}+)?$/u.test(cells.slice(index, index + 2).join());
+
 function weightIn(row: Row, columns: Columns, readAmount: ReadAmount, answers: FileAnswers): number {
   const cell = cellOf(row, columns.weight);
-  const [, stone, named, bare] = STONE.exec(cell) ?? [];
+  const over = valueIn(readAmount(cellOf(row, columns.pounds), 'bodyWeight', true), 'lb');
+  if (over !== null && over >= POUNDS_PER_STONE) return toKg(over, 'lb');
+  const [, stone, named, bare] = STONE.exec(over ? `${cell} ${over}` : cell) ?? [];
+  if (over && !stone) unreadable('unreadableNumber', 'bodyWeight', `${cell} ${over}`.trim());
   if (stone && (bare === undefined || columns.weight.unit === 'st')) {
     const pounds = Number((named ?? bare ?? '0').replace(',', '.'));
     if (pounds >= POUNDS_PER_STONE) unreadable('unreadableNumber', 'bodyWeight', cell);
@@ -69,10 +90,10 @@ export const weights: TableFormat = {
   recognise(header) {
     const timed = header.find(TIMES);
     const dated = header.find(DATES) ?? timed;
-    const weight = header.find(WEIGHTS);
-    if (!dated || !weight || header.find(OTHER_LOGS)) return undefined;
+    const columns = weightColumns(header);
+    if (!dated || !columns || header.find(OTHER_LOGS)) return undefined;
     const named = header.find(PEOPLE);
-    const columns = { weight, unit: header.find('unit units weightunit einheit') };
+    const { weight } = columns;
 
     return async (whole, answers, findings) => {
       let nextTableAt = 0;
@@ -93,6 +114,7 @@ export const weights: TableFormat = {
         const clock = timed && timed !== dated ? readMoment(cellOf(row, timed)).time : undefined;
         const at = isoOf({ date, time: clock ?? time });
         const id = findings.nextId(toTheMinute(at));
+        if (!columns.pounds && isSplitAtComma(row, table, weight)) refuse('extraCells');
         const weightKg = weightIn(row, columns, readAmount, answers);
         findings.found.push({ line: row.line, id, entry: { type: 'measurement', at, weightKg } });
       });

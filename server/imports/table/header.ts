@@ -50,8 +50,11 @@ function columnOf(title: string, index: number): Column {
 /** Columns come and go between an app's versions, so they are found by name. */
 export class Header {
   readonly columns: Column[];
+  /** Counts cells with no title too. */
+  readonly width: number;
 
   constructor(titles: readonly string[]) {
+    this.width = titles.length;
     // A spreadsheet pads its rows with empty cells.
     this.columns = titles.slice(0, titles.findLastIndex(Boolean) + 1).map(columnOf);
   }

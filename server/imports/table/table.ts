@@ -2,7 +2,7 @@ import { finished } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { MAX_FILE_LINES, type FileAnswers, type FileFormat } from '@/domain/imports/files';
+import { MAX_FILE_LINES, type FileAnswers, type FileFormat, type Omission } from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
 import type { Findings } from '../entries';
 import { piecesOf } from '../pace';
@@ -127,6 +127,17 @@ const NOTHING = /^(-+|[–—]|n\/?a|null|nan|none)$/i;
 export function cellOf({ cells }: Row, column: Column | undefined): string {
   const cell = (column && cells[column.index]) ?? '';
   return cell.length <= 4 && NOTHING.test(cell) ? '' : cell;
+}
+
+/** Notes which of these columns, that are not imported, hold anything in a row. */
+export function omissionNoter(
+  findings: Findings,
+  columns: Partial<Record<Omission, Column>>,
+): (row: Row) => void {
+  const entries = Object.entries(columns) as [Omission, Column | undefined][];
+  return (row) => {
+    for (const [kind, column] of entries) if (cellOf(row, column)) findings.omitted.add(kind);
+  };
 }
 
 /** Reads each row in turn. One that cannot be read is skipped, and reported by its line. */

@@ -6,6 +6,7 @@ import { LOAD_UNITS } from '../units/convert';
 
 export const MAX_FILE_MB = 50;
 export const MAX_FILE_LINES = 750_000;
+export const MAX_FILE_ACTIVITIES = 10_000;
 export const MAX_SKIPS_LISTED = 1000;
 
 /** Each format, and the one type of record that it holds. */

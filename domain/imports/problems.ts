@@ -3,6 +3,8 @@ export type ImportProblemCode =
   | 'needsDateOrder'
   | 'fileTooLarge'
   | 'fileTooLong'
+  | 'tooManyActivities'
+  | 'rowTooLong'
   | 'fileEmpty'
   | 'fileZipped'
   | 'fileNotUtf8'

@@ -5,6 +5,8 @@ export const importProblems = {
     'The file’s dates could have the day first or the month first. Choose a date order: dmy or mdy.',
   fileTooLarge: 'That file is larger than the limit of {{max}} MB. Export a shorter period.',
   fileTooLong: 'That file has more than {{max}} lines. Export a shorter period.',
+  tooManyActivities: 'That file has more than {{max}} activities. Export a shorter period.',
+  rowTooLong: 'Line {{line}} is far too long to be a row, so the rest of the file cannot be read.',
   fileEmpty: 'That file is empty: it holds no workouts, weigh-ins or meals.',
   fileZipped:
     'That is a compressed file or a spreadsheet. Unzip it and choose a file inside, or save the sheet as “CSV UTF-8”.',

@@ -38,6 +38,7 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   videoTooLarge: 413,
   fileTooLarge: 413,
   fileTooLong: 413,
+  tooManyActivities: 413,
   wrongProvider: 403,
   needsUnit: 422,
   needsDateOrder: 422,

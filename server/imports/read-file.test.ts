@@ -1,4 +1,6 @@
+import { FitEncoder } from 'fit-file-parser/encoder';
 import { describe, expect, test } from 'vitest';
+import { MAX_FILE_ACTIVITIES } from '@/domain/imports/files';
 import { fitFile, lines, STRONG_HEADER, strongFile, TCX_RUN } from '@/test/imports';
 import { readFile } from './read-file';
 
@@ -285,7 +287,51 @@ test('a FIT activity is its session', async () => {
   ]);
 });
 
+/** A FIT file of these records, with the short header that older watches write. */
+function fitOf(...records) {
+  const data = Buffer.from(records.flat());
+  const file = Buffer.concat([Buffer.from('\x0c\x10\0\0size.FIT'), data, Buffer.alloc(2)]);
+  file.writeUInt32LE(data.length, 4);
+  file.writeUInt16LE(FitEncoder.calculateCRC(file.subarray(0, -2)), file.length - 2);
+  return file;
+}
+
+test('FIT files that are chained, or padded, are read to the last', async () => {
+  const chain = [fitFile(WALK), fitFile(), fitFile({ ...WALK, seconds: 60 }), Buffer.alloc(100)];
+  expect((await read(Buffer.concat(chain))).entries).toMatchObject([{ seconds: 1800 }, { seconds: 60 }]);
+});
+
+test('FIT is read in either byte order, past compressed times, an app’s own fields and odd sizes', async () => {
+  const file = fitOf(
+    // Heart rates, the second with a compressed time.
+    [0x41, 0, 0, 20, 0, 1, 3, 1, 2],
+    [0x01, 120],
+    [0xa5, 121],
+    // A big-endian session: start, timer, calories of three bytes, and two bytes of an app's own.
+    [0x60, 0, 1, 0, 18, 3, 2, 4, 0x86, 8, 4, 0x86, 11, 3, 0x84, 1, 0, 2, 0],
+    [0x00, 0x46, 0, 0, 0, 0, 0, 0xea, 0x60, 1, 2, 3, 9, 9],
+  );
+  expect((await read(file)).entries).toMatchObject([
+    { start: '2027-03-19T15:38:40.000Z', seconds: 60, caloriesKcal: undefined },
+  ]);
+});
+
+const TCX = '<TrainingCenterDatabase>';
+
 test.each([
+  ['tooManyActivities', 'FIT', fitOf([0x40, 0, 0, 18, 0, 0], Array(MAX_FILE_ACTIVITIES + 1).fill(0))],
+  ['tooManyActivities', 'TCX', TCX + '<Activity/>'.repeat(MAX_FILE_ACTIVITIES + 1)],
+  ['brokenXml', 'deep tags', TCX_RUN.replace('<Id>', `${'<a>'.repeat(40)}${'</a>'.repeat(40)}<Id>`)],
+  ['brokenXml', 'a long text', TCX_RUN.replace('<Id>', `<Id>${'&lt;'.repeat(100_000)}`)],
+  ['rowTooLong', 'empty cells', lines('Date,kg', `2027-01-01,80${','.repeat(100_000)}`)],
+])('what could fill our memory is refused as %s: %s', async (code, _, content) => {
+  expect(await refusal(content)).toMatchObject({ code, field: 'file' });
+});
+
+test.each([
+  ['fileDamaged', fitOf([0x03])],
+  ['fileDamaged', fitOf([0x40, 0, 0, 18, 0, 1, 2, 4, 0x86], [0x00, 1])],
+  ['fileDamaged', fitFile(WALK).with(-4, 77)],
   ['fileEmpty', ''],
   ['fileEmpty', 'Date,Weight (kg)\n'],
   ['fileZipped', 'PK\x03\x04'],

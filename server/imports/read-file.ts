@@ -1,7 +1,8 @@
 import type { FileAnswers, FileFormat } from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
 import { Findings } from './entries';
-import { isFit, readFit } from './readers/fit';
+import { readFit } from './readers/fit';
+import { isFit } from './readers/fit-messages';
 import { hevy } from './readers/hevy';
 import { cronometer, myFitnessPal } from './readers/meals';
 import { strong } from './readers/strong';
@@ -35,7 +36,7 @@ async function readInto(
   if (bytes.length === 0) refuse('fileEmpty', 'file');
   if (isPacked(bytes)) refuse('fileZipped', 'file');
   if (isFit(bytes)) {
-    readFit(bytes, findings);
+    await readFit(bytes, findings);
     return 'fit';
   }
   const unicode = unicodeIn(bytes);

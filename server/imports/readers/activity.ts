@@ -1,3 +1,4 @@
+import { MAX_FILE_ACTIVITIES } from '@/domain/imports/files';
 import { refuse } from '@/domain/problem';
 import { en } from '@/locales/en';
 import { t } from '@/locales/i18n';
@@ -22,6 +23,8 @@ const isNamed = (sport: string): sport is keyof typeof en.devices.sport =>
 export function addActivity(findings: Findings, line: number, activity: Activity): void {
   const { startedAt, seconds, distanceM, caloriesKcal } = activity;
   const sport = activity.sport.toLowerCase();
+  if (findings.found.length + findings.skippedCount >= MAX_FILE_ACTIVITIES)
+    refuse('tooManyActivities', 'file', { max: MAX_FILE_ACTIVITIES });
   findings.attempt(line, () => {
     if (Number.isNaN(startedAt)) refuse('invalidDate', 'startedAt');
     if (!(seconds >= 0 && seconds <= LONGEST_SEC)) refuse('invalid', 'duration');

@@ -11,6 +11,10 @@ const LAP_TOTALS = new Map<string, 'seconds' | 'distanceM' | 'caloriesKcal'>([
   ['Calories', 'caloriesKcal'],
 ]);
 
+// The parser holds every open tag, and all that it has read since the last.
+const MOST_DEPTH = 30;
+const MOST_BETWEEN_TAGS = 200_000;
+
 export const isTcx = (text: string): boolean => /<(\w+:)?TrainingCenterDatabase\b/.test(text.slice(0, 4096));
 
 export async function readTcx(text: string, timeZone: string, findings: Findings): Promise<void> {
@@ -18,16 +22,19 @@ export async function readTcx(text: string, timeZone: string, findings: Findings
   const path: string[] = [];
   let activity: (Activity & { line: number }) | undefined;
   let content = '';
+  let sinceTag = 0;
+  const broken = (): never => refuse('brokenXml', 'file', { line: parser.line });
 
   parser.on('opentag', ({ name, attributes }) => {
     const tag = name.slice(name.indexOf(':') + 1);
-    path.push(tag);
+    if (path.push(tag) > MOST_DEPTH) broken();
     content = '';
+    sinceTag = 0;
     if (tag === 'Activity') {
       const totals = { seconds: 0, distanceM: 0, caloriesKcal: 0 };
       activity = { ...totals, line: parser.line, sport: attributes.Sport ?? '', startedAt: NaN };
-    } else if (tag === 'Lap' && activity) {
-      activity.startedAt ||= DateTime.fromISO(attributes.StartTime?.trim() ?? '', {
+    } else if (tag === 'Lap' && activity && attributes.StartTime) {
+      activity.startedAt ||= DateTime.fromISO(attributes.StartTime.trim(), {
         zone: timeZone,
       }).toMillis();
     }
@@ -43,9 +50,12 @@ export async function readTcx(text: string, timeZone: string, findings: Findings
       activity = undefined;
     }
   });
-  parser.on('error', () => refuse('brokenXml', 'file', { line: parser.line }));
+  parser.on('error', broken);
 
   // Strava's files start with spaces, which XML forbids before its declaration.
-  await eachPaced(piecesOf(text.trimStart()), (piece) => void parser.write(piece));
+  await eachPaced(piecesOf(text.trim()), (piece) => {
+    if ((sinceTag += piece.length) > MOST_BETWEEN_TAGS) broken();
+    parser.write(piece);
+  });
   parser.close();
 }

@@ -75,7 +75,7 @@ async function scan(
   visit: (row: Row) => void,
   most = Infinity,
 ): Promise<void> {
-  let [line, seen, visited] = [1, 0, 0];
+  let [line, seen, visited, sinceRow] = [1, 0, 0, 0];
   const records: string[][] = [];
   const parser = parse({ ...OPTIONS, delimiter }).on('data', (record: string[]) => records.push(record));
   const parsed = finished(parser).then(
@@ -84,6 +84,7 @@ async function scan(
   );
   function drain(): void {
     for (const record of records.splice(0)) {
+      sinceRow = 0;
       const cells = record.map((cell) => cell.trim());
       // Exports that were joined end to end repeat the header.
       const isRow = seen++ > position && cells.some(Boolean) && cells.some((cell, at) => cell !== titles[at]);
@@ -98,6 +99,9 @@ async function scan(
 
   for (const piece of piecesOf(text)) {
     if (!parser.writable) break;
+    // The parser's own limit counts what is in the cells, and so misses a row of millions of empty ones.
+    if (sinceRow > 2 * MOST_ROW_LENGTH) refuse('rowTooLong', 'file', { line });
+    sinceRow += piece.length;
     parser.write(piece);
     await setImmediate();
     drain();

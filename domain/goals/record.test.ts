@@ -32,6 +32,10 @@ test('an unsafe deadline is refused with the nearest safe date, which is accepte
   expect(save({ deadline: params.date }).deadline).toBe(params.date);
 });
 
+test('a custom goal of a billion may have a deadline', () => {
+  expect(save({ type: 'custom', target: 1e9, deadline: '2027-07-01' }).deadline).toBe('2027-07-01');
+});
+
 test('there is one active weight goal at a time', () => {
   expect(problemWith({}, { related: { goal: [current] } }).code).toBe('oneWeightGoal');
   expect(problemWith({}, { related: { goal: [{ ...current, status: 'archived' }] } })).toBeUndefined();

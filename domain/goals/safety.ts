@@ -1,5 +1,6 @@
 import { lowestHealthyWeightKg } from '../body/bmi';
 import { addDays, daysBetween, type IsoDate } from '../calendar';
+import { BODY_WEIGHT_KG } from '../fields';
 import { refuse } from '../problem';
 import { EPSILON } from '../units/convert';
 
@@ -21,7 +22,9 @@ export interface DeadlineVerdict {
 }
 
 export function judgeDeadline(changeKg: number, from: IsoDate, deadline: IsoDate): DeadlineVerdict {
-  const daysAt = (kgAWeek: number): number => Math.ceil((Math.abs(changeKg) / kgAWeek) * 7 - EPSILON);
+  // A half-typed or custom target may be so far off that no calendar has the date.
+  const kg = Math.min(Math.abs(changeKg), BODY_WEIGHT_KG.max);
+  const daysAt = (kgAWeek: number): number => Math.ceil((kg / kgAWeek) * 7 - EPSILON);
   const days = daysBetween(from, deadline);
   const nearestSafeDate = addDays(from, daysAt(UNSAFE_KG_A_WEEK));
   if (deadline < nearestSafeDate) return { pace: 'unsafe', nearestSafeDate };

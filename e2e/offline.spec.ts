@@ -75,6 +75,9 @@ test('signing out warns about what is waiting, and then leaves nothing on the de
   const member = await server.member();
   const page = await open(member);
   await expect(button(page, /Weigh in/)).toBeVisible();
+  const asCookie = { data: {}, headers: { 'X-Refresh-Token': 'cookie' } };
+  const refreshByCookie = async () => (await page.request.post('/auth/refresh', asCookie)).status();
+  expect(await refreshByCookie()).toBe(200);
   await setOffline(page, true);
   await weighIn(page, '89');
   await button(page, 'Settings').click();
@@ -85,6 +88,9 @@ test('signing out warns about what is waiting, and then leaves nothing on the de
 
   const stored = async () => JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
   await expect.poll(stored).not.toContain(member.id);
+  // Nor can the next person at this browser use what is left of her cookies.
+  await setOffline(page, false);
+  expect(await refreshByCookie()).toBe(401);
 });
 
 test('two tabs that each save offline lose nothing', async ({ server, open }) => {

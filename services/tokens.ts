@@ -26,3 +26,6 @@ export const vault: TokenVault = {
       : SecureStore.deleteItemAsync(KEY, OPTIONS);
   },
 };
+
+/** A phone keeps no token outside its vault. */
+export function eraseCookies(): void {}

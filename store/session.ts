@@ -4,7 +4,7 @@ import { createTurns } from '@/services/in-turn';
 import { write } from '@/services/key-value-store';
 import { observable } from '@/services/observable';
 import { storage } from '@/services/storage';
-import { vault } from '@/services/tokens';
+import { eraseCookies, vault } from '@/services/tokens';
 import { openAccount, type Account } from './account';
 import { deletedOwners, markKept } from './kept-copies';
 
@@ -97,7 +97,7 @@ export const session = {
       // Offline the server cannot be told, but the device must still forget her.
       await account.api
         .request('POST', '/auth/logout', undefined, { timeout: SIGN_OUT_WAIT_MS })
-        .catch(ignore);
+        .catch(eraseCookies);
       await leave(account, { expired: false });
     }),
 

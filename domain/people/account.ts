@@ -68,6 +68,17 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.output<typeof tokensSchema>;
 
+export const REFRESH_COOKIE_PATH = '/auth';
+
+/**
+ * A browser holds its refresh token in halves. Scripts cannot reach the first. The page can erase the second, which
+ * is how it signs out offline. Cookies ignore ports, so two servers on one host need different names.
+ */
+export const refreshCookieNames = (port: string): { hidden: string; erasable: string } => ({
+  hidden: `refresh${port}`,
+  erasable: `refresh${port}-rest`,
+});
+
 export const personSchema = z.object({
   id,
   role: z.enum(ROLES),

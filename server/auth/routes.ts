@@ -1,4 +1,3 @@
-import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { MINUTE_MS } from '@/domain/calendar';
 import * as account from '@/domain/people/account';
@@ -8,37 +7,11 @@ import { enqueue } from '../jobs/queue';
 import { createAccount, hasAdmin, lockPeople } from '../people/accounts';
 import type { Services } from '../services';
 import { confirmAddress, mailLinkJob, spendLink } from './links';
-import { refresh, REFRESH_LIFE_MS, revoke, signIn } from './sign-ins';
+import { clearCookies, deliver, tokenInCookies, wantsCookie } from './refresh-cookie';
+import { refresh, revoke, signIn } from './sign-ins';
 
 const { tokensSchema } = account;
 const RESET_WINDOW_MS = 15 * MINUTE_MS;
-
-interface Exchange {
-  services: Services;
-  request: Request;
-  response: Response;
-}
-
-// Cookies ignore ports, so two servers on one host need different names.
-const cookieName = ({ publicUrl }: Services): string => `refresh${new URL(publicUrl).port}`;
-const wantsCookie = (request: Request): boolean => request.get('X-Refresh-Token') === 'cookie';
-
-/** A browser asks for its refresh token as a cookie, out of reach of scripts. */
-function deliver(
-  { services, request, response }: Exchange,
-  tokens: Required<account.Tokens>,
-): account.Tokens {
-  if (!wantsCookie(request)) return tokens;
-  const { refreshToken, ...rest } = tokens;
-  response.cookie(cookieName(services), refreshToken, {
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: services.publicUrl.startsWith('https:'),
-    path: '/auth',
-    maxAge: REFRESH_LIFE_MS,
-  });
-  return rest;
-}
 
 export const authRoutes = [
   route('POST /auth/signup', {
@@ -124,8 +97,8 @@ export const authRoutes = [
     reply: tokensSchema,
     async handle(call) {
       const { services, body, request } = call;
-      const token: unknown = wantsCookie(request) ? request.cookies[cookieName(services)] : body.refreshToken;
-      if (typeof token !== 'string') refuse('unauthorized');
+      const token = wantsCookie(request) ? tokenInCookies(call) : body.refreshToken;
+      if (!token) refuse('unauthorized');
       return deliver(call, await services.transact((tx) => refresh(tx, token)));
     },
   }),
@@ -133,9 +106,9 @@ export const authRoutes = [
   route('POST /auth/logout', {
     summary: 'End this sign-in',
     access: 'signedIn',
-    async handle({ services, caller, response }) {
-      await services.transact((tx) => revoke(tx, 'id', caller.signInId));
-      response.clearCookie(cookieName(services), { path: '/auth' });
+    async handle(call) {
+      await call.services.transact((tx) => revoke(tx, 'id', call.caller.signInId));
+      clearCookies(call);
     },
   }),
 

@@ -38,7 +38,7 @@ test('neither kind of token stands in for the other', async () => {
   expect((await clientOf(server, { accessToken: ann.refreshToken }).call('GET', '/me')).status).toBe(401);
 });
 
-test('a browser gets its refresh token only as an HttpOnly, SameSite cookie', async () => {
+test('a browser gets its refresh token only in two SameSite cookies, of which one is HttpOnly', async () => {
   const server = await startServer({ env: { PUBLIC_URL: 'https://coaching.example.test' } });
   const { call } = server.anonymous;
   const signedUp = await call(
@@ -47,12 +47,17 @@ test('a browser gets its refresh token only as an HttpOnly, SameSite cookie', as
     { email: 'a@example.test', password: PASSWORD },
     AS_COOKIE,
   );
-  const [Cookie, ...attributes] = signedUp.headers.get('Set-Cookie').split('; ');
-  expect(attributes).toEqual(expect.arrayContaining(['HttpOnly', 'SameSite=Strict', 'Secure', 'Path=/auth']));
+  const cookies = signedUp.headers.getSetCookie().map((cookie) => cookie.split('; '));
+  expect(cookies.map((parts) => parts.includes('HttpOnly'))).toEqual([true, false]);
+  for (const parts of cookies) {
+    expect(parts).toEqual(expect.arrayContaining(['SameSite=Strict', 'Secure', 'Path=/auth']));
+    expect((await call('POST', '/auth/refresh', {}, { ...AS_COOKIE, Cookie: parts[0] })).status).toBe(401);
+  }
+  const Cookie = cookies.map(([pair]) => pair).join('; ');
 
   const refreshed = await call('POST', '/auth/refresh', {}, { ...AS_COOKIE, Cookie });
   for (const { body } of [signedUp, refreshed]) expect(Object.keys(body)).toEqual(['userId', 'accessToken']);
-  expect(refreshed.headers.get('Set-Cookie')).not.toContain(Cookie);
+  expect(refreshed.headers.get('Set-Cookie')).not.toContain(cookies[0][0]);
   // A script that leaves the header out must not be handed the token in the body.
   expect((await call('POST', '/auth/refresh', {}, { Cookie })).status).toBe(401);
 });

@@ -42,6 +42,14 @@ test('a link signs in once, even when it is opened twice at the same moment', as
   );
 });
 
+test('changing the password ends the links that are still unopened', async () => {
+  const server = await startServer();
+  const ann = await server.member();
+  const mail = await askForLink(server, ann);
+  await ann.put('/me/password', { password: PASSWORD });
+  expect((await redeem(server.anonymous, mail)).status).toBe(401);
+});
+
 test.each([
   [9, 200],
   [10, 401],

@@ -82,9 +82,12 @@ export async function refresh(tx: Tx, refreshToken: string): Promise<Required<To
   return issue(tx, id, signInId, generation + 1);
 }
 
-/** Ends one sign-in, or all of a user's with her device keys, and closes their sockets. */
+/** Ends one sign-in, or all of a user's with her device keys and unopened links, and closes their sockets. */
 export async function revoke(tx: Tx, by: 'id' | 'userId', value: string): Promise<void> {
-  if (by === 'userId') await unlink(tx, value);
+  if (by === 'userId') {
+    await unlink(tx, value);
+    await tx.db.deleteFrom('link').where('userId', '=', value).execute();
+  }
   const ended = await tx.db.deleteFrom('signIn').where(by, '=', value).returning('id').execute();
   for (const { id } of ended) tx.publish({ type: 'revoked', signInId: id });
 }

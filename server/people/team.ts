@@ -59,7 +59,6 @@ export async function shutOut(tx: Tx, id: string): Promise<void> {
     .where('id', '=', id)
     .execute();
   await revoke(tx, 'userId', id);
-  await db.deleteFrom('link').where('userId', '=', id).execute();
   await withdrawFromMeetings(tx, id);
   for (const member of await membersOf(tx, id)) {
     await db.updateTable('account').set({ coachId: null }).where('id', '=', member.id).execute();

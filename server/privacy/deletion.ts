@@ -2,7 +2,6 @@ import { refuse } from '@/domain/problem';
 import { hashOf } from '../auth/secrets';
 import type { Caller } from '../auth/sign-ins';
 import { deletePosts } from '../communities/posts';
-import { unlink } from '../devices/links';
 import { announce } from '../events/announce';
 import { enqueue, type Job } from '../jobs/queue';
 import { removeFromOutbox } from '../mail/mailer';
@@ -80,7 +79,6 @@ export async function closeAccount(tx: Tx, { id, role }: Caller): Promise<void> 
     .onConflict((held) => held.doNothing())
     .execute();
   await shutOut(tx, id);
-  await unlink(tx, id);
 
   await deleteChats(tx, id);
   await deletePosts(tx, 'authorId', id);

@@ -1,5 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientOf, PASSWORD } from '@/test/client';
 import { emptyStorage } from '@/test/database';
@@ -15,8 +17,9 @@ const cli = (env, ...args) =>
     ),
   );
 
-test('start prints its address and a link that makes the first admin, and stops cleanly', async () => {
-  const child = spawn(process.execPath, [...CLI, 'start'], { env: { PORT: '0', ...(await emptyStorage()) } });
+test('start prints its address and a link that makes the first admin, keeps its files private, and stops cleanly', async () => {
+  const env = { PORT: '0', ...(await emptyStorage()) };
+  const child = spawn(process.execPath, [...CLI, 'start'], { env });
   onTestFinished(() => void child.kill());
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
@@ -26,6 +29,8 @@ test('start prints its address and a link that makes the first admin, and stops 
   const claim = { token: linkIn(output).token, email: 'al@example.test', password: PASSWORD };
   const admin = clientOf(server, await clientOf(server).post('/auth/first-admin', claim));
   expect((await admin.get('/me')).role).toBe('admin');
+  const isShared = (name) => process.platform !== 'win32' && statSync(join(env.DATA_DIR, name)).mode & 0o077;
+  expect(readdirSync(env.DATA_DIR).filter(isShared)).toEqual([]);
   child.kill();
   expect(await once(child, 'exit')).toEqual([0, null]);
 });

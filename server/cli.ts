@@ -110,6 +110,8 @@ function fail(error: unknown): never {
   process.exit(1);
 }
 
+// The database and the photos are for this user alone, even in a folder that others may open.
+process.umask(0o077);
 // A log that cannot be written, as on a full disk, must not end the server.
 process.stdout.on('error', () => undefined);
 main(process.argv.slice(2)).catch(fail);

@@ -35,6 +35,7 @@ const STATUS: Partial<Record<ProblemCode, number>> = {
   requestTooComplex: 413,
   recordsFull: 413,
   mediaFull: 413,
+  photoTooLarge: 413,
   videoTooLarge: 413,
   fileTooLarge: 413,
   fileTooLong: 413,

@@ -1,10 +1,13 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { IMPORTED_TYPES } from '@/domain/imports/request';
 import { SEEDS } from '@/test/fuzz/dice';
 import { fuzzWorld } from '@/test/fuzz/world';
 import { upTo } from '@/test/records';
 import { starterTemplates } from '../catalogue/templates';
 import { ROUTES } from '../routes';
+
+// Hundreds of calls take over a minute on a busy machine with PostgreSQL. One that hangs still fails.
+vi.setConfig({ testTimeout: 300_000 });
 
 const ROUNDS = 6;
 const CALLERS = {

@@ -22,7 +22,9 @@ test('the first admin invites a coach, who is given the member who was waiting',
   const coach = await open();
   await coach.goto(link);
   await button(coach, 'Continue').click();
-  await button(coach, 'Not now').click();
+  await field(coach, 'New password').fill('a long password');
+  await expect(button(coach, 'Not now')).toBeHidden();
+  await button(coach, 'Save password').click();
   await field(coach, 'Name').fill('Cora Coleman');
   await button(coach, 'Continue').click();
   await expect(button(coach, /Ann Archer/)).toBeVisible();

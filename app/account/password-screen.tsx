@@ -10,6 +10,7 @@ import { useAccount, useMe } from '@/context/account';
 import { useToast } from '@/context/toast';
 import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@/domain/people/account';
 import { useForm } from '@/hooks/use-form';
+import { useServiceInfo } from '@/hooks/use-server-data';
 
 interface Props {
   title: string;
@@ -22,7 +23,11 @@ export function PasswordForm({ title, afterLink, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const { api, queries } = useAccount();
-  const needsCurrent = useMe().hasPassword && !afterLink;
+  const { hasPassword } = useMe();
+  const needsCurrent = hasPassword && !afterLink;
+  // With neither mail nor a password, she would have no way back in.
+  const mayWait = useServiceInfo()?.sendsMail || hasPassword;
+  const linkText = t(mayWait ? 'account.passwordAfterLink' : 'account.passwordNeeded');
   const form = useForm({
     initialValues: { password: '', ...(needsCurrent && { currentPassword: '' }) },
     schema: passwordChangeSchema,
@@ -36,13 +41,15 @@ export function PasswordForm({ title, afterLink, onDone }: Props): ReactNode {
 
   const footer = (
     <>
-      {afterLink && <Button grow variant="secondary" title={t('common.notNow')} onPress={onDone} />}
+      {afterLink && mayWait && (
+        <Button grow variant="secondary" title={t('common.notNow')} onPress={onDone} />
+      )}
       <Button grow title={t('account.savePassword')} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
     <Screen title={title} width="narrowColumn" footer={footer}>
-      <Hint>{t(afterLink ? 'account.passwordAfterLink' : 'account.passwordSignsOut')}</Hint>
+      <Hint>{afterLink ? linkText : t('account.passwordSignsOut')}</Hint>
       {needsCurrent && (
         <PasswordField {...form.text('currentPassword')} label={t('fields.currentPassword')} />
       )}

@@ -20,6 +20,7 @@ export const account = {
   savePassword: 'Save password',
   passwordSaved: 'Password saved.',
   passwordSignsOut: 'Saving a new password signs you out on your other devices.',
+  passwordNeeded: 'You are signed in. Choose a password for next time.',
   passwordAfterLink: 'You are signed in. Choose a password for next time, or carry on with e-mailed links.',
   signOut: 'Sign out',
   unsentTitle: 'Some things are only on this device',

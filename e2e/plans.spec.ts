@@ -53,9 +53,14 @@ test('a coach assigns to everyone at once, and is asked about a plan that is run
   const coach = await server.coach();
   const members = [await server.member(), await server.member({ name: 'Bea Brown' })];
   await assignSquats(coach, members[0], { days: [0, 3] });
+  const flagged = await server.member({ name: 'Cath Cole' });
+  await answer(flagged, { healthFlags: ['pregnancy'] });
   const page = await open(coach, WIDE);
-  await page.goto(`/app/assign?templateId=${await templateId(coach, 'Your first month')}`);
+  await page.goto(`/app/assign?templateId=${await templateId(coach, 'Barbell strength')}`);
   await button(page, 'Everyone').click();
+  await button(page, 'Assign to 3 members').click();
+  await expect(page.getByRole('dialog')).toContainText(/may not suit 1 member.*Cath Cole/);
+  await button(page, 'Untick them').click();
   await button(page, 'Assign to 2 members').click();
   await expect(page.getByRole('dialog')).toContainText('Ann Archer');
   await button(page, /^Replace it/).click();
@@ -63,7 +68,7 @@ test('a coach assigns to everyone at once, and is asked about a plan that is run
   await expect(text(page, 'Assigned to 2 members.')).toBeVisible();
   expect(await records(members[0], 'plan')).toMatchObject([
     { archivedOn: londonDate() },
-    { title: 'Your first month' },
+    { title: 'Barbell strength' },
   ]);
   expect(await records(members[1], 'plan')).toHaveLength(1);
 });

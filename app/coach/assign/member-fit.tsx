@@ -24,18 +24,36 @@ interface Props {
   fit: boolean;
 }
 
-/** Exactly what one member will get, and why it differs from the template. */
-export function MemberFit({ member: { intake }, template, startDate, fit }: Props): ReactNode {
-  const { t } = useTranslation();
-  const exercises = useExercises();
+export function reviewFit(
+  { member, template, startDate, fit }: Props,
+  exercises: ReturnType<typeof useExercises>,
+) {
+  const { intake } = member;
   const fitted = planFor(template, fit ? intake : null, startDate, exercises);
   const clashes = intake && !fit ? planClashes(template, intake, exercises) : [];
+  const isTooHard = hasHealthFlag(member) && !template.gentle;
+  return {
+    fitted,
+    clashes,
+    isTooHard,
+    needsLook: isTooHard || fitted.shortfalls.length + clashes.length > 0,
+  };
+}
+
+/** Exactly what one member will get, and why it differs from the template. */
+export function MemberFit(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const exercises = useExercises();
+  const {
+    member: { intake },
+    startDate,
+    fit,
+  } = props;
+  const { fitted, clashes, isTooHard } = reviewFit(props, exercises);
   return (
     <>
       <HealthFlagNotice intake={intake} />
-      {Boolean(intake?.healthFlags.length) && !template.gentle && (
-        <Notice tone="danger" text={t('coach.notGentle')} />
-      )}
+      {isTooHard && <Notice tone="danger" text={t('coach.notGentle')} />}
       {!intake && <Notice text={t('coach.noIntake')} />}
       {intake && fit && (
         <Section title={t('coach.changes')}>
@@ -62,11 +80,12 @@ export function MemberFitRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const exercises = useExercises();
   const [open, setOpen] = useState(false);
-  const { member, template, startDate, fit } = props;
-  const intake = fit ? member.intake : null;
-  const { outline, changes, shortfalls } = planFor(template, intake, startDate, exercises);
-  const clashes = member.intake && !fit ? planClashes(template, member.intake, exercises) : [];
-  const needsLook = shortfalls.length + clashes.length > 0 || (hasHealthFlag(member) && !template.gentle);
+  const { member, fit } = props;
+  const {
+    fitted: { outline, changes },
+    isTooHard,
+    needsLook,
+  } = reviewFit(props, exercises);
   return (
     <>
       <ListRow
@@ -74,11 +93,13 @@ export function MemberFitRow(props: Props): ReactNode {
         detail={
           outline.workouts.length === 0
             ? t('coach.nothingFits')
-            : intake
+            : fit && member.intake
               ? t('coach.changeCount', { count: changes.length })
               : t('coach.asWritten')
         }
-        trailing={needsLook && <Chip tone="danger" text={t('coach.needsLook')} />}
+        trailing={
+          needsLook && <Chip tone="danger" text={t(isTooHard ? 'coach.healthFlag' : 'coach.needsLook')} />
+        }
         onPress={() => setOpen(true)}
       />
       {open && (

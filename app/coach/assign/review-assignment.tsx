@@ -14,8 +14,10 @@ import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/context/account';
+import { useExercises } from '@/context/catalogues';
 import { useToast } from '@/context/toast';
 import { isoDate } from '@/domain/fields';
+import { matching } from '@/domain/people/search';
 import { hasProblem, refuse } from '@/domain/problem';
 import { assignmentSchema, type Assignment, type RosterEntry } from '@/domain/training/assignment';
 import type { Template } from '@/domain/training/template';
@@ -26,7 +28,7 @@ import { useToday } from '@/hooks/use-today';
 import { listed, outlineFacts } from '@/locales/fitting';
 import { newId } from '@/services/ids';
 import { MemberChoice } from './member-choice';
-import { MemberFit, MemberFitRow } from './member-fit';
+import { MemberFit, MemberFitRow, reviewFit } from './member-fit';
 
 interface Props {
   template: Template;
@@ -44,6 +46,8 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
   const { api, queries } = useAccount();
   const { run } = useAction();
   const [requestId] = useState(newId);
+  const exercises = useExercises();
+  const [doubtful, setDoubtful] = useState<RosterEntry[]>([]);
   const [blocked, setBlocked] = useState<Assignment>();
 
   async function assign(body: Assignment): Promise<void> {
@@ -71,9 +75,37 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
   });
   const { memberIds, fit } = form.values;
   const startDate = isoDate.safeParse(form.values.startDate).data ?? today;
-  const chosen = members.filter(({ id }) => memberIds.includes(id));
+  const chosen = matching(members, '').filter(({ id }) => memberIds.includes(id));
   const busyNames = chosen.filter(({ busyUntil }) => (busyUntil ?? '') >= startDate).map(({ name }) => name);
   const nobodyChosen = form.field('memberIds').error;
+
+  const rowsFor = (some: RosterEntry[]): ReactNode => (
+    <ListCard>
+      {some.map((each) => (
+        <MemberFitRow key={each.id} member={each} {...{ template, startDate, fit }} />
+      ))}
+    </ListCard>
+  );
+
+  // Under a long list of members, their warnings are far out of sight.
+  function checkAndSubmit(): void {
+    const found = member
+      ? []
+      : chosen.filter((each) => reviewFit({ member: each, template, startDate, fit }, exercises).needsLook);
+    if (found.length > 0) setDoubtful(found);
+    else form.submit();
+  }
+  function leaveOut(): void {
+    form.set(
+      'memberIds',
+      memberIds.filter((id) => !doubtful.some((each) => each.id === id)),
+    );
+    setDoubtful([]);
+  }
+  function assignAnyway(): void {
+    setDoubtful([]);
+    form.submit();
+  }
 
   const footer = (
     <Column grow>
@@ -81,7 +113,7 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
       <Button
         title={member ? t('coach.assign') : t('coach.assignCount', { count: memberIds.length })}
         busy={form.busy}
-        onPress={form.submit}
+        onPress={checkAndSubmit}
       />
     </Column>
   );
@@ -108,14 +140,20 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
       ) : (
         <MemberChoice members={members} {...form.field('memberIds')} />
       )}
-      {!member && chosen.length > 0 && (
-        <Section title={t('coach.reviewEach')}>
-          <ListCard>
-            {chosen.map((each) => (
-              <MemberFitRow key={each.id} member={each} {...{ template, startDate, fit }} />
-            ))}
-          </ListCard>
-        </Section>
+      {!member && chosen.length > 0 && <Section title={t('coach.reviewEach')}>{rowsFor(chosen)}</Section>}
+      {doubtful.length > 0 && (
+        <Dialog
+          title={t('coach.doubtful', { count: doubtful.length })}
+          onClose={() => setDoubtful([])}
+          footer={
+            <>
+              <Button grow variant="secondary" title={t('coach.leaveOut')} onPress={leaveOut} />
+              <Button grow title={t('coach.assignAnyway')} onPress={assignAnyway} />
+            </>
+          }
+        >
+          {rowsFor(doubtful)}
+        </Dialog>
       )}
       {blocked && (
         <Dialog title={t('coach.runningTitle')} onClose={() => setBlocked(undefined)}>

@@ -8,12 +8,12 @@ import { Text } from './ui/text';
 
 const MOST_SHOWN = 99;
 
-export function UnreadBadge({ count }: { count: number }): ReactNode {
+export function UnreadBadge({ count, label }: { count: number; label?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View role="img" aria-label={t('chat.unread', { count })} style={styles.badge}>
+    <View role="img" aria-label={label ?? t('chat.unread', { count })} style={styles.badge}>
       <Text bold center variant="caption" color="onAccent" maxFontSizeMultiplier={1.3}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>

@@ -90,7 +90,7 @@ export type MemberRoutes = {
 };
 
 export type CoachTabs = {
-  Members: { selected?: string } | undefined;
+  Members: { selected?: string; view?: string } | undefined;
   Templates: { selected?: string } | undefined;
   Messages: { selected?: string } | undefined;
   Schedule: { view?: 'sessions' | 'slots' | 'classes' } | undefined;
@@ -98,7 +98,8 @@ export type CoachTabs = {
 };
 
 export type CoachRoutes = {
-  Member: { memberId: string; view?: 'badges' };
+  /** `view` is one of her page's, or of Progress's. */
+  Member: { memberId: string; view?: string };
   Thread: { memberId: string };
   Wins: undefined;
   /** With a member, it starts by choosing a plan. With a template, it starts by choosing members. */

@@ -2,6 +2,7 @@ import type { AdminRoutes, AdminTabs } from '@/constants/routes';
 import { SettingsScreen } from '../account/settings-screen';
 import { libraryScreens, libraryTab } from '../library/staff/routes';
 import { CommunitiesScreen } from '../moderation/communities-screen';
+import { WaitingReports } from '../moderation/waiting-reports';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import type { ScreenTable, TabTable } from '../navigation/route-table';
 import { COMMUNITY_SCREENS } from '../shared/communities/routes';
@@ -19,6 +20,7 @@ const tabs: TabTable<keyof AdminTabs> = {
     component: CommunitiesScreen,
     icon: 'chatbox-ellipses-outline',
     selectedIcon: 'chatbox-ellipses',
+    Badge: WaitingReports,
   },
   More: { path: 'more', component: SettingsScreen, icon: 'menu-outline', selectedIcon: 'menu' },
 };

@@ -2,6 +2,7 @@ import { AllUnread } from '@/components/unread-badge';
 import { ExercisesScreen } from '../library/staff/exercises-screen';
 import { libraryScreens } from '../library/staff/routes';
 import { CommunitiesScreen } from '../moderation/communities-screen';
+import { WaitingReports } from '../moderation/waiting-reports';
 import { createRoleNavigator } from '../navigation/role-navigator';
 import { COMMUNITY_SCREENS } from '../shared/communities/routes';
 import { MeetingChangeBar } from '../shared/meetings/meeting-change-bar';
@@ -45,7 +46,13 @@ export const CoachNavigator = createRoleNavigator({
       icon: 'calendar-outline',
       selectedIcon: 'calendar',
     },
-    More: { path: 'more', component: MoreScreen, icon: 'menu-outline', selectedIcon: 'menu' },
+    More: {
+      path: 'more',
+      component: MoreScreen,
+      icon: 'menu-outline',
+      selectedIcon: 'menu',
+      Badge: WaitingReports,
+    },
   },
   screens: {
     ...libraryScreens,

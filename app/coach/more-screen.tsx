@@ -5,6 +5,7 @@ import { ListCard } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { WaitingReports } from '../moderation/waiting-reports';
 
 const PLACES = [
   { name: 'Exercises', icon: 'barbell-outline' },
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactNode {
             leading={<IconDisc name={icon} />}
             title={t(name === 'Settings' ? 'account.settings' : `tabs.${name}`)}
             detail={t(`more.${name}`)}
+            trailing={name === 'Communities' && <WaitingReports />}
             onPress={() => navigation.navigate(name)}
           />
         ))}

@@ -55,6 +55,8 @@ export const moderation = {
   groups: 'Groups',
   reported: 'Reported',
   waiting: 'Reported ({{total}})',
+  toReview_one: '1 reported post',
+  toReview_other: '{{count}} reported posts',
   waitingOver: 'Reported ({{total}}+)',
   hidden: 'Hidden',
   empty: { reported: 'Nothing to review', hidden: 'No hidden posts' } satisfies Record<

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROGRESS_VIEWS, ProgressSwitch, type ProgressView } from '@/components/progress-views';
 import { HistoryList } from '@/components/training/history-list';
@@ -24,15 +24,18 @@ import { PainNotice } from './pain-notice';
 
 const VIEWS = ['plans', 'week', 'history', 'meals', 'progress'] as const;
 
-function MemberViews({ onBadges }: { onBadges?: boolean }): ReactNode {
+function MemberViews({ wanted }: { wanted: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: memberId, name, birthYear, sex, heightCm } = useProfile();
   const units = useUnits();
   const isWide = useIsWide();
   const [intake] = useRecords('intake');
-  const [view, setView] = useState<(typeof VIEWS)[number]>(onBadges ? 'progress' : 'plans');
-  const [progressView, setProgressView] = useState<ProgressView>(onBadges ? 'badges' : 'goals');
+  const inProgress = (Object.keys(PROGRESS_VIEWS) as ProgressView[]).find((each) => each === wanted);
+  const view = inProgress ? 'progress' : (VIEWS.find((each) => each === wanted) ?? 'plans');
+  const progressView = inProgress ?? 'goals';
+  // In the URL, so that it stays as she goes down her list of members.
+  const setView = (next: string): void => navigation.dispatch(CommonActions.setParams({ view: next }));
   const { Panel, isList } = PROGRESS_VIEWS[progressView];
   const about = facts(
     birthYear !== null && t('coach.born', { year: birthYear }),
@@ -75,7 +78,7 @@ function MemberViews({ onBadges }: { onBadges?: boolean }): ReactNode {
             value={view}
             onChange={setView}
           />
-          {view === 'progress' && <ProgressSwitch quiet view={progressView} onChange={setProgressView} />}
+          {view === 'progress' && <ProgressSwitch quiet view={progressView} onChange={setView} />}
         </>
       }
     >
@@ -101,7 +104,7 @@ function MemberViews({ onBadges }: { onBadges?: boolean }): ReactNode {
 export function MemberPage({ memberId, view }: CoachRoutes['Member']): ReactNode {
   return (
     <MemberRecords memberId={memberId}>
-      <MemberViews onBadges={view === 'badges'} />
+      <MemberViews wanted={view} />
     </MemberRecords>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
@@ -64,7 +64,7 @@ function MemberList({
 
   const open = (memberId: string): void =>
     isWide
-      ? navigation.navigate('Tabs', { screen: 'Members', params: { selected: memberId } })
+      ? navigation.dispatch(CommonActions.setParams({ selected: memberId }))
       : navigation.navigate('Member', { memberId });
   const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({
     value,
@@ -155,7 +155,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
     <ListAndDetail
       list={list}
       selected={selected}
-      detail={(id) => <MemberPage memberId={id} />}
+      detail={(id) => <MemberPage memberId={id} view={route.params?.view} />}
       placeholder={
         <EmptyState
           icon="person-outline"

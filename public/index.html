@@ -31,6 +31,15 @@
         scrollbar-width: thin;
         scrollbar-color: #868e9688 transparent;
       }
+      /* Drawn inside, so that a card cannot clip it, and in two tones, so that it shows on any ground. */
+      [tabindex='0']:focus-visible:not(input, textarea) {
+        outline: 2px solid #fff;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #0d1117;
+      }
+      h1:focus {
+        outline: none;
+      }
       div:has(> input[type='date']:focus-within) {
         outline: 2px solid #c47f0e;
         outline-offset: -1px;

@@ -10,6 +10,7 @@ import * as Linking from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '@/components/error-boundary';
+import { ScreenFocus } from '@/components/ui/focus';
 import { ScreenChrome } from '@/context/screen-chrome';
 import { useTheme } from '@/context/theme';
 import type { Entry } from './route-table';
@@ -56,7 +57,9 @@ export function AppStack({ screens, status, layout }: Props): ReactNode {
           <ScreenChrome
             value={{ status, onBack: route.name === home ? undefined : () => navigation.goBack() }}
           >
-            <ErrorBoundary>{children}</ErrorBoundary>
+            <ScreenFocus>
+              <ErrorBoundary>{children}</ErrorBoundary>
+            </ScreenFocus>
           </ScreenChrome>
         )}
       >

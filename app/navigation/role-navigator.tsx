@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { SyncStatus } from '@/components/sync/sync-status';
 import { UpdateBar } from '@/components/sync/update-bar';
+import { ScreenFocus } from '@/components/ui/focus';
 import { Row } from '@/components/ui/stack';
 import type { AccountRoutes, TabRoutes } from '@/constants/routes';
 import { ScreenChrome } from '@/context/screen-chrome';
@@ -49,7 +50,11 @@ export function createRoleNavigator({ tabs: table, screens, bar, listener }: Rol
         <TabNavigator.Navigator
           backBehavior="history"
           screenOptions={{ headerShown: false, freezeOnBlur: true }}
-          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+          screenLayout={({ children }) => (
+            <ScreenFocus>
+              <ErrorBoundary>{children}</ErrorBoundary>
+            </ScreenFocus>
+          )}
           tabBar={({ state, navigation }) =>
             !isWide && (
               <TabBar

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
+import { Backdrop } from './backdrop';
 import { IconButton } from './button';
+import { useReturnFocus } from './focus';
 import { useCountAsOpen } from './open-dialogs';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -27,6 +29,7 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useCountAsOpen();
+  useReturnFocus();
   return (
     <Modal
       transparent
@@ -37,13 +40,7 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={holdsInput}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
+        <Backdrop onPress={holdsInput ? undefined : onClose} />
         <View
           style={[
             styles.panel,

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
 import { ToastContext, type Toast } from '@/context/toast';
 import { Button } from './button';
+import { useCatchFocus, useReturnFocus } from './focus';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
@@ -13,6 +14,14 @@ const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 // Clears a tab bar or a pinned button.
 const LIFT = 92;
+
+/** Deleting a row takes the keyboard's place with it, and Undo would be a whole page of Tabs away. */
+function ToastAction(action: { title: string; onPress(): void }): ReactNode {
+  const button = useRef<View>(null);
+  useCatchFocus(button);
+  useReturnFocus();
+  return <Button {...action} compact variant="quiet" ref={button} />;
+}
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -44,7 +53,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
             <Text variant="small" style={styles.text}>
               {toast.text}
             </Text>
-            {toast.action && <Button compact variant="quiet" title={toast.action.title} onPress={act} />}
+            {toast.action && <ToastAction title={toast.action.title} onPress={act} />}
           </Row>
         )}
       </View>

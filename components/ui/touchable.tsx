@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { layout } from '@/constants/theme';
@@ -13,6 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   /** What a screen reader says. Leave it out only where the text inside says it all. */
   label?: string;
   onPress(): void;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { expect, test } from './fixtures';
-import { assignSquats, button, field, londonDate, tab, text } from './steps';
+import { anySpace, assignSquats, button, field, londonDate, tab, text } from './steps';
 
 async function plannedWorkout(coach, member) {
   await assignSquats(coach, member);
@@ -114,7 +114,7 @@ test('a coach sees prescribed beside done, with effort and pain, and her comment
   await tab(page, 'History').click();
   await button(page, /Day 1.*Pain/).click();
   await expect(text(page, /felt too hard/)).toBeVisible();
-  await expect(button(page, /Goblet squat/)).toContainText(/Planned: 3 sets · 12 reps.*10 kg × 8/);
+  await expect(button(page, /Goblet squat/)).toContainText(anySpace(/Planned: 3 sets · 12 reps.*10 kg × 8/));
   await expect(button(page, 'Delete workout')).toHaveCount(0);
 
   await button(page, 'Leave a comment').click();

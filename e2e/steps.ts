@@ -7,8 +7,12 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true }).last();
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).filter({ visible: true });
+/** Lets a pattern's spaces match the no-break space before a unit, as a string's do. */
+export const anySpace = ({ source, flags }) => new RegExp(source.replaceAll(' ', '\\s'), flags);
 export const text = (page, words) =>
-  page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+  page
+    .getByText(typeof words === 'string' ? words : anySpace(words), { exact: true })
+    .filter({ visible: true });
 export const mainTab = (page, name) =>
   page.getByRole('tablist').and(page.locator(':not([aria-label])')).getByRole('tab', { name });
 

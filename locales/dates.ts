@@ -5,6 +5,7 @@ import { remembered } from '@/domain/collections';
 const PATTERNS = {
   full: 'd MMMM yyyy',
   long: 'cccc d MMMM',
+  longWithYear: 'cccc d MMMM yyyy',
   medium: 'ccc d LLL',
   short: 'd LLL',
   withYear: 'd LLL yyyy',

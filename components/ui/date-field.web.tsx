@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { typeScale } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
+import { isoDate } from '@/domain/fields';
+import { formatDate } from '@/locales/dates';
 import type { DateFieldProps } from './date-field-props';
 import { Field, useBoxStyles } from './field';
+import { Hint } from './text';
 
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
   const { scheme, colors } = useTheme();
@@ -33,6 +36,8 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
           onChange={(event) => onChange(event.target.value)}
         />
       </View>
+      {/* The browser orders the digits by its own language, so 06/02 could be February or June. */}
+      {isoDate.safeParse(value).success && <Hint>{formatDate(value, 'longWithYear')}</Hint>}
     </Field>
   );
 }

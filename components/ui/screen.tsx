@@ -69,7 +69,7 @@ export function Screen(props: Props): ReactNode {
                 {title}
               </Text>
             ) : null}
-            {subtitle ? <Hint numberOfLines={hasLargeText() ? 3 : 1}>{subtitle}</Hint> : null}
+            {subtitle ? <Hint numberOfLines={hasLargeText() ? 3 : 2}>{subtitle}</Hint> : null}
           </Column>
           {actions}
         </Row>

@@ -4,6 +4,7 @@ import { fonts } from '@/constants/fonts';
 import { typeScale, type ColorName } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
 import { fromKeys } from '@/domain/collections';
+import { keepTogether } from '@/locales/line-breaks';
 
 type Variant = keyof typeof typeScale;
 const BOLD_VARIANTS: Variant[] = ['display', 'title', 'figure', 'heading'];
@@ -29,6 +30,7 @@ export function Text({
   grow,
   tabular,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const inks = useInks();
@@ -39,7 +41,10 @@ export function Text({
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[styles[variant], weight, inks[color], extras, style]}
-    />
+    >
+      {/* What can be copied stays exactly as it was written. */}
+      {typeof children === 'string' && !rest.selectable ? keepTogether(children) : children}
+    </NativeText>
   );
 }
 

@@ -15,6 +15,8 @@ export const units = {
     g: 'g',
     kcal: 'kcal',
   },
+  /** Like the symbols, these stay on the same line as their number. */
+  counted: ['rep', 'reps', 'set', 'sets'],
   name: { kg: 'kilograms', lb: 'pounds', st: 'stone', cm: 'centimetres', in: 'inches', ft: 'feet' },
   amount: '{{value}} {{unit}}',
   twoParts: '{{large}} {{small}}',

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { STONE_STEPS } from '@/components/charts/axis';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/context/theme';
 import { measurementsOf, type MeasurementKind } from '@/domain/body/measurement';
@@ -24,6 +25,8 @@ interface Props {
   kind: MeasurementKind;
   /** A goal's target, in metric. */
   target?: number;
+  /** How far either side of the target is in range, in metric. */
+  band?: number;
   /** The pace to carry forward, and for at most how many weeks. */
   forecast?: { fit: Fit; weeks: number };
 }
@@ -42,7 +45,7 @@ function Key({ color, width, text }: { color: ColorName; width: number; text: st
   );
 }
 
-export function BodyChartCard({ kind, target, forecast }: Props): ReactNode {
+export function BodyChartCard({ kind, target, band, forecast }: Props): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const today = dayNumber(useToday());
@@ -97,6 +100,8 @@ export function BodyChartCard({ kind, target, forecast }: Props): ReactNode {
             height={220}
             points={ahead ? [...points.slice(0, -1), ...ahead] : points}
             target={target === undefined ? undefined : scale(target)}
+            band={band && scale(band)}
+            steps={unit === 'st' ? STONE_STEPS : undefined}
             formatValue={format}
           />
           <Row wrap justify="center">
@@ -104,7 +109,9 @@ export function BodyChartCard({ kind, target, forecast }: Props): ReactNode {
             {kind === 'weight' && (
               <Key color="accentText" width={16} text={t(ahead ? 'body.trendAndForecast' : 'body.trend')} />
             )}
-            {target !== undefined && <Key color="teal" width={16} text={t('goals.target')} />}
+            {target !== undefined && (
+              <Key color="teal" width={16} text={t(band ? 'goals.targetAndRange' : 'goals.target')} />
+            )}
           </Row>
         </>
       )}

@@ -6,6 +6,7 @@ import { useTheme } from '@/context/theme';
 import { dayNumber, daysBetween, type IsoDate } from '@/domain/calendar';
 import { formatDate } from '@/locales/dates';
 import { t } from '@/locales/i18n';
+import { axisFor, DECIMAL_STEPS, type Axis } from './axis';
 import { targetBars } from './target-bars';
 import { thin } from './thin';
 
@@ -18,30 +19,60 @@ export interface ChartProps {
   bars?: boolean;
   /** A dashed line, which the axis stretches to include. */
   target?: number;
+  /** Shades this far either side of a line's target. */
+  band?: number;
+  /** The gaps that a line's axis may be marked in, smallest first. */
+  steps?: readonly number[];
   name: string;
   height: number;
   formatValue(value: number): string;
 }
 
 const MOST_DOTS = 40;
+const MOST_BAR_TICKS = 4;
+const BAND_OPACITY = 0.16;
+// With nothing outside it, a band would look like a background.
+const BAND_ROOM = 1.25;
+const LETTER_WIDTH = 6.5;
+
+/** The library's own estimate gives a third of a small phone's chart to "12 st 12 lb". */
+function labelWidth({ step, min, max }: Axis, format: ChartProps['formatValue']): number {
+  let letters = 0;
+  for (let tick = Math.ceil(min); tick <= max; tick++)
+    letters = Math.max(letters, format(tick * step).length);
+  return letters * LETTER_WIDTH;
+}
 
 /** The only module that imports chart-kit. Reach it through `./chart`, which keeps it out of the first bundle. */
-export function KitChart({ points, bars, target, name, height, formatValue }: ChartProps): ReactNode {
+export function KitChart({
+  points,
+  bars,
+  target,
+  band = 0,
+  steps = DECIMAL_STEPS,
+  name,
+  height,
+  formatValue,
+}: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const shown = thin(points, ({ date }) => dayNumber(date));
-  const data = shown.map(({ date, value = null, trend = null, forecast = null }) => ({
+  const values = [
+    ...shown.flatMap(({ value, trend, forecast }) => [value, trend, forecast]),
+    ...(target === undefined ? [] : [target - band * BAND_ROOM, target + band * BAND_ROOM]),
+  ].filter((value) => value !== undefined);
+  const axis = bars ? { step: 1, min: 0, max: Math.max(2, ...values) } : axisFor(values, steps);
+  const drawn = (value?: number): number | null => (value === undefined ? null : value / axis.step);
+  const data = shown.map(({ date, value, trend, forecast }) => ({
     at: new Date(date),
-    value,
-    trend,
-    forecast,
+    value: drawn(value),
+    trend: drawn(trend),
+    forecast: drawn(forecast),
   }));
   const has = (key: 'trend' | 'forecast'): boolean => data.some((point) => point[key] !== null);
-  const values = [
-    ...data.flatMap(({ value, trend, forecast }) => [value, trend, forecast]),
-    target ?? null,
-  ].filter((value) => value !== null);
+
   const isLong = daysBetween(points[0]?.date ?? '', points.at(-1)?.date ?? '') > 400;
+  const [goal, reach] = [drawn(target), band / axis.step];
   const labels = new Map<number, string>();
 
   const line = { color: colors.accentText, strokeWidth: 2.5, dot: false };
@@ -95,7 +126,8 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
       labels.set(+time, label);
       return label;
     },
-    formatYLabel: formatValue,
+    formatYLabel: (value: number) => formatValue(value * axis.step),
+    yDomain: { min: axis.min, max: axis.max },
     showHorizontalGridLines: true,
     legend: false,
     // Without one, the library formats every point to write a summary that nobody hears.
@@ -116,18 +148,21 @@ export function KitChart({ points, bars, target, name, height, formatValue }: Ch
               ? undefined
               : targetBars(target, shown, { missed: colors.outline, line: targetLine })
           }
-          yDomain={{ min: 0, max: Math.max(1, ...values) }}
+          // No more ticks than whole numbers, since nobody does half a workout.
+          yTickCount={Math.min(axis.max, MOST_BAR_TICKS)}
         />
       )}
       {width > 0 && !bars && (
         <LineChart
           {...common}
           series={series}
-          referenceLines={target === undefined ? [] : [{ ...targetLine, y: target, opacity: 1 }]}
-          yDomain={{
-            min: Math.floor(Math.min(...values) - (Math.min(...values) >= 1 ? 0.5 : 0)),
-            max: Math.ceil(Math.max(...values) + 0.5),
-          }}
+          referenceLines={goal === null ? [] : [{ ...targetLine, y: goal, opacity: 1 }]}
+          referenceBands={
+            goal === null || reach === 0
+              ? []
+              : [{ y1: goal - reach, y2: goal + reach, color: colors.teal, opacity: BAND_OPACITY }]
+          }
+          yAxisLabelWidth={labelWidth(axis, formatValue)}
           labelStrategy="skip"
           labelMinGap={24}
         />

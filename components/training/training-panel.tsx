@@ -10,7 +10,7 @@ import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { useToday } from '@/hooks/use-today';
-import { formatMinutes } from '@/locales/amounts';
+import { formatCount, formatMinutes } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
 import { titleOf } from '@/locales/prescription';
 import { formatRecord, formatVolume } from '@/locales/records';
@@ -71,7 +71,7 @@ function WeeklyCards({ overview: { weeks, average } }: { overview: TrainingOverv
             date: week.start,
             value: Math.round(measure === 'volumeKg' ? fromMetric(week.volumeKg, units.load) : week[measure]),
           }))}
-          formatValue={(value) => (Number.isInteger(value) ? String(value) : '')}
+          formatValue={formatCount}
         />
         <Hint>
           {best[measure] > 0

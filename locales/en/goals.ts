@@ -3,6 +3,7 @@ import type { Focus } from '@/domain/review';
 
 export const goals = {
   tab: 'Goals',
+  all: 'All goals',
   weightGoal: 'Weight goal',
   title: {
     maintain: 'Stay near {{target}}',
@@ -14,6 +15,7 @@ export const goals = {
   days_other: '{{count}} days',
   steps: '{{steps}} steps',
   target: 'Target',
+  targetAndRange: 'Target and range',
   toGo: '{{amount}} to go',
   nowAt: 'Now {{amount}}',
   soFar: {
@@ -160,7 +162,7 @@ export const review = {
     rapidLoss:
       'You have been losing about {{amount}} a week, which is too fast to keep up. Please have a word with your coach.',
     missedWorkouts:
-      'You did {{done}} of {{due}} planned workouts. If a day keeps slipping, move it to one that suits you better.',
+      'You did {{done}} of the {{due}} planned. If a day keeps slipping, move it to one that suits you better.',
     weighIn: 'There was no weigh-in this week. One or two are enough to keep your trend honest.',
     habit:
       'You met “{{name}}” on {{daysMet}} of {{days}} days. Try tying it to something that you already do.',
@@ -195,7 +197,7 @@ export const habits = {
   best: 'best {{count}}',
   previousDay: 'Previous day',
   nextDay: 'Next day',
-  howTo: 'Tap a habit to change it, or swipe it left to delete it.',
+  howTo: 'Tap a habit to change it. Swipe left to delete.',
   none: 'No habits yet',
   noneText: 'One small thing a day is plenty.',
 };

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SECOND_STEPS } from '@/components/charts/axis';
 import { Chart } from '@/components/charts/chart';
 import { Card } from '@/components/ui/card';
 import { Segmented } from '@/components/ui/segmented';
@@ -50,7 +51,13 @@ export function TrendCard({ sessions, kind }: { sessions: Session[]; kind: Exerc
       )}
       {first && last && first !== last ? (
         <>
-          <Chart name={name} height={180} points={points} formatValue={format} />
+          <Chart
+            name={name}
+            height={180}
+            points={points}
+            steps={measure === 'hold' ? SECOND_STEPS : undefined}
+            formatValue={format}
+          />
           <Hint>
             {t('body.chartSummary', {
               from: format(first.value),

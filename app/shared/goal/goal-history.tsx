@@ -54,7 +54,7 @@ export function GoalChart({ goal }: { goal: TrackedGoal }): ReactNode {
         height={180}
         points={points}
         target={goal.target}
-        formatValue={(value) => (goal.type === 'custom' || Number.isInteger(value) ? formatCount(value) : '')}
+        formatValue={formatCount}
       />
       <Hint>
         {t(bars ? 'goals.barsSummary' : 'body.chartSummary', {

@@ -13,6 +13,7 @@ import { Hint, Text } from '@/components/ui/text';
 import { dateOfDay } from '@/domain/calendar';
 import { milestonesOf } from '@/domain/goals/milestones';
 import { outlookOf, type Outlook } from '@/domain/goals/outlook';
+import { MAINTENANCE_BAND_KG } from '@/domain/goals/progress';
 import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
 import { useDailyWeights, type TrackedGoal } from '@/hooks/use-goals';
 import { useHistory, useUnits } from '@/hooks/use-history';
@@ -135,7 +136,12 @@ export function WeightOutlook({ goal }: { goal: TrackedGoal }): ReactNode {
     <>
       {isActive && <WeightNotes />}
       {isActive && !goal.maintains && <ForecastCard goal={goal} outlook={outlook} />}
-      <BodyChartCard kind="weight" target={goal.target} forecast={ahead} />
+      <BodyChartCard
+        kind="weight"
+        target={goal.target}
+        band={goal.maintains ? MAINTENANCE_BAND_KG : undefined}
+        forecast={ahead}
+      />
       {isActive && latest && trendKg !== undefined && (
         <StatTiles>
           <StatTile

@@ -36,6 +36,7 @@ function FocusCard({ focus }: { focus: Focus }): ReactNode {
     title: 'exerciseId' in focus && titleOf(exercises.get(focus.exerciseId)),
     amount: 'kgAWeek' in focus && formatWeight(focus.kgAWeek, units),
     workouts: 'workouts' in focus && t('training.workouts', { count: focus.workouts }),
+    due: 'due' in focus && t('training.workouts', { count: focus.due }),
     weighIns: 'weighIns' in focus && t('review.weighInCount', { count: focus.weighIns }),
   };
   return (

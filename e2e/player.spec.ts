@@ -52,7 +52,7 @@ test('a prescribed 15-set workout takes 18 taps from Today to its summary, with 
   await button(page, 'Start').click();
   for (let done = 0; done < 15; done++) {
     await expect(text(page, `${done} of 15 sets`)).toBeVisible();
-    await button(page, 'Log 6 kg × 8').click();
+    await button(page, new RegExp(`^Log set ${(done % 3) + 1}: 6 kg × 8`)).click();
   }
   await finishWorkout(page);
   await expect(text(page, 'Workout done')).toBeVisible();
@@ -71,12 +71,12 @@ test('a reload mid-set keeps what was typed, a reload mid-rest keeps the time, a
   await logSets(page, 1, 2);
   await button(page, '15 seconds more').click();
   await field(page, 'Reps, set 3').fill('7');
-  await expect(button(page, 'Log 8 kg × 7')).toBeVisible();
+  await expect(button(page, 'Log set 3: 8 kg × 7')).toBeVisible();
 
   await page.reload();
   await expect(field(page, 'Reps, set 3')).toHaveValue('7');
   await expect(page.getByRole('timer')).toContainText(/1:[01]\d/);
-  await expect(page.getByRole('timer')).toContainText('Rest, then Goblet squat · 8 kg × 7');
+  await expect(page.getByRole('timer')).toContainText('Rest, then set 3');
   await page.goto('/app/progress');
   await button(page, 'Resume').click();
   await expect(text(page, '2 of 3 sets')).toBeVisible();
@@ -120,6 +120,22 @@ test('sets are filled in by the progression rule, steppers follow her weights, a
   await expect(field(page, 'A note for next time')).toHaveValue('Heels down');
 });
 
+test('a record on an exercise’s last set is shown, though the player has moved on', async ({
+  server,
+  open,
+}) => {
+  const { coach, member } = await pair(server);
+  const [squat] = await assignItems(coach, member, [
+    { slug: 'goblet-squat', sets: 1, reps: 10, loadKg: 12 },
+    { slug: 'plank', sets: 1, durationSec: 30 },
+  ]);
+  await logLastTime(member, squat, 10, 12);
+  const page = await open(member);
+  await button(page, 'Start').click();
+  await button(page, 'Log 12 kg × 10').click();
+  await expect(text(page, 'New record on Goblet squat: heaviest load')).toBeVisible();
+});
+
 test('impossible reps are refused inline, and a suspicious jump asks first', async ({ server, open }) => {
   const { coach, member } = await pair(server);
   const [squat] = await assignSquats(coach, member);
@@ -158,9 +174,9 @@ test('a timed set counts down and logs itself, a superset alternates, and a barb
   ]);
   const page = await open(member);
   await button(page, 'Start').click();
-  await button(page, 'Start 2 s').click();
+  await button(page, 'Start set 1: 2 s').click();
   await expect(text(page, '20 kg bar · each side: 20, 1.25')).toBeVisible();
-  await button(page, 'Log 62.5 kg × 5').click();
+  await button(page, 'Log set 1: 62.5 kg × 5').click();
   await expect(page.getByRole('timer')).toContainText('Rest, then Plank');
 });
 
@@ -184,7 +200,7 @@ test('she adds, swaps, reorders and removes exercises mid-workout, can undo, and
   await button(page, 'Remove Goblet squat').click();
   await expect(text(page, '0 of 5 sets')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(button(page, /of \d sets/)).toContainText([
+  await expect(button(page, /of \d set/)).toContainText([
     /Goblet squat.*1 of 1/,
     /Glute bridge/,
     /Bodyweight squat.*0 of 2/,

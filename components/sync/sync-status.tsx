@@ -27,7 +27,8 @@ export function SyncStatus(): ReactNode {
       />
     );
   }
-  if (!problem) return null;
+  // A workout in progress needs no connection, and the player needs the room.
+  if (!problem || route.name === 'Player') return null;
   const text = [describeProblem(problem), pending > 0 && t('sync.waiting', { count: pending })]
     .filter(Boolean)
     .join(' ');

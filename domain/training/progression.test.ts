@@ -27,6 +27,7 @@ function adviceAfter(past, { item, exercise, owned = [], unit = 'kg', easier = f
     exercise: moved,
     sessions: sessionsOf(logs, exerciseId),
     hurt: lastMention(logs, exerciseId)?.painIn.includes(exerciseId),
+    hasHarder: moved.harderId !== null,
     ladder: ladderFor(moved, { weightsKg: owned }, unit),
     today: TODAY,
     easier,

@@ -40,6 +40,8 @@ export interface Situation {
   sessions: readonly Session[];
   /** She reported pain the last time that it came up. */
   hurt: boolean;
+  /** It has a harder variation that suits her equipment and joints. */
+  hasHarder: boolean;
   ladder: Ladder;
   today: IsoDate;
   easier: boolean;
@@ -75,10 +77,10 @@ const asked = ({ log }: Session, item: PlanItem): PlanItem =>
   item;
 
 function choose(
-  { item, exercise, sessions, hurt, ladder, today, easier }: Situation,
+  { item, exercise, sessions, hurt, hasHarder, ladder, today, easier }: Situation,
   [last, before]: Session[],
 ): Choice {
-  const { kind, harderId } = exercise;
+  const { kind } = exercise;
   const [latest] = sessions;
   const loaded = usesLoad(kind);
   const latestLoad = latest && topSets(last ?? latest, exercise).weightKg;
@@ -151,7 +153,7 @@ function choose(
   } else if (least < ceiling) {
     return ['more', { [field]: Math.min(ceiling, least + (kind === 'timed' ? EXTRA_SECONDS : 1)) }];
   }
-  return [harderId ? 'harderVariation' : 'atTheTop', { weightKg, [field]: least }];
+  return [hasHarder ? 'harderVariation' : 'atTheTop', { weightKg, [field]: least }];
 }
 
 /** What to fill in for each set, from the plan and from last time, and why. */

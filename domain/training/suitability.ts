@@ -1,3 +1,3 @@
 export { clashesOf, planClashes, type Clash, type PlanClash } from './fitting/clashes';
-export { equivalentsOf } from './fitting/equivalents';
+export { equivalentsOf, isOpenTo } from './fitting/equivalents';
 export { retarget } from './fitting/retarget';

@@ -23,7 +23,7 @@ export const history = {
     run: 'Run',
     workout: 'Workout',
   },
-  countsFrom: 'Counts from {{minutes}}.',
+  countsFrom: '{{minutes}} or more counts as a workout.',
   remove: 'Remove',
   saved: 'Workout saved.',
 
@@ -59,6 +59,7 @@ export const records = {
   howTo: 'How to',
   everySet: 'Every set',
   new: 'New record: {{kind}}',
+  newOn: 'New record on {{title}}: {{kind}}',
   count_one: '1 personal record',
   count_other: '{{count}} personal records',
   kind: {

@@ -6,6 +6,7 @@ import { useExercises } from '@/context/catalogues';
 import type { ActiveExercise } from '@/domain/training/active/workout';
 import type { Exercise } from '@/domain/training/exercise';
 import { platesFor } from '@/domain/training/loads';
+import type { PlanItem } from '@/domain/training/plan';
 import { useUnits } from '@/hooks/use-history';
 import { formatDuration, formatLoad, withUnit } from '@/locales/amounts';
 import { listed } from '@/locales/fitting';
@@ -13,12 +14,13 @@ import { facts } from '@/locales/prescription';
 
 interface Props {
   advice: NonNullable<ActiveExercise['advice']>;
+  item: PlanItem;
   exercise: Exercise;
   onSwap(to?: Exercise): void;
 }
 
 /** Why the sets are filled in as they are. */
-export function AdviceLine({ advice: { reason, last, aim }, exercise, onSwap }: Props): ReactNode {
+export function AdviceLine({ advice: { reason, last, aim }, item, exercise, onSwap }: Props): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const harder = useExercises().get(exercise.harderId ?? '');
@@ -30,6 +32,7 @@ export function AdviceLine({ advice: { reason, last, aim }, exercise, onSwap }: 
     count: last ?? 0,
     did: effort(last),
     aim: effort(aim.reps ?? aim.durationSec),
+    top: effort(item.repsMax ?? item.reps ?? item.durationSec),
     load: formatLoad(aim.weightKg ?? 0, units),
     harder: harder?.title,
     context: aim.weightKg === null ? 'noLoad' : exercise.kind === 'assisted' ? 'assisted' : undefined,

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ExercisePicker } from '@/components/library/exercise-picker';
 import { Button, IconButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { EmptyState } from '@/components/ui/states';
+import { Hint } from '@/components/ui/text';
 import { useExercises } from '@/context/catalogues';
 import { useToast } from '@/context/toast';
 import { addExercise, insertExercise, removeExercise } from '@/domain/training/active/flow';
@@ -33,6 +35,7 @@ export function ExerciseList({ workout: { exercises: entries, focus }, onChosen 
 
   function row(entry: ActiveExercise, index: number): ReactNode {
     const title = titleOf(exercises.get(entry.item.exerciseId));
+    const { done, total } = countSets({ exercises: [entry] });
     const moveTo = (to: number): void =>
       change((workout) =>
         insertExercise(workout, to, workout.exercises.find(({ key }) => key === entry.key) ?? entry),
@@ -76,11 +79,16 @@ export function ExerciseList({ workout: { exercises: entries, focus }, onChosen 
       <ListRow
         key={entry.key}
         title={title}
-        detail={t('player.setsDone', countSets({ exercises: [entry] }))}
+
         selected={index === focus}
         onPress={jump}
         action={controls}
-      />
+      >
+        <Row gap="xs">
+          {done === total && <Icon name="checkmark-circle" size={16} color="success" />}
+          <Hint>{t('player.setsDone', { done, count: total })}</Hint>
+        </Row>
+      </ListRow>
     );
   }
 

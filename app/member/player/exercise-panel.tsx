@@ -12,43 +12,23 @@ import { space } from '@/constants/theme';
 import { useAccount, useAccountState } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
 import { changeExercise, swapExercise } from '@/domain/training/active/flow';
-import { isOpen, toLoggedSet, type ActiveExercise } from '@/domain/training/active/workout';
+import { isOpen, type ActiveExercise } from '@/domain/training/active/workout';
 import type { Exercise } from '@/domain/training/exercise';
-import { recordsAgainst } from '@/domain/training/personal-records';
 import { MAX_NOTE_LENGTH } from '@/domain/training/workout-log';
 import { useOpen } from '@/hooks/use-open';
-import { useRecordBook } from '@/hooks/use-record-book';
 import { useTrainee } from '@/hooks/use-trainee';
 import { SetTable } from '../sets/set-table';
 import { AdviceLine, PlateLine } from './advice-line';
 import { useChangeWorkout } from './use-change-workout';
+import { useLiveRecords } from './use-live-records';
 import type { SetLogging } from './use-set-logging';
-
-/** For each set, the first of the records that it breaks. */
-function useLiveRecords(
-  { item: { exerciseId }, sets }: ActiveExercise,
-  exercise: Exercise | undefined,
-): (string | undefined)[] {
-  const { t } = useTranslation();
-  const bests = useRecordBook().bests.get(exerciseId);
-  const logged = sets.map((set) => (isOpen(set) ? undefined : toLoggedSet(exerciseId, set)));
-  const records = recordsAgainst(
-    bests,
-    logged.filter((set) => set !== undefined),
-    exercise?.kind ?? 'load',
-  );
-  return logged.map((set) => {
-    const record = records.find((broken) => broken.set === set);
-    return record && t('records.new', { kind: t(`records.kind.${record.kind}`).toLowerCase() });
-  });
-}
 
 /** A drawing sits beside its cues, so that the sets stay in view. A video needs the full width. */
 function Guide({ exercise }: { exercise: Exercise }): ReactNode {
   const isFilmed = exercise.videoUrl !== null;
   return (
     <Card style={{ padding: space.md, flexDirection: isFilmed ? 'column' : 'row' }}>
-      <Column justify="center" style={!isFilmed && { width: '44%' }}>
+      <Column justify="center" style={!isFilmed && { width: '36%' }}>
         <ExerciseMedia exercise={exercise} height={isFilmed ? 160 : 116} />
       </Column>
       <Column grow={!isFilmed} justify="center">
@@ -91,7 +71,9 @@ export function ExercisePanel({ entry: given, index, logging }: Props): ReactNod
   const change = useChangeWorkout();
   const { key, item, sets, advice, note } = entry;
   const exercise = useExercises().get(item.exerciseId);
-  const records = useLiveRecords(entry, exercise);
+  const records = useLiveRecords(entry).map(
+    (kind) => kind && t('records.new', { kind: t(`records.kind.${kind}`).toLowerCase() }),
+  );
   const { store } = useAccount();
   /** While she is choosing a swap, the exercises that the workout already has. */
   const [takenIds, setTakenIds] = useState<string[]>();
@@ -127,7 +109,7 @@ export function ExercisePanel({ entry: given, index, logging }: Props): ReactNod
     <Column>
       {exercise && <Guide exercise={exercise} />}
       {item.note ? <Notice tone="accent" icon="chatbubble-ellipses" text={item.note} /> : null}
-      {exercise && advice && <AdviceLine advice={advice} exercise={exercise} onSwap={swap} />}
+      {exercise && advice && <AdviceLine advice={advice} item={item} exercise={exercise} onSwap={swap} />}
       {noteFromLastTime && noteBox}
       {exercise?.equipment.includes('barbell') && nextLoad ? <PlateLine weightKg={nextLoad} /> : null}
       <SetTable entry={entry} records={records} onChange={changeEntry} toggle={toggle} settle={settle} />

@@ -31,7 +31,7 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
   const { focus, exercises: entries, logId } = workout;
   const entry = listing ? undefined : entries[focus];
   const { done, total } = countSets(workout);
-  const progress = t('player.setsDone', { done, total });
+  const progress = t('player.setsDone', { done, count: total });
 
   // With the keyboard up, the footer would leave a small phone no room for the sets.
   const isTyping = useKeyboardShown();

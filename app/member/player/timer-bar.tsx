@@ -49,7 +49,7 @@ function Circle({ timer, onSecond }: { timer: Timer; onSecond?(left: number): vo
   );
 }
 
-export function RestBar({ timer, next }: { timer: Timer; next: string }): ReactNode {
+export function RestBar({ timer, next }: { timer: Timer; next: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const change = useChangeWorkout();
   const extend = (seconds: number) => () => change((workout, now) => extendRest(workout, seconds, now));
@@ -57,9 +57,7 @@ export function RestBar({ timer, next }: { timer: Timer; next: string }): ReactN
     <Row role="timer" aria-label={t('player.rest')}>
       <Circle key={timer.endsAt} timer={timer} />
       <Column grow gap="xs">
-        <Text variant="small" numberOfLines={1}>
-          {t('player.restThen', { next })}
-        </Text>
+        <Text variant="small">{next ? t('player.restThen', { next }) : t('player.rest')}</Text>
         <Row gap="sm">
           <Button
             grow
@@ -92,7 +90,6 @@ export function RestBar({ timer, next }: { timer: Timer; next: string }): ReactN
 
 export function CountdownBar({ timer, perSide }: { timer: Timer; perSide: boolean }): ReactNode {
   const { t } = useTranslation();
-  const change = useChangeWorkout();
   const [pastHalf, setPastHalf] = useState(false);
   const switched = perSide && pastHalf;
   useEffect(() => {
@@ -101,10 +98,9 @@ export function CountdownBar({ timer, perSide }: { timer: Timer; perSide: boolea
   return (
     <Row role="timer" aria-label={t('fields.durationSec')}>
       <Circle timer={timer} onSecond={(left) => setPastHalf(left <= timer.totalSec / 2)} />
-      <Text grow bold aria-live="polite">
+      <Text grow variant="figure" aria-live="polite">
         {t(!perSide ? 'player.keepGoing' : switched ? 'player.otherSide' : 'player.firstSide')}
       </Text>
-      <Button variant="secondary" title={t('player.stopAndLog')} onPress={() => change(endTimer)} />
     </Row>
   );
 }

@@ -17,7 +17,7 @@ interface Props {
 /** Steps one value of the next set. It stays in one place, so that rows do not move under her thumb. */
 export function FieldStepper({ field, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { name, unit, show, step } = field;
+  const { name, caption, show, step } = field;
   const label = t(`fields.${name}`);
 
   const button = (direction: 1 | -1): ReactNode => (
@@ -44,7 +44,7 @@ export function FieldStepper({ field, value, onChange }: Props): ReactNode {
           {value === null ? t('common.none') : show(value)}
         </Text>
         <Text center variant="caption" color="secondary">
-          {unit ? t(`units.symbol.${unit}`) : label}
+          {caption}
         </Text>
       </Column>
       {button(1)}

@@ -10,11 +10,13 @@ import { loggedSetSchema } from '@/domain/training/workout-log';
 import { round, type Units } from '@/domain/units/convert';
 import { readMetric, readNumber, shownLoad } from '@/domain/units/typing';
 import { distanceUnit, type UnitSymbol } from '@/locales/amounts';
+import { t } from '@/locales/i18n';
 
 /** One box in a set's row. */
 export interface SetField {
   name: keyof SetValues;
-  unit?: UnitSymbol;
+  /** What its number counts, such as "kg each" or "seconds". */
+  caption: string;
   show(value: number): string;
   read(typed: string): number | undefined;
   /** The next value up or down, or undefined when there is none. */
@@ -31,7 +33,7 @@ const stepBy =
 function scaled(name: SetField['name'], unit: UnitSymbol, factor: number, step: number): SetField {
   return {
     name,
-    unit,
+    caption: unit === 's' || unit === 'min' ? t(`player.caption.${unit}`) : t(`units.symbol.${unit}`),
     step: stepBy(step * factor, 1),
     show: (value) => String(round(value / factor, 2)),
     read(typed) {
@@ -41,7 +43,13 @@ function scaled(name: SetField['name'], unit: UnitSymbol, factor: number, step: 
   };
 }
 
-const REPS: SetField = { name: 'reps', show: String, read: readNumber, step: stepBy(1, 0) };
+const REPS: SetField = {
+  name: 'reps',
+  caption: t('player.caption.reps'),
+  show: String,
+  read: readNumber,
+  step: stepBy(1, 0),
+};
 const LONG_SET_SEC = 120;
 const LONG_SET_M = 400;
 
@@ -52,9 +60,12 @@ export function fieldsFor(
   intake: Intake | undefined,
 ): SetField[] {
   const ladder = ladderFor(exercise ?? { equipment: [] }, intake, units.load);
+  const symbol = t(`units.symbol.${units.load}`);
   const load: SetField = {
     name: 'weightKg',
-    unit: units.load,
+    caption: exercise?.equipment.includes('dumbbells')
+      ? t('player.caption.eachHand', { unit: symbol })
+      : symbol,
     show: (kg) => String(shownLoad(kg, units.load)),
     read: (typed) => readMetric(typed, units.load),
     step: (kg, direction) => (direction > 0 ? ladder.heavier(kg ?? 0) : ladder.lighter(kg ?? 0)),

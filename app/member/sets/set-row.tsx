@@ -53,9 +53,9 @@ export function SetHeadings({ fields, live }: { fields: SetField[]; live: boolea
       <Text {...heading} grow>
         {live ? t('player.lastTime') : ''}
       </Text>
-      {fields.map(({ name, unit }) => (
+      {fields.map(({ name, caption }) => (
         <Text key={name} {...heading} center style={styles.cell}>
-          {unit ? t(`units.symbol.${unit}`) : t('fields.reps')}
+          {caption}
         </Text>
       ))}
       {live && <View style={styles.tickSpace} />}

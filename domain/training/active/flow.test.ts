@@ -9,6 +9,7 @@ import {
   endTimer,
   extendRest,
   insertExercise,
+  latestSet,
   nextSet,
   secondsLeft,
   startCountdown,
@@ -16,7 +17,15 @@ import {
   tickSet,
 } from './flow';
 import { addSet, changeSet, removeSet } from './sets';
-import { countSets, exercisesOfLog, itemsOfLog, loggedParts, startWorkout, toWorkoutLog } from './workout';
+import {
+  countSets,
+  exercisesOfLog,
+  itemsOfLog,
+  loggedParts,
+  prepareExercise,
+  startWorkout,
+  toWorkoutLog,
+} from './workout';
 
 const [squat, row, plank] = ['goblet-squat', 'one-arm-dumbbell-row', 'plank'].map(exerciseId);
 const monday = (time) => Date.parse(`2027-06-14T${time}:00Z`);
@@ -52,6 +61,32 @@ const edit = (active, index, changes) =>
 const tick = (active, time = '18:10') => tickSet(active, nextSet(active), monday(time));
 const loads = ({ exercises }) => exercises[0].sets.map(({ weightKg }) => weightKg);
 const twoOfThree = tick(edit(tick(start({}), '18:20'), 1, { reps: 6 }), '18:30');
+
+test('a harder variation is named only if she has its equipment and it spares her joints', () => {
+  const hinge = exerciseId('dumbbell-romanian-deadlift');
+  const topped = [workout('2027-06-12', Array(3).fill({ exerciseId: hinge, reps: 18, weightKg: 4 }))];
+  const item = planItemSchema.parse({ exerciseId: hinge, sets: 3, reps: 8, repsMax: 12 });
+  const reasonWith = (equipment, soreJoints = []) =>
+    prepareExercise(
+      0,
+      item,
+      { date: '2027-06-14', easier: false },
+      { ...trainee, logs: topped, intake: { equipment, soreJoints, weightsKg: [4] } },
+    ).advice.reason;
+  expect(reasonWith(['dumbbells', 'barbell'])).toBe('harderVariation');
+  expect(reasonWith(['dumbbells'])).toBe('atTheTop');
+  expect(reasonWith(['dumbbells', 'barbell'], ['lowerBack'])).toBe('atTheTop');
+});
+
+test('the latest set is the one ticked last, wherever it stands', () => {
+  const active = start({}, { exerciseId: row });
+  const later = tickSet(active, { exercise: 1, set: 2 }, monday('18:05'));
+  expect([active, later, tick({ ...later, focus: 0 })].map(latestSet)).toEqual([
+    undefined,
+    { exercise: 1, set: 2 },
+    { exercise: 0, set: 0 },
+  ]);
+});
 
 test('"last time" and her note follow the exercise, not its place, and warm-ups are left out', () => {
   expect(start({ exerciseId: row }, {}).exercises[1]).toMatchObject({

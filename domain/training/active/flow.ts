@@ -44,6 +44,14 @@ export function nextSet({ exercises, focus }: ActiveWorkout): SetPlace | undefin
     .find(({ set }) => set >= 0);
 }
 
+/** The set that she logged most recently. */
+export function latestSet({ exercises }: ActiveWorkout): SetPlace | undefined {
+  const logged = exercises.flatMap(({ sets }, exercise) =>
+    sets.flatMap(({ doneAt }, set) => (doneAt === null ? [] : { doneAt, place: { exercise, set } })),
+  );
+  return logged.sort((a, b) => a.doneAt - b.doneAt).at(-1)?.place;
+}
+
 const timerOf = (totalSec: number, now: number): Timer => ({ totalSec, endsAt: now + totalSec * 1000 });
 
 /** Logs a set and moves on. A superset alternates, and rests once a round. Nothing rests before a drop set, or at the end. */

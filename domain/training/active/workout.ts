@@ -10,6 +10,7 @@ import { MAX_ITEMS, planItemSchema, type PlanItem } from '../plan';
 import { revise } from '../prescription';
 import { advise, type Advice, type SetValues } from '../progression';
 import { fullSessions, lastMention, sessionsOf } from '../sessions';
+import { isOpenTo } from '../suitability';
 import { wasDone, type LoggedSet, type WorkoutLog } from '../workout-log';
 
 export interface ActiveSet extends SetValues, Pick<LoggedSet, 'type'> {
@@ -83,6 +84,7 @@ export function prepareExercise(
   const sessions = sessionsOf(trainee.logs, item.exerciseId);
   const mention = lastMention(trainee.logs, item.exerciseId);
   const hurt = mention?.painIn.includes(item.exerciseId) ?? false;
+  const harder = trainee.exercises.get(exercise?.harderId ?? '');
   const advice =
     exercise &&
     advise({
@@ -90,6 +92,7 @@ export function prepareExercise(
       exercise,
       sessions,
       hurt,
+      hasHarder: harder !== undefined && isOpenTo(harder, trainee.intake),
       easier,
       today: date,
       ladder: ladderFor(exercise, trainee.intake, trainee.unit),

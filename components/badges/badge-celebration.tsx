@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/icon';
 import { useAccount, useAccountState } from '@/context/account';
 import { uncelebrated, type EarnedBadge } from '@/domain/badges/standings';
 import { useRun } from '@/hooks/use-action';
@@ -31,7 +32,11 @@ function Earned({ first, others }: { first: EarnedBadge; others: EarnedBadge[] }
         <Text center variant="title">
           {first.badge.title}
         </Text>
-        <Hint center>{describeRule(first.badge.rule, units)}</Hint>
+        {/* Ticked, or the rule would read as something still to do. */}
+        <Row gap="xs" justify="center">
+          <Icon name="checkmark-circle" size={18} color="success" />
+          <Hint>{describeRule(first.badge.rule, units)}</Hint>
+        </Row>
       </Column>
       {others.length > 0 && (
         <Row wrap gap="none" align="flex-start" justify="center">

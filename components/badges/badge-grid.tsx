@@ -8,6 +8,7 @@ import { VOCABULARY, type Family } from '@/domain/badges/rule';
 import { earnedOf, nearestBadges, withoutFarRungs } from '@/domain/badges/standings';
 import { groupBy } from '@/domain/collections';
 import { useBadgeStandings } from '@/hooks/use-badge-standings';
+import { useGoals } from '@/hooks/use-goals';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { formatCount } from '@/locales/amounts';
@@ -20,7 +21,7 @@ import { BadgeRows } from './badge-rows';
 import { BadgeTiles } from './badge-tiles';
 
 const ON_TOP = 3;
-const LOCKED_SHOWN = 6;
+const LOCKED_SHOWN = 3;
 
 const earnedOutOf = (standings: readonly BadgeStanding[]): string =>
   translate('common.outOf', { part: earnedOf(standings).length, total: standings.length });
@@ -30,9 +31,12 @@ function Overview({ standings }: { standings: BadgeStanding[] }): ReactNode {
   const open = useOpen();
   const { isOwn } = useSubject();
   const { records } = useRecordBook();
-  const nearest = nearestBadges(standings, ON_TOP);
-  // A member has her new badges on Today.
-  const latest = isOwn ? [] : earnedOf(standings).slice(0, ON_TOP);
+  const nearest = nearestBadges(standings, ON_TOP, useGoals());
+  const latest = earnedOf(standings).slice(0, ON_TOP);
+  const lists = [
+    { title: t('badges.nearest'), standings: nearest },
+    { title: t('badges.latest'), standings: latest },
+  ];
   return (
     <Column gap="xl">
       <StatTiles>
@@ -46,16 +50,14 @@ function Overview({ standings }: { standings: BadgeStanding[] }): ReactNode {
           onPress={() => open('RecordBoard', {})}
         />
       </StatTiles>
-      {latest.length > 0 && (
-        <Section title={t('badges.latest')}>
-          <BadgeRows standings={latest} />
-        </Section>
-      )}
-      {nearest.length > 0 && (
-        <Section title={t('badges.nearest')}>
-          <BadgeRows standings={nearest} />
-        </Section>
-      )}
+      {/* A coach looks first for something to praise. */}
+      {(isOwn ? lists : [...lists].reverse())
+        .filter((list) => list.standings.length > 0)
+        .map((list) => (
+          <Section key={list.title} title={list.title}>
+            <BadgeRows standings={list.standings} />
+          </Section>
+        ))}
     </Column>
   );
 }

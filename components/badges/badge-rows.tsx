@@ -25,7 +25,7 @@ export function BadgeRows({ standings }: { standings: readonly BadgeStanding[] }
             title={badge.title}
             detail={
               award
-                ? t('badges.earnedOn', { date: formatDate(award.date, 'long') })
+                ? t('badges.earnedOn', { date: formatDate(award.date, 'withYear') })
                 : describeRule(badge.rule, units)
             }
             onPress={() => open('Badge', { badgeId: badge.id })}

@@ -15,9 +15,22 @@ const first = builtInBadges.find(({ code }) => code === 'workouts-1');
 test('the nearest badges come from different families, and never suggest a break', () => {
   const habitLog = habitDays(randomUUID(), day(3), upTo(6));
   const all = standings({ workoutLog, habitLog }, { today: day(8) });
-  expect(codes(nearestBadges(all, 3))).toEqual(['workouts-10', 'habit-streak-7', 'minutes-360']);
-  expect(codes(nearestBadges(all, 99))).not.toContain('comeback-1');
-  expect(codes(nearestBadges(standings({ measurement: [weighIn(day(0), 90)] }), 1))).toEqual(['workouts-1']);
+  expect(codes(nearestBadges(all, 3, []))).toEqual(['workouts-10', 'habit-streak-7', 'minutes-360']);
+  expect(codes(nearestBadges(all, 99, []))).not.toContain('comeback-1');
+  expect(codes(nearestBadges(standings({ measurement: [weighIn(day(0), 90)] }), 1, []))).toEqual([
+    'workouts-1',
+  ]);
+});
+
+test('losing more weight is suggested only while that is her goal', () => {
+  const losing = { type: 'weight', status: 'active', maintains: false, startValue: 90, target: 80 };
+  const suggested = (goal) =>
+    codes(nearestBadges(standings({}), 99, [goal])).some((code) => code.startsWith('weight-lost'));
+  expect([losing, { ...losing, maintains: true }, { ...losing, status: 'achieved' }].map(suggested)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('what she has not yet seen is celebrated, newest first', () => {

@@ -1,5 +1,6 @@
 import { compareText } from '../calendar';
 import { groupBy } from '../collections';
+import { isLosingWeight, type Goal } from '../goals/goal';
 import type { BadgeSeen, UserBadge } from './badge';
 import type { BadgeStanding } from './evaluate';
 import { VOCABULARY } from './rule';
@@ -32,10 +33,15 @@ export function withoutFarRungs(standings: readonly BadgeStanding[], count: numb
   );
 }
 
-/** The locked badges that she is closest to, one to a family. A comeback needs a break, so it is never suggested. */
-export function nearestBadges(standings: readonly BadgeStanding[], count: number): BadgeStanding[] {
+/** The locked badges that she is closest to, one to a family. It never suggests a break, or a loss that she is not after. */
+export function nearestBadges(
+  standings: readonly BadgeStanding[],
+  count: number,
+  goals: readonly Goal[],
+): BadgeStanding[] {
+  const unwanted = isLosingWeight(goals) ? ['comebacks'] : ['comebacks', 'weightLostPercent'];
   const closestFirst = standings
-    .filter(({ badge, award }) => !award && badge.rule.measure !== 'comebacks')
+    .filter(({ badge, award }) => !award && !unwanted.includes(badge.rule.measure))
     .sort((a, b) => closeness(b) - closeness(a));
   return [...groupBy(closestFirst, ({ badge }) => VOCABULARY[badge.rule.measure].family).values()]
     .flatMap((family) => family.slice(0, 1))

@@ -32,3 +32,9 @@ export const goalSchema = z.object({
 });
 export type GoalInput = z.output<typeof goalSchema>;
 export type Goal = Required<GoalInput>;
+
+export const isLosingWeight = (goals: readonly Goal[]): boolean =>
+  goals.some(
+    ({ type, status, maintains, target, startValue }) =>
+      type === 'weight' && status === 'active' && !maintains && target < startValue,
+  );

@@ -1,7 +1,7 @@
 import { weighInsOf } from '../body/measurement';
 import { compareText, type IsoDate } from '../calendar';
 import { fromKeys } from '../collections';
-import type { Goal } from '../goals/goal';
+import { isLosingWeight, type Goal } from '../goals/goal';
 import type { Profile } from '../people/profile';
 import type { History } from '../records/history';
 import type { Intake } from '../training/intake';
@@ -50,10 +50,7 @@ export function basisFrom(
   intake: Intake | undefined,
   date: IsoDate,
 ): TargetBasis {
-  const hasLossGoal = goals.some(
-    ({ type, status, maintains, target, startValue }) =>
-      type === 'weight' && status === 'active' && !maintains && target < startValue,
-  );
+  const hasLossGoal = isLosingWeight(goals);
   const isPregnant = intake?.healthFlags.includes('pregnancy') ?? false;
   return { date, sex, birthYear, heightCm, hasLossGoal, isPregnant };
 }

@@ -3,6 +3,7 @@ import type { Family, Measure } from '@/domain/badges/rule';
 
 export const badges = {
   tab: 'Badges',
+  all: 'All badges',
   new: 'New badges',
   next: 'Next badge',
   nearest: 'Within reach',

@@ -55,9 +55,7 @@ export function WelcomeScreen(): ReactNode {
       {current.status === 'signedOut' && current.reason && (
         <Notice tone="accent" text={t(`auth.${current.reason}`)} />
       )}
-      {demo ? (
-        <DemoPeople {...demo} />
-      ) : (
+      {!demo && (
         <ListCard>
           {PROMISES.map(({ key, icon }) => (
             <ListRow
@@ -77,6 +75,7 @@ export function WelcomeScreen(): ReactNode {
           onPress={() => navigation.navigate('SignIn')}
         />
       </Column>
+      {demo && <DemoPeople {...demo} />}
     </AuthFrame>
   );
 }

@@ -94,6 +94,7 @@ export function BodyPanel(): ReactNode {
         onChange={setKind}
       />
       {latest && first && <Figures latest={latest} first={first} />}
+      {!latest && <EmptyState icon="body-outline" title={t('body.none')} text={t(`body.howTo.${kind}`)} />}
       {isOwn && kind !== 'weight' && (
         <Button variant="add" title={t('body.addMeasurement')} onPress={() => setEditing({})} />
       )}
@@ -107,7 +108,6 @@ export function BodyPanel(): ReactNode {
       <LongList
         items={entries}
         header={header}
-        empty={<EmptyState icon="body-outline" title={t('body.none')} text={t(`body.howTo.${kind}`)} />}
         renderItem={(entry) => (
           <EntryRow
             type="measurement"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { useSubject } from '@/context/subject';
 import { compareText, type IsoDate } from '@/domain/calendar';
@@ -19,6 +20,7 @@ import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { ProgressRing } from '../ui/progress';
 import { Row } from '../ui/stack';
+import { Hint } from '../ui/text';
 
 export function useActiveHabits(): Stored<'habit'>[] {
   return useRecords('habit')
@@ -106,6 +108,10 @@ export function HabitRow({ habit, date, showsBest, onPress }: Props): ReactNode 
       {isMet && <Icon name="checkmark-sharp" size={18} color="success" />}
     </ProgressRing>
   );
+  const streaks = facts(
+    streak > 0 && t('habits.streak', { count: streak }),
+    best > 0 && t('habits.best', { count: best }),
+  );
   const tally =
     target > 1
       ? `${t('common.outOf', { part: count, total: target })} ${unit}`.trim()
@@ -114,14 +120,14 @@ export function HabitRow({ habit, date, showsBest, onPress }: Props): ReactNode 
     <ListRow
       leading={ring}
       title={name}
-      detail={facts(
-        tally,
-        streak > 0 && t('habits.streak', { count: streak }),
-        best > 0 && t('habits.best', { count: best }),
-      )}
+
       action={isOwn && controls}
       onPress={onPress}
     >
+      <Row wrap gap="none" style={{ columnGap: space.sm }}>
+        <Hint>{tally}</Hint>
+        {streaks ? <Hint color={streak > 0 ? 'accentText' : 'secondary'}>{streaks}</Hint> : null}
+      </Row>
       <Row>
         <SaveMark id={`${habitId}:${date}`} />
       </Row>

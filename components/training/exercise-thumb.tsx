@@ -7,14 +7,14 @@ import { Demonstration } from '../figure/demonstration';
 import { hasDemonstration } from '../figure/moves';
 import { levelsOf, MuscleMap } from '../figure/muscle-map';
 
-const SIZE = 56;
+export const THUMB_SIZE = 56;
 
 /** A small picture of an exercise, for lists. */
 export function ExerciseThumb({ exercise }: { exercise: Exercise | undefined }): ReactNode {
   const { colors } = useTheme();
   const frame = {
-    width: SIZE,
-    height: SIZE,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: radius.card,
     backgroundColor: colors.page,
   } as const;
@@ -22,9 +22,9 @@ export function ExerciseThumb({ exercise }: { exercise: Exercise | undefined }):
     <View aria-hidden style={[frame, { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }]}>
       {exercise &&
         (hasDemonstration(exercise) ? (
-          <Demonstration still exercise={exercise} height={SIZE - 8} />
+          <Demonstration still exercise={exercise} height={THUMB_SIZE - 8} />
         ) : (
-          <MuscleMap levels={levelsOf(exercise)} height={SIZE - 8} />
+          <MuscleMap levels={levelsOf(exercise)} height={THUMB_SIZE - 8} />
         ))}
     </View>
   );

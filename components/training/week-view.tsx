@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { addDays, daysBetween, startOfWeek, type IsoDate } from '@/domain/calendar';
-import { isCurrent, type ScheduledPlan } from '@/domain/training/schedule';
+import { isInPlan, type ScheduledPlan } from '@/domain/training/schedule';
 import { useProfile, useRecords } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
@@ -26,7 +26,13 @@ function DayCard({ date, plans }: { date: IsoDate; plans: ScheduledPlan[] }): Re
   const paused = plans.some((plan) => plan.state !== 'archived' && plan.calendar.dayIndexOn(date) === null);
   const quiet = movedTo
     ? t('plans.movedTo', { date: formatDate(movedTo, 'medium') })
-    : t(paused ? 'plans.status.paused' : plans.some(isCurrent) ? 'plans.rest' : 'plans.nothingPlanned');
+    : t(
+        paused
+          ? 'plans.status.paused'
+          : plans.some((plan) => isInPlan(plan, date))
+            ? 'plans.rest'
+            : 'plans.nothingPlanned',
+      );
 
   return (
     <Card current={isToday} style={{ padding: 0, paddingLeft: space.md }}>

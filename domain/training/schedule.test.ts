@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { historyOf, stored, workout } from '@/test/records';
 import { addDays } from '../calendar';
 import { adherenceOf } from './adherence';
-import { schedulePlans } from './schedule';
+import { isInPlan, schedulePlans } from './schedule';
 
 // Day 0 is a Monday. The plan has workouts on Wednesday, Friday and the next Tuesday.
 const day = (index) => addDays('2027-06-14', index);
@@ -35,6 +35,13 @@ test('day 0 is the start date, and a plan is upcoming, then running, then finish
     'finished',
   ]);
   expect([-1, 6, 7, 30].map((today) => on(today).week)).toEqual([1, 1, 2, 2]);
+});
+
+test('the days before a plan, after it or after its archiving are not its rest days', () => {
+  const within = (scheduled) => [-1, 0, 13, 14].map((index) => isInPlan(scheduled, day(index)));
+  expect(within(on(0))).toEqual([false, true, true, false]);
+  expect(within(on(0, { planPause: [pause(3, 5)] }))).toEqual([false, true, true, true]);
+  expect(within(on(0, { plan: [{ ...plan, archivedOn: day(13) }] }))).toEqual([false, true, false, false]);
 });
 
 test('today is not due until it ends, and with nothing due there is no percentage', () => {

@@ -63,6 +63,15 @@ export function planCalendar(plan: Plan, pauses: readonly PlanPause[]): PlanCale
   };
 }
 
+/** Whether a date lies within the plan, so that a day with no workout is a rest day. */
+export function isInPlan(
+  { plan, calendar }: Pick<ScheduledPlan, 'plan' | 'calendar'>,
+  date: IsoDate,
+): boolean {
+  const isArchived = plan.archivedOn !== null && date >= plan.archivedOn;
+  return date >= plan.startDate && calendar.daysRunBy(date) < plan.weeks * 7 && !isArchived;
+}
+
 export type WorkoutStatus = 'done' | 'due' | 'upcoming' | 'missed' | 'skipped' | 'paused';
 
 export interface ScheduledWorkout {

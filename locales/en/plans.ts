@@ -14,7 +14,7 @@ export const plans = {
   },
   state: {
     upcoming: 'Upcoming',
-    running: 'Running',
+    running: 'Under way',
     paused: 'Paused',
     finished: 'Finished',
     archived: 'Archived',

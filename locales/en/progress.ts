@@ -3,10 +3,10 @@ export const body = {
   kind: { weight: 'Weight', waist: 'Waist', hips: 'Hips', chest: 'Chest', arm: 'Arm' },
   howTo: {
     weight: 'The same time of day gives the clearest picture.',
-    waist: 'Halfway between your lowest rib and the top of your hip, after breathing out.',
-    hips: 'Round the widest part, with your feet together.',
-    chest: 'Round the fullest part, with the tape level and your arms down.',
-    arm: 'Halfway between shoulder and elbow, relaxed, and the same arm each time.',
+    waist: 'Measure halfway between your lowest rib and the top of your hip, after breathing out.',
+    hips: 'Measure round the widest part, with your feet together.',
+    chest: 'Measure round the fullest part, with the tape level and your arms down.',
+    arm: 'Measure halfway between shoulder and elbow, relaxed, and the same arm each time.',
   },
   weighIn: 'Weigh in',
   measure: 'Measure',
@@ -28,7 +28,7 @@ export const body = {
   waistToHeight: 'Waist to height: {{ratio}}',
   waistBand: {
     healthy: 'Your waist is under half your height, which is the healthy range.',
-    raised: 'Your waist is a little over half your height. Health risks fall as it nears {{half}}.',
+    raised: 'Your waist is over half your height. Health risks fall as it nears {{half}}.',
     high: 'Your waist is well over half your height. Every bit off it helps, on the way to {{half}}.',
     healthy_coach: 'Under half their height, which is the healthy range.',
     raised_coach: 'A little over {{half}}, which is half their height.',

@@ -9,6 +9,7 @@ export const today = {
   missed: 'From {{day}}, if you feel like it',
   details: 'Details',
   restDay: 'Rest day',
+  next: 'Next: {{title}}',
   nextUp: 'Next: {{title}} on {{date}}',
   restText: 'Resting is part of the plan.',
   thisWeek: 'Workouts this week',

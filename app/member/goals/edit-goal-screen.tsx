@@ -87,12 +87,12 @@ function Editor({
     onSubmit: (value) => store.save({ type: 'goal', id, value }).then(() => navigation.goBack()),
   });
 
-  function amountField(name: Amount, label: string): ReactNode {
+  function amountField(name: Amount, label: string, hint?: string): ReactNode {
     const { value, onChange, error } = form.field(name);
     if (unit)
       return (
         <AmountField
-          {...{ label, unit, value, onChange, error }}
+          {...{ label, hint, unit, value, onChange, error }}
           single={!isWeight}
           onSubmitEditing={form.submit}
         />
@@ -147,7 +147,8 @@ function Editor({
           <Button compact variant="add" title={t('habits.add')} onPress={() => setAddingHabit(true)} />
         </Column>
       )}
-      {asksForStart && amountField('startValue', t('fields.startValue'))}
+      {asksForStart &&
+        amountField('startValue', t('fields.startValue'), girth ? t(`body.howTo.${girth}`) : undefined)}
       {amountField('target', t(`goals.targetLabel.${type}`))}
       {maintains ? (
         <Hint>{t('goals.maintainText', { band: formatWeight(MAINTENANCE_BAND_KG, units) })}</Hint>

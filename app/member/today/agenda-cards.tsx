@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExerciseThumb } from '@/components/training/exercise-thumb';
+import { ExerciseThumb, THUMB_SIZE } from '@/components/training/exercise-thumb';
 import { PauseNotice } from '@/components/training/pause-notice';
 import { PlanSummaryCard } from '@/components/training/plan-summary-card';
 import { StartButton } from '@/components/training/start-button';
@@ -54,7 +54,8 @@ function WorkoutCard({
           )}
         </Hint>
       </Column>
-      <Row gap="sm" style={{ overflow: 'hidden' }}>
+      {/* One that does not fit wraps out of sight, rather than being cut in half. */}
+      <Row wrap gap="sm" style={{ maxHeight: THUMB_SIZE, overflow: 'hidden' }}>
         {items
           .filter(({ section }) => section === 'main')
           .slice(0, MOST_THUMBS)
@@ -107,6 +108,14 @@ export function AgendaCards(): ReactNode {
               leading={<IconDisc name="barbell" />}
             />
           ))}
+          {next?.date && due.length === 0 && (
+            <ListRow
+              leading={<IconDisc name="calendar" />}
+              title={t('today.next', { title: next.workout.title })}
+              detail={formatDate(next.date, 'long')}
+              onPress={() => navigation.navigate('Workout', { workoutId: next.workout.id })}
+            />
+          )}
         </ListCard>
       )}
       {resting && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeCelebration } from '@/components/badges/badge-celebration';
@@ -7,11 +8,14 @@ import { CelebrationCard } from '@/components/goals/celebration-card';
 import { ActiveGoals } from '@/components/goals/goal-panel';
 import { WeightNotes } from '@/components/goals/weight-notes';
 import { AfterPaint } from '@/components/ui/after-paint';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { weighInsOf } from '@/domain/body/measurement';
 import { addDays, startOfWeek } from '@/domain/calendar';
 import { countsAsWorkout } from '@/domain/training/workout-log';
+import { useGoals } from '@/hooks/use-goals';
 import { useProfile, useRecords, useUnits } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
@@ -60,6 +64,26 @@ function Tiles(): ReactNode {
   );
 }
 
+function Goals(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasActive = useGoals().some(({ status }) => status === 'active');
+  const seeAll = {
+    title: t('common.seeAll'),
+    label: t('goals.all'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Progress', params: { view: 'goals' } }),
+  };
+  return (
+    <Section title={t('goals.tab')} action={seeAll}>
+      {hasActive ? (
+        <ActiveGoals />
+      ) : (
+        <Button variant="add" title={t('goals.add')} onPress={() => navigation.navigate('NewGoal')} />
+      )}
+    </Section>
+  );
+}
+
 export function TodayScreen(): ReactNode {
   const since = addDays(useToday(), -NEW_FOR_DAYS);
 
@@ -74,7 +98,7 @@ export function TodayScreen(): ReactNode {
       <WeightNotes />
       <MealsCard />
       <HabitChecklist />
-      <ActiveGoals />
+      <Goals />
       <AfterPaint>
         <RecentComments since={since} />
         <NewBadges since={since} />

@@ -16,7 +16,7 @@ const mainLiftsB = (sets: number) => [
 export const homeDumbbells = starter('home-dumbbells', {
   title: 'Dumbbells at home',
   description:
-    'Two whole-body workouts in turn, with a pair of dumbbells. Choose a weight that leaves two or three reps in hand. When every set reaches the top of its range, go a little heavier.',
+    'Two whole-body workouts in turn, with a pair of dumbbells. Choose a weight that you could lift two or three more times than asked. When every set reaches the top of its range, go a little heavier.',
   level: 'beginner',
   focus: 'strength',
   gentle: false,

@@ -100,6 +100,17 @@ test('Hevy is read in her language, across midnight', async () => {
   ]);
 });
 
+test('Hevy is read with a month that is marked by a sign, and with a column for each unit', async () => {
+  const file = lines(
+    'start_time,exercise_title,weight_kg,weight_lbs,reps',
+    '"5 2月 2027, 19:00",Row,,100,5',
+    '2027年2月5日 19:00,Row,40,,5',
+  );
+  expect((await read(file)).entries).toMatchObject([
+    { start: '2027-02-05T19:00:00', sets: [{ weightKg: kg(100) }, { weightKg: 40 }] },
+  ]);
+});
+
 test('what a workout file holds beyond our logs is named, and only if it is there', async () => {
   const omittedFrom = async (...rows) => (await read(lines(...rows), { unit: 'kg' })).omitted;
   expect(await omittedFrom(STRONG_HEADER, '2027-01-04 07:00,A,1h,Row,1,9,9,0,0,Slow,,')).toEqual([]);

@@ -47,22 +47,34 @@ export interface SetColumns {
 export const exerciseIn = (row: Row, columns: SetColumns): string =>
   clipped(cellOf(row, columns.exercise), 80) || refuse('required', 'exercise');
 
+/** A sheet may have a column for each unit, such as weight_kg and weight_lbs, with one filled in each row. */
+function whicheverFilled({ header }: Table, column: Column | undefined): (row: Row) => Column | undefined {
+  const alike = header.columns.filter(({ name }) => name === column?.name);
+  return (row) => (alike.length > 1 && alike.find((each) => /[1-9]/.test(cellOf(row, each)))) || column;
+}
+
 export function setReader(table: Table, columns: SetColumns, answers: FileAnswers): (row: Row) => NamedSet {
   const readAmount = amountReader(table);
   // Sets share one copy of each name, of which a long history has hundreds of thousands.
   const names = new Map<string, string>();
+  const [weightIn, distanceIn] = [
+    whicheverFilled(table, columns.weight),
+    whicheverFilled(table, columns.distance),
+  ];
   return (row) => {
+    const [weightColumn, distanceColumn] = [weightIn(row), distanceIn(row)];
     const cell = (name: keyof SetColumns): string => cellOf(row, columns[name]);
     const label = cell('setType');
     const type = /^(\p{N}[\p{N}.,e+]*)?$/iu.test(label) ? 'work' : SET_TYPES.get(plain(label));
 
+    const load = cellOf(row, weightColumn);
     // A leg press can take 1,000 lb, but nothing takes 3,000.
-    const weight = readAmount(cell('weight'), 'weightKg', !/^[12][.,]/.test(cell('weight')));
-    const weightUnit = () => statedUnit(weight, cell('weightUnit'), columns.weight) ?? answeredUnit(answers);
-    const distance = readAmount(cell('distance'), 'distanceM');
+    const weight = readAmount(load, 'weightKg', !/^[12][.,]/.test(load));
+    const weightUnit = () => statedUnit(weight, cell('weightUnit'), weightColumn) ?? answeredUnit(answers);
+    const distance = readAmount(cellOf(row, distanceColumn), 'distanceM');
     // Where the file names no unit of distance, miles go with pounds.
     const distanceUnit = () =>
-      statedUnit(distance, cell('distanceUnit'), columns.distance) ?? (weightUnit() === 'lb' ? 'mi' : 'km');
+      statedUnit(distance, cell('distanceUnit'), distanceColumn) ?? (weightUnit() === 'lb' ? 'mi' : 'km');
 
     const distanceM = distance?.value ? toMetres(distance.value, distanceUnit()) : null;
     const durationSec = Math.round(valueIn(readAmount(cell('seconds'), 'durationSec'), 'sec') ?? 0) || null;

@@ -8,6 +8,7 @@ import { cellOf, type Row, type Table } from './table';
 
 const CLOCK =
   /(?:T|\b)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.? ?m\b\.?)?\s?(?:(?:UTC|GMT)?([+-]\d\d):?(\d\d)?|(Z|UTC|GMT))?/i;
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const LONGEST = 80;
 const SERIAL_OF_1970 = 25_569;
 
@@ -27,7 +28,8 @@ const either = (date?: IsoDate): Readings => ({ dmy: date, mdy: date });
 function readingsOf(text: string): Readings {
   const spaced = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
-    .replace(/(?<=\d)(st|nd|rd|th)\b|[年月日년월일]/gi, ' ');
+    .replace(/(\d+)[月월]/, (_, month: string) => ` ${MONTHS[Number(month) - 1]} `)
+    .replace(/(?<=\d)(st|nd|rd|th)\b|[年日년일]/gi, ' ');
   const words = plainWords(spaced.replace(/\d+/g, ' $& '));
   const numbers = words.filter((word) => /^\d+$/.test(word));
   const meanings = words.filter((word) => !numbers.includes(word)).map(meaningOf);

@@ -69,6 +69,7 @@ export async function carryOut(
   const writes = decisions
     .filter(({ status }) => status !== 'ignored')
     .map((decision) => ({ ...decision, id: decision.arrival.key?.recordId ?? randomUUID() }));
+  if (writes.length > 0) records.requireRoom();
   const displaced = writes.flatMap(({ displaces }) => displaces);
 
   const before = new Map<string, Pick<Trace, 'valueBefore' | 'digestBefore'>>();

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { MAX_RECORDS_MB } from '@/domain/allowances';
+import { MEGABYTE } from '@/domain/media';
 import { addDays } from '@/domain/calendar';
 import { exerciseId } from '@/server/catalogue/exercises';
 import { fitFile, imported, lines, sendFile, strongFile, TCX_RUN } from '@/test/imports';
@@ -160,4 +162,31 @@ test.each([
   const before = await member.list('records');
   expect(await sendFile(server, member, file)).toMatchObject({ status, body: { error: { code } } });
   expect(await member.list('records')).toEqual(before);
+});
+
+test('imports stop at her allowance, and what went in before that can be undone', async () => {
+  const server = await startServer();
+  const member = await server.member();
+  await server.settle();
+  const nearlyFull = { recordBytes: MAX_RECORDS_MB * MEGABYTE - 1 };
+  await server.db.updateTable('account').set(nearlyFull).where('id', '=', member.id).execute();
+  const file = lines(
+    'Date,kg',
+    ...Array.from({ length: 200 }, (_, day) => `${addDays('2026-01-01', day)},80`),
+  );
+  const full = { status: 413, body: { error: { code: 'recordsFull' } } };
+  expect(await sendFile(server, member, file)).toMatchObject(full);
+  expect(await sendFile(server, member, file)).toMatchObject(full);
+  const steps = {
+    provider: 'watch',
+    externalId: '1',
+    type: 'stepCount',
+    value: { date: '2026-01-01', steps: 9 },
+  };
+  expect(await member.call('POST', '/imports', steps)).toMatchObject(full);
+
+  const [only, ...others] = (await member.get('/me/file-imports')).items;
+  expect([only.progress < 1, others]).toEqual([true, []]);
+  await member.ok('DELETE', `/me/file-imports/${only.id}`);
+  expect(await member.list('measurements')).toHaveLength(1);
 });

@@ -44,8 +44,8 @@ async function saveAll(
       .execute(),
   );
   let done = 0;
-  for (const batch of runsOf(found, BATCH_WEIGHT, weightOf)) {
-    await transact((tx) =>
+  const save = (batch: Found[]): Promise<number> =>
+    transact((tx) =>
       withRecords(tx, userId, async (records) => {
         const { decisions, exercises } = await run.plan(tx.db, batch);
         const { added, updated } = run.counts;
@@ -61,16 +61,22 @@ async function saveAll(
           const changes = traces.map((trace) => ({ ...trace, fileImportId: id, userId }));
           await tx.db.insertInto('importChange').values(changes).execute();
         }
+        return added + updated;
       }),
     );
+
+  let changed = 0;
+  try {
+    for (const batch of runsOf(found, BATCH_WEIGHT, weightOf)) changed = await save(batch);
+  } finally {
+    // Also after a refusal part of the way, since the batches before it stay.
+    await transact(async (tx) => {
+      if (changed > 0) await followUp(tx, userId, FILE_FORMATS[format]);
+      else await tx.db.deleteFrom('fileImport').where('id', '=', id).execute();
+      announce(tx, 'me/file-imports', [userId]);
+    });
   }
-  const changed = run.counts.added + run.counts.updated > 0;
-  await transact(async (tx) => {
-    if (changed) await followUp(tx, userId, FILE_FORMATS[format]);
-    else await tx.db.deleteFrom('fileImport').where('id', '=', id).execute();
-    announce(tx, 'me/file-imports', [userId]);
-  });
-  return changed ? id : null;
+  return changed > 0 ? id : null;
 }
 
 export async function importFile(

@@ -76,6 +76,7 @@ async function save(tx: Tx, records: RecordWriter, request: ImportRequest): Prom
     const digest = digestOf(change.value);
     // A repeat must not undo her correcting a count downwards.
     if (key?.digest === digest || !(await isNewCount(db, change, current))) return 'ignored';
+    records.requireRoom();
     const [row] = await records.put([change]);
     await saveKeys(db, [{ ...sender, externalId, digest, recordId: id, seq: row?.seq ?? 0, displaced: 0 }]);
     return current ? 'updated' : 'added';

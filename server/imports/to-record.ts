@@ -21,17 +21,20 @@ function momentOf(iso: string, { timeZone }: Profile): { date: string; ms: numbe
 function workoutOf(entry: WorkoutEntry, { profile, exercises }: Reader): object {
   const { date, ms } = momentOf(entry.start, profile);
   const exerciseNamed = (name: string): Named => exercises.get(name) ?? refuse('invalid', 'exercise');
-  const { distanceM, caloriesKcal } = entry;
   return {
     date,
     startedAt: new Date(ms).toISOString(),
     endedAt: new Date(ms + entry.seconds * 1000).toISOString(),
-    title: facts(entry.title, distanceM !== undefined && formatDistance(distanceM, unitsOf(profile))),
-    caloriesKcal,
-    sets: entry.sets.map(({ exercise, ...set }) => {
+    title: facts(
+      entry.title,
+      entry.distanceM !== undefined && formatDistance(entry.distanceM, unitsOf(profile)),
+    ),
+    caloriesKcal: entry.caloriesKcal,
+    sets: entry.sets.map(({ exercise, type, weightKg, reps, durationSec, distanceM }) => {
       const { id, kind } = exerciseNamed(exercise);
       // Files put 0 in the weight column of a plank or a push-up.
-      return { ...set, exerciseId: id, weightKg: set.weightKg || (usesLoad(kind) ? set.weightKg : null) };
+      const load = weightKg || (usesLoad(kind) ? weightKg : null);
+      return { exerciseId: id, type, weightKg: load, reps, durationSec, distanceM };
     }),
     notes: entry.notes.map(({ exercise, text }) => ({ exerciseId: exerciseNamed(exercise).id, text })),
   };

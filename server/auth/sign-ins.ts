@@ -4,6 +4,7 @@ import type { DeviceProvider } from '@/domain/imports/providers';
 import type { Role, Tokens } from '@/domain/people/account';
 import { refuse } from '@/domain/problem';
 import { compiledFirst } from '../db/compiled';
+import { inBatches } from '../db/batches';
 import { unlink } from '../devices/links';
 import type { Services, Tx } from '../services';
 import { hashOf, newSecret } from './secrets';
@@ -66,6 +67,14 @@ const findToken = compiledFirst((db, kind: 'access' | 'refresh', hash: string, n
 
 export function authenticate({ db, now }: Services, accessToken: string): Promise<Caller | undefined> {
   return findToken(db, 'access', hashOf(accessToken), now());
+}
+
+export async function endedAmong({ db }: Services, signInIds: readonly string[]): Promise<Set<string>> {
+  const ended = new Set(signInIds);
+  for (const batch of inBatches(signInIds))
+    for (const { id } of await db.selectFrom('signIn').select('id').where('id', 'in', batch).execute())
+      ended.delete(id);
+  return ended;
 }
 
 /** A refresh token lasts until one of its successors is used, so a lost reply signs nobody out. */

@@ -1,9 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { SOCKET_UNAUTHORIZED } from '@/domain/sync';
 import { onPostgres } from '@/test/database';
 import { SAMPLES } from '@/test/samples';
 import { startServer } from '@/test/server';
 import { listenAs, openSocket } from '@/test/socket';
+import { HEARTBEAT_MS } from './socket';
 
 test.each([
   ['an unknown token', { type: 'auth', token: 'unknown' }, SOCKET_UNAUTHORIZED],
@@ -13,6 +14,19 @@ test.each([
 ])('a socket that opens with %s is closed', async (_, frame, code) => {
   const socket = await openSocket(await startServer(), frame);
   expect([await socket.closed, socket.frames]).toEqual([code, []]);
+});
+
+test('a sign-in whose end was never announced loses its socket at the next heartbeat', async () => {
+  const intervals = vi.spyOn(globalThis, 'setInterval');
+  onTestFinished(() => intervals.mockRestore());
+  const server = await startServer();
+  const [heartbeat] = intervals.mock.calls.find(([, ms]) => ms === HEARTBEAT_MS);
+  const [ann, bea] = [await server.member(), await server.member()];
+  const [anns, beas] = [await listenAs(server, ann), await listenAs(server, bea)];
+  await server.db.deleteFrom('signIn').where('userId', '=', ann.id).execute();
+  heartbeat();
+  expect(await anns.closed).toBe(SOCKET_UNAUTHORIZED);
+  await beas.receives({ type: 'sync', cursor: (await bea.save('habit', SAMPLES.habit())).seq });
 });
 
 test('a write says "sync now" to its owner and "stale" to her coach, and nothing to anyone else', async () => {

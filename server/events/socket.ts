@@ -4,7 +4,7 @@ import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { clientFrameSchema } from '@/domain/chat/frames';
 import { problemIn } from '@/domain/problem';
 import { SOCKET_UNAUTHORIZED, socketAuthSchema } from '@/domain/sync';
-import { authenticate } from '../auth/sign-ins';
+import { authenticate, endedAmong } from '../auth/sign-ins';
 import { answerFrame, type Speaker } from '../chat/frames';
 import { toApiError } from '../http/errors';
 import type { Services } from '../services';
@@ -13,7 +13,7 @@ import { readFrame, send, takeInOrder } from './frames';
 const MAX_FRAME_BYTES = 64 * 1024;
 export const MAX_SOCKETS_EACH = 50;
 const AUTH_DEADLINE_MS = 10_000;
-const HEARTBEAT_MS = 30_000;
+export const HEARTBEAT_MS = 30_000;
 const POLICY_VIOLATION = 1008;
 const INTERNAL_ERROR = 1011;
 const SERVICE_RESTART = 1012;
@@ -97,6 +97,13 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
     );
   }
 
+  const everyListener = (): [WebSocket, Listener][] => [...listeners.values()].flatMap((own) => [...own]);
+
+  function dismissEnded(signInIds: Set<string>): void {
+    for (const [socket, { signInId }] of everyListener())
+      if (signInIds.has(signInId)) dismiss(socket, SOCKET_UNAUTHORIZED);
+  }
+
   server.on('upgrade', (request, stream, head) => sockets.handleUpgrade(request, stream, head, welcome));
 
   services.events.subscribe((event) => {
@@ -105,10 +112,7 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
       for (const own of audience)
         own?.forEach(({ socketId }, socket) => socketId !== event.exceptSocket && send(socket, event.frame));
     } else if (event.type === 'revoked') {
-      for (const own of listeners.values()) {
-        for (const [socket, { signInId }] of own)
-          if (signInId === event.signInId) dismiss(socket, SOCKET_UNAUTHORIZED);
-      }
+      dismissEnded(new Set([event.signInId]));
     } else if (event.type === 'missed') {
       // Connecting again checks her token afresh, and makes the app catch up.
       for (const socket of sockets.clients) dismiss(socket, SERVICE_RESTART);
@@ -121,6 +125,9 @@ export function serveSocket(server: Server, services: Services): () => Promise<v
       else socket.ping();
       awaitingPong.add(socket);
     }
+    // The server that ended a sign-in may have died before it could say so.
+    const signInIds = everyListener().map(([, { signInId }]) => signInId);
+    endedAmong(services, signInIds).then(dismissEnded, services.reportError);
   }, HEARTBEAT_MS);
 
   return async () => {

@@ -175,6 +175,7 @@ export const review = {
   weighInCount_one: '1 weigh-in',
   weighInCount_other: '{{count}} weigh-ins',
   trendTo: 'to {{weight}}',
+  trendAt: 'at {{weight}}',
   noTrend: 'Needs a weigh-in',
   noTrendYet: 'Nothing earlier to compare',
   ofPlanned: '{{done}} of {{planned}} in the plan',

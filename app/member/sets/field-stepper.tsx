@@ -37,9 +37,9 @@ export function FieldStepper({ field, value, onChange }: Props): ReactNode {
     />
   );
   return (
-    <Row grow gap="none">
+    <Row grow gap="none" justify="center">
       {button(-1)}
-      <Column grow gap="none">
+      <Column grow gap="none" style={{ maxWidth: 112 }}>
         <Text bold center tabular>
           {value === null ? t('common.none') : show(value)}
         </Text>

@@ -79,6 +79,8 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
   const weight = (kg: number): string => formatWeight(kg, units);
   const goTo = (days: number) => () => navigation.setParams({ week: addDays(weekStart, days) } as never);
 
+  const change = trend && formatChange(trend.changeKg, weight);
+  const isSteady = change === t('history.same');
   return (
     <Screen title={t('review.title')} subtitle={memberName}>
       <Stepper
@@ -98,10 +100,10 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
       <StatTiles>
         <StatTile
           label={t('body.trend')}
-          value={trend ? formatChange(trend.changeKg, weight) : t('common.none')}
+          value={isSteady ? t('goals.steady') : (change ?? t('common.none'))}
           detail={
             trend
-              ? t('review.trendTo', { weight: weight(trend.kg) })
+              ? t(isSteady ? 'review.trendAt' : 'review.trendTo', { weight: weight(trend.kg) })
               : t(weighIns > 0 ? 'review.noTrendYet' : 'review.noTrend')
           }
         />

@@ -23,9 +23,10 @@ export const habitStreak = reader(['habitLog', 'today'], ({ habitLog, today }) =
   };
 });
 
-export const stepsInDay = reader(['stepCount'], ({ stepCount }) => ({
-  steps: dailySteps(stepCount).map(({ value, count }) => ({ value, log: count })),
-}));
+export const stepsInDay = reader(['stepCount', 'today'], ({ stepCount, today }) => {
+  const steps = dailySteps(stepCount).map(({ value, count }) => ({ value, log: count }));
+  return { steps, now: steps.findLast(({ log }) => log.date === today)?.value ?? 0 };
+});
 
 export const stepsTotal = reader(['stepCount'], ({ stepCount }) =>
   tally(

@@ -104,6 +104,12 @@ describe('training', () => {
   });
 });
 
+test('the way to a day’s steps badge starts again each morning', () => {
+  const stepCount = [{ id: 'one', date: day(0), source: 'manual', steps: 4800 }];
+  const progressOn = (index) => standingOf('steps-day-5000', { stepCount }, { today: day(index) }).progress;
+  expect([0, 1].map(progressOn)).toEqual([4800, 0]);
+});
+
 test('steps from two sources are never summed, and her own count wins', () => {
   const count = (index, source, steps) => ({ id: `${index}${source}`, date: day(index), source, steps });
   const stepCount = [count(0, 'watch', 4000), count(0, 'healthPlatform', 4500), count(1, 'watch', 9000)];

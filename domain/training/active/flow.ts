@@ -95,14 +95,18 @@ export function startCountdown(
     : workout;
 }
 
+// Stopped any sooner, it was a false start or a double tap.
+const SHORTEST_HOLD_SEC = 3;
+
 /** Ends the timer. A timed set is logged as of its end, or for as long as she held it if she stopped early. */
 export function endTimer(workout: ActiveWorkout, now: number): ActiveWorkout {
   const { timer } = workout;
   const planned = timer?.place && workout.exercises[timer.place.exercise]?.sets[timer.place.set]?.durationSec;
   if (!timer?.place || !planned) return { ...workout, timer: null };
   const { place } = timer;
-  const durationSec = Math.round(planned * (1 - secondsLeft(timer, now) / timer.totalSec));
-  if (durationSec < 1) return { ...workout, timer: null };
+  const left = secondsLeft(timer, now);
+  const durationSec = Math.round(planned * (1 - left / timer.totalSec));
+  if (left > 0 && durationSec < SHORTEST_HOLD_SEC) return { ...workout, timer: null };
   return tickSet(
     changeExercise(workout, place.exercise, (entry) => changeSet(entry, place.set, { durationSec })),
     place,

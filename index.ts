@@ -1,3 +1,4 @@
+import './services/no-eval';
 import { registerRootComponent } from 'expo';
 import { App } from './app/app';
 

@@ -26,9 +26,7 @@ export function urlOf({ screen, params = {}, ofMember }) {
 
 /** Goes there as the browser's Back button would, which is much quicker than loading the app again. */
 export async function visit(page, stop) {
-  await page.evaluate(async (url) => {
-    // Inside the call itself the content security policy is lifted, and zod would decide that it may use eval.
-    await new Promise((done) => setTimeout(done));
+  await page.evaluate((url) => {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, urlOf(stop));

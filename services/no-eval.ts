@@ -1,0 +1,2 @@
+// Only a browser forbids eval.
+export {};

@@ -40,7 +40,7 @@ export function StatTile({ label, value, detail, edge = 'accent', icon, onPress 
       </Row>
       <Text
         bold
-        variant={value.length > 9 ? 'body' : 'figure'}
+        variant={value.length > 12 ? 'small' : value.length > 9 ? 'body' : 'figure'}
         style={{ lineHeight: typeScale.figure.lineHeight, letterSpacing: -0.4 }}
       >
         {value}

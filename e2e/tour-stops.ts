@@ -70,6 +70,7 @@ export const TOURS = {
     at('Class', { classId: ids.classId }),
     at('More'),
     at('Settings'),
+    at('Reminders'),
   ],
 
   admin: (ids) => [

@@ -30,10 +30,18 @@ test('a workout, a weigh-in and a badge need only the keyboard', async ({ server
   const page = await open(member);
   const dialog = page.getByRole('dialog');
 
+  await page.evaluate(() => {
+    const { start } = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function () {
+      document.body.dataset.chimed = 'yes';
+      start.call(this);
+    };
+  });
   await choose(button(page, 'Start'));
   await enterOn(button(page, 'Log 8 kg × 10'));
   await enterOn(button(page, 'Start 1 s'));
   await enterOn(button(page, 'Finish workout'));
+  await expect(page.locator('body')).toHaveAttribute('data-chimed');
   await choose(button(page, 'Skip this'));
   await expect(button(dialog, 'Close')).toBeFocused();
   await page.keyboard.press('Escape');
@@ -49,7 +57,9 @@ test('a workout, a weigh-in and a badge need only the keyboard', async ({ server
   await page.keyboard.press('Enter');
   await expect(button(page, /^Weight goal/)).toContainText('10%');
 
-  await choose(tab(page, 'Badges'));
+  await choose(tab(page, 'Goals'));
+  await page.keyboard.press('ArrowLeft');
+  await enterOn(tab(page, 'Badges'));
   const medal = button(page, /^First workout, earned/);
   await choose(medal);
   await expect(text(page, 'What earned it')).toBeVisible();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/logo';
+import { arrowKeys } from '@/components/ui/arrow-keys';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -57,7 +58,7 @@ export function TabBar(props: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Row gap="none" role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
+    <Row {...arrowKeys} gap="none" role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
       <TabButtons {...props} />
     </Row>
   );
@@ -80,7 +81,7 @@ export function SideBar({ onOpenSettings, ...props }: Props & { onOpenSettings()
           {t('common.appName')}
         </Text>
       </Row>
-      <Column grow gap="xs" role="tablist">
+      <Column {...arrowKeys} grow gap="xs" role="tablist">
         <TabButtons {...props} inSideBar />
       </Column>
       <Touchable label={t('account.settingsOf', { name })} onPress={onOpenSettings} style={styles.sideItem}>

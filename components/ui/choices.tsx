@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
+import { arrowKeys } from './arrow-keys';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './stack';
@@ -43,6 +44,7 @@ function Group<Value>({
   return (
     <Field {...field}>
       <Layout
+        {...arrowKeys}
         gap="sm"
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={field.label}

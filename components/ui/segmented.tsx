@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
+import { arrowKeys } from './arrow-keys';
 import type { Option } from './choices';
 import { Row } from './stack';
 import { Text } from './text';
@@ -18,7 +19,15 @@ interface Props<Value> {
 export function Segmented<Value>({ label, options, value, onChange, quiet }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <Row wrap gap="none" align="stretch" role="tablist" aria-label={label} style={styles.track}>
+    <Row
+      {...arrowKeys}
+      wrap
+      gap="none"
+      align="stretch"
+      role="tablist"
+      aria-label={label}
+      style={styles.track}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (

@@ -9,7 +9,7 @@ import { useAccount } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { endTimer, extendRest, secondsLeft } from '@/domain/training/active/flow';
 import type { Timer } from '@/domain/training/active/workout';
-import { haptics } from '@/services/haptics';
+import { ring } from './ring';
 import { useChangeWorkout } from './use-change-workout';
 
 const STEP_SEC = 15;
@@ -93,7 +93,7 @@ export function CountdownBar({ timer, perSide }: { timer: Timer; perSide: boolea
   const [pastHalf, setPastHalf] = useState(false);
   const switched = perSide && pastHalf;
   useEffect(() => {
-    if (switched) haptics.success();
+    if (switched) ring();
   }, [switched]);
   return (
     <Row role="timer" aria-label={t('fields.durationSec')}>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAccount, useAccountState } from '@/context/account';
 import { endTimer } from '@/domain/training/active/flow';
-import { haptics } from '@/services/haptics';
 import { notifier } from '@/services/notifier';
+import { ring } from './ring';
 import { useChangeWorkout } from './use-change-workout';
 
 const ALERT_ID = 'workout-timer';
@@ -33,7 +33,7 @@ export function useTimerAlert(): void {
     function wait(): void {
       clearTimeout(timeout);
       if (left() > 0) return void (timeout = setTimeout(wait, left()));
-      if (left() > -ON_TIME_MS) haptics.success();
+      if (left() > -ON_TIME_MS) ring();
       change((workout, now) => (workout.timer?.endsAt === endsAt ? endTimer(workout, now) : workout));
     }
     // Timeouts stand still while a phone is locked.

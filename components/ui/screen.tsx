@@ -59,11 +59,11 @@ export function Screen(props: Props): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={[styles.page, frame]}>
       {props.onBack && <SystemBack onPress={props.onBack} />}
       {(title || onBack) && !hero ? (
-        <Row gap="sm" style={[column, styles.header]}>
+        <Row wrap={hasLargeText()} gap="sm" style={[column, styles.header]}>
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} style={styles.back} />
           )}
-          <Column grow gap="none">
+          <Column grow gap="none" style={hasLargeText() && styles.wholeWords}>
             {title ? (
               <Text variant={onBack ? 'figure' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
                 {title}
@@ -108,6 +108,8 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   header: { minHeight: 68, paddingVertical: space.sm },
+  // Sends the buttons to a second line, rather than break the title.
+  wholeWords: { minWidth: 180 },
   back: { marginLeft: -space.sm },
   pinned: { paddingBottom: space.md },
   scrolled: { flexGrow: 1 },

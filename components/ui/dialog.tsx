@@ -6,7 +6,7 @@ import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
 import { Backdrop } from './backdrop';
 import { IconButton } from './button';
-import { useReturnFocus } from './focus';
+import { scrollableByKeys, useReturnFocus } from './focus';
 import { useCountAsOpen } from './open-dialogs';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -59,7 +59,11 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
               {children}
             </Column>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollableByKeys}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

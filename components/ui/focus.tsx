@@ -1,5 +1,5 @@
-import type { ReactNode, RefObject } from 'react';
-import type { View } from 'react-native';
+import type { ReactNode, Ref, RefObject } from 'react';
+import type { ScrollView, View } from 'react-native';
 
 // A phone's system looks after the focus. The web twin says what each of these does.
 
@@ -10,3 +10,5 @@ export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
 export const useReturnFocus: () => void = () => undefined;
 
 export const useCatchFocus: (target: RefObject<View | null>, when?: unknown) => void = () => undefined;
+
+export const scrollableByKeys: Ref<ScrollView> | undefined = undefined;

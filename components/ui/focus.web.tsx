@@ -49,3 +49,16 @@ export function useReturnFocus(): void {
 export function useCatchFocus(target: RefObject<View | null>, when?: unknown): void {
   useEffect(() => rescueFocus(target.current), [target, when]);
 }
+
+const CONTROLS = '[tabindex="0"], input, textarea';
+
+/** A ScrollView's ref. Safari's keys scroll only around the focus, so one with nothing to focus takes it itself. */
+export function scrollableByKeys(node: unknown): void {
+  if (!(node instanceof HTMLElement)) return;
+  const update = (): void => {
+    if (!node.querySelector(CONTROLS) && node.scrollHeight > node.clientHeight) node.tabIndex = 0;
+    else node.removeAttribute('tabindex');
+  };
+  new MutationObserver(update).observe(node, { childList: true, subtree: true });
+  new ResizeObserver(update).observe(node);
+}

@@ -6,6 +6,7 @@ import { layout, space } from '@/constants/theme';
 import { ScreenChrome } from '@/context/screen-chrome';
 import { themedStyles } from '@/context/theme';
 import { IconButton } from './button';
+import { scrollableByKeys } from './focus';
 import { Column, Row } from './stack';
 import { SystemBack } from './system-back';
 import { Hint, Text } from './text';
@@ -78,6 +79,7 @@ export function Screen(props: Props): ReactNode {
       {scrolls ? (
         <ScrollView
           key={props.scrollKey}
+          ref={scrollableByKeys}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}
         >

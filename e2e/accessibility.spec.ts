@@ -16,13 +16,15 @@ async function violationsOn(page, rules) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
-/** The themes differ only in colour, so the second is checked only for contrast. */
+/** Every rule in the theme on show. The other theme differs only in colour, so it is checked only for contrast. */
 async function audit(page, where) {
-  for (const [colorScheme, rules] of [['dark'], ['light', ['color-contrast']]]) {
-    await page.emulateMedia({ colorScheme });
-    await settle(page);
-    expect.soft(await violationsOn(page, rules), `${where}, ${colorScheme}`).toEqual([]);
-  }
+  await settle(page);
+  expect.soft(await violationsOn(page), where).toEqual([]);
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const colorScheme = isDark ? 'light' : 'dark';
+  await page.emulateMedia({ colorScheme });
+  await settle(page);
+  expect.soft(await violationsOn(page, ['color-contrast']), `${where}, ${colorScheme}`).toEqual([]);
 }
 
 /** A visitor has no Settings, so the choice is put straight into the device's store. */

@@ -51,7 +51,7 @@ export const TOURS = {
     at('OwnExercises'),
     at('Room', { roomId: ids.roomId }),
     at('Today', {}, 'Start'),
-    at('Player'),
+    at('Player', {}, /^Set 1 options/),
   ],
 
   coach: (ids) => [

@@ -35,7 +35,7 @@ export async function visit(page, stop) {
 
 export async function settle(page) {
   await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.locator('[role=progressbar][aria-label=Loading]:visible')).toHaveCount(0);
 }
 
 /** By the part of her address before the @. */
@@ -55,7 +55,7 @@ export async function demoIds(server) {
   return {
     memberId: margaret.id,
     coachId: coach.id,
-    goalId: last('goal').id,
+    goalId: rows.find(({ type, value }) => type === 'goal' && value.type === 'weight').id,
     planId: last('plan').id,
     workoutId: last('planWorkout').id,
     logId: last('workoutComment').value.workoutLogId,

@@ -15,7 +15,7 @@ export const PATHS = Object.fromEntries(
 );
 
 /** A coach opens a member's screens under `members/:memberId/`. What the path does not name goes in the query. */
-export function urlOf({ screen, params = {}, ofMember }) {
+function urlOf({ screen, params = {}, ofMember }) {
   const query = new URLSearchParams(params);
   const path = PATHS[screen].replace(/:(\w+)/g, (_, name) => {
     query.delete(name);

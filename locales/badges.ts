@@ -13,7 +13,7 @@ function formatHours(minutes: number): string {
 }
 
 /** What is needed rounds up and what is done rounds down, so that a locked badge never looks complete. */
-export function formatMeasure(measure: Measure, value: number, units: Units, rounding: Rounding): string {
+function formatMeasure(measure: Measure, value: number, units: Units, rounding: Rounding): string {
   switch (measure) {
     case 'liftedKg':
       return withUnit(formatCount(round(fromMetric(value, units.load), 0, rounding)), units.load);

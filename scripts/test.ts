@@ -7,6 +7,7 @@ const build: Check = { name: 'build', command: '--import tsx scripts/build.ts' }
 const types: Check = { name: 'tsc', command: 'node_modules/typescript/bin/tsc --noEmit' };
 const lint: Check = { name: 'eslint', command: 'node_modules/eslint/bin/eslint.js --max-warnings 0 .' };
 const format: Check = { name: 'prettier', command: 'node_modules/prettier/bin/prettier.cjs --check .' };
+const unused: Check = { name: 'knip', command: 'node_modules/knip/bin/knip.js' };
 const vitest: Check = {
   name: 'vitest',
   command: `${VITEST_CLI} run`,
@@ -34,7 +35,9 @@ async function ensureBrowser(): Promise<void> {
 
 async function main(quick: boolean): Promise<void> {
   if (!quick) await ensureBrowser();
-  const outcomes = await runSideBySide(quick ? [vitest, types] : [build, vitest, lint, jest, types, format]);
+  const outcomes = await runSideBySide(
+    quick ? [vitest, types] : [build, vitest, lint, jest, types, format, unused],
+  );
   // Browsers get the cores to themselves, and need the build.
   if (!quick && outcomes[0]?.passed) outcomes.push(await runCheck(playwright, { live: true }));
   console.log(`\n${outcomes.map(({ report }) => report).join('\n')}`);

@@ -42,7 +42,7 @@ export interface AccountState extends Omit<Saved, 'rows'> {
 }
 
 /** Keeps the newer copy of each row. Types that gain nothing keep their identity, so their selectors stay cached. */
-export function withRows(held: Rows, incoming: readonly Row[]): Rows {
+function withRows(held: Rows, incoming: readonly Row[]): Rows {
   const rows = { ...held };
   for (const row of incoming) {
     if (!(row.type in rows) || (rows[row.type][row.id]?.seq ?? -1) >= row.seq) continue;

@@ -14,7 +14,7 @@ function limbs({ legs, arms }: Skeleton, index: 0 | 1, ink: Stroke['ink']): { le
   };
 }
 
-export function strokesAt(move: Move, position: number): Stroke[] {
+function strokesAt(move: Move, position: number): Stroke[] {
   const { front = false, scene = [] } = move;
   const skeleton = skeletonOf(move.poseAt(position), front);
   const { hip, shoulder, head } = skeleton;

@@ -3,7 +3,7 @@ import { refuse } from '../problem';
 import { badgeSchema, type Badge, type BadgeDetails } from './badge';
 import { checkRule, compareRules } from './rule';
 
-export const MAX_BADGES = 500;
+const MAX_BADGES = 500;
 
 export const managedBadgeSchema = badgeSchema.extend({ holders: z.number() });
 export type ManagedBadge = z.output<typeof managedBadgeSchema>;

@@ -9,7 +9,7 @@ export const GIRTHS = ['waist', 'hips', 'chest', 'arm'] as const;
 export const MEASUREMENT_KINDS = ['weight', ...GIRTHS] as const;
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   date: isoDate,
   kind: z.enum(MEASUREMENT_KINDS),
   valueMetric: z.number().describe('25–350 kg for a weight, and 20–250 cm for a girth.'),

@@ -24,7 +24,7 @@ export interface Forecast {
 }
 
 /** Undefined when even the slow end would not get there within two years. */
-export function forecastOf(fit: Fit, start: number, targetKg: number, today: IsoDate): Forecast | undefined {
+function forecastOf(fit: Fit, start: number, targetKg: number, today: IsoDate): Forecast | undefined {
   const direction = Math.sign(targetKg - start);
   const pace = fit.kgAWeek * direction;
   const margin = Math.max(LEAST_MARGIN * Math.abs(pace), 2 * fit.error);

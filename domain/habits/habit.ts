@@ -28,7 +28,7 @@ export const habit = defineRecord<Habit, Habit, { habit: readonly WithId<Habit>[
   },
 });
 
-export const habitLogSchema = z.object({
+const habitLogSchema = z.object({
   habitId: id,
   date: isoDate,
   count: whole(0, MAX_DAILY_COUNT),

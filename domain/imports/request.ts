@@ -3,7 +3,6 @@ import { text } from '../fields';
 import { PROVIDERS } from './providers';
 
 export const IMPORTED_TYPES = ['workoutLog', 'measurement', 'mealEntry', 'stepCount', 'habitLog'] as const;
-export type ImportedType = (typeof IMPORTED_TYPES)[number];
 
 export const importRequestSchema = z.object({
   provider: z.enum(PROVIDERS),

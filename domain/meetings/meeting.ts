@@ -7,7 +7,7 @@ import { refuse } from '../problem';
 // What a one-to-one session and a class have in common.
 
 export const JOIN_OPENS_MINUTES = 10;
-export const DURATION_MINUTES = { min: 15, max: 180 };
+const DURATION_MINUTES = { min: 15, max: 180 };
 const FURTHEST_AHEAD_DAYS = 365;
 
 /** In epoch milliseconds. */

@@ -5,7 +5,7 @@ import { expertSchema, joinOpensAt, spanAt, timingSchema, type Span } from './me
 
 export const NO_SHOW_MS = 15 * MINUTE_MS;
 export const NOTICE_HOURS = 24;
-export const MOST_REPEATS = 26;
+const MOST_REPEATS = 26;
 export const MOST_SLOTS_AHEAD = 1000;
 export const MOST_BOOKINGS_AHEAD = 10;
 

@@ -85,7 +85,7 @@ function workOut(basis: TargetBasis, evidence: Evidence, date: IsoDate): Working
   return { weightKg, heightCm, age, restingKcal, activity, maintenanceKcal, aim, raisedTo, kcal };
 }
 
-export const macrosFor = (kcal: number): Record<Macro, number> =>
+const macrosFor = (kcal: number): Record<Macro, number> =>
   fromKeys(MACROS, (macro) => Math.round((kcal * MACRO_SHARES[macro]) / KCAL_A_GRAM[macro]));
 
 /** `present` is today's basis. An earlier day uses the one that was saved for it, or else the oldest. */

@@ -25,7 +25,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 // bcrypt ignores whatever follows, so a longer password would be weaker than it looks.
 const MAX_PASSWORD_BYTES = 72;
 
-export const email = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
+const email = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
 
 const tooLong = failsWith('passwordTooLong', { max: MAX_PASSWORD_BYTES });
 const typedPassword = z

@@ -6,7 +6,7 @@ import { isQuietAt, workoutTimeOf, type ReminderKind, type ReminderPref } from '
 
 export const LEAD_MINUTES = 30;
 /** iOS keeps 64 pending notifications. The rest are left for the workout's timer. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 const DAYS_AHEAD = 28;
 
 /** Something to be reminded of. Times are epoch milliseconds. */

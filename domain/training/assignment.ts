@@ -7,14 +7,13 @@ import { intakeSchema, type Intake } from './intake';
 import type { ScheduledPlan } from './schedule';
 import type { PlanOutline } from './template';
 
-export const MAX_ASSIGNED_AT_ONCE = 200;
+const MAX_ASSIGNED_AT_ONCE = 200;
 
 export const planStartSchema = z.object({
   requestId: id.describe('Chosen by the caller, so that a retry makes no second plan.'),
   templateId: id,
   startDate: isoDate,
 });
-export type PlanStart = z.output<typeof planStartSchema>;
 
 export const assignmentSchema = planStartSchema.extend({
   memberIds: z.array(id).min(1).max(MAX_ASSIGNED_AT_ONCE),

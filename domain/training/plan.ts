@@ -8,7 +8,7 @@ export const SECTIONS = ['warmup', 'main', 'cooldown'] as const;
 
 export const durationSec = whole(1, 86_400);
 export const distanceM = amount({ min: 1, max: 500_000 });
-export const dayIndex = whole(0, MAX_WEEKS * 7 - 1);
+const dayIndex = whole(0, MAX_WEEKS * 7 - 1);
 
 export const planItemSchema = z.object({
   exerciseId: id,

@@ -37,7 +37,7 @@ export interface PlanCalendar {
 }
 
 /** Maps a plan's days to dates. A pause shifts whatever is left by its own length. */
-export function planCalendar(plan: Plan, pauses: readonly PlanPause[]): PlanCalendar {
+function planCalendar(plan: Plan, pauses: readonly PlanPause[]): PlanCalendar {
   const start = dayNumber(plan.startDate);
   const gaps = gapsOf(plan, pauses);
   const daysRunBy = (date: IsoDate): number => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, isoDate, optionalText, text } from '../fields';
 import { defineRecord } from '../records/definition';
 
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 
 /** An empty body removes the comment. */
 export const commentInputSchema = z.object({ body: optionalText(MAX_COMMENT_LENGTH) });

@@ -22,7 +22,7 @@ export interface TypedAmount {
   small: string;
 }
 
-export const BLANK_AMOUNT: TypedAmount = { large: '', small: '' };
+const BLANK_AMOUNT: TypedAmount = { large: '', small: '' };
 
 /** Units that are typed in two boxes. */
 export const TWO_PART_UNITS: Partial<

@@ -43,7 +43,7 @@ export async function requireInside(db: Db, reader: Reader, communityId: string)
 }
 
 /** The posts that she may see: her own, and those on show in her communities. A moderator sees them all. */
-export const visiblePosts = (db: Db, reader: Reader) =>
+const visiblePosts = (db: Db, reader: Reader) =>
   db
     .selectFrom('post')
     .where((eb) =>

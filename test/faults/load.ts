@@ -19,7 +19,7 @@ export const inviteCoach = async (env) =>
   linkIn(await runCli(env, 'invite', 'coach', 'cora@example.test')).token;
 
 /** Over a socket of its own. Resolves on the ack. */
-export async function sendMessage({ url }, { accessToken: token }, clientId) {
+async function sendMessage({ url }, { accessToken: token }, clientId) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
   await new Promise((resolve, reject) => {
     socket.on('error', reject).on('close', () => reject(new Error('The socket closed.')));

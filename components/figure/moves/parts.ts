@@ -27,7 +27,7 @@ export const inLine = (ankle: Point, lean: number, foot = 0): Omit<Pose, 'arms'>
 
 /** Key poses for one side and then the other. `sides` turns one into how far each has moved. */
 export const EACH_SIDE = [[0], [1], [0], [-1]];
-export const sides = (turn: number): [near: number, far: number] => [Math.max(0, turn), Math.max(0, -turn)];
+const sides = (turn: number): [near: number, far: number] => [Math.max(0, turn), Math.max(0, -turn)];
 export const bothSides = (turn: number, limb: (amount: number) => Limb): [Limb, Limb] => [
   limb(sides(turn)[0]),
   limb(sides(turn)[1]),

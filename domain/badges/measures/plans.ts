@@ -3,7 +3,7 @@ import type { Stored } from '../../records/history';
 import { reader, tally, type Facts, type Reader } from './course';
 import { workoutsOf } from './training';
 
-export const SHARE_TO_FINISH = 0.75;
+const SHARE_TO_FINISH = 0.75;
 
 const READS = ['plan', 'planWorkout', 'workoutLog'] as const;
 

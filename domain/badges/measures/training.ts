@@ -7,10 +7,10 @@ import { countsAsWorkout, oldestFirst, workoutMinutes } from '../../training/wor
 import { reader, tally, type Reader } from './course';
 import { nthOfEachWeek, weekNumber } from './weeks';
 
-export const WORKOUTS_IN_ACTIVE_WEEK = 2;
-export const BREAK_DAYS = 14;
+const WORKOUTS_IN_ACTIVE_WEEK = 2;
+const BREAK_DAYS = 14;
 // Past this, it is more often a timer left running.
-export const MOST_MINUTES_COUNTED = 6 * 60;
+const MOST_MINUTES_COUNTED = 6 * 60;
 
 /** Those that count, oldest first. Most measures start here, so one list is sorted once. */
 export const workoutsOf = remembered(

@@ -115,7 +115,7 @@ export function endTimer(workout: ActiveWorkout, now: number): ActiveWorkout {
 }
 
 /** Puts the exercises in a new order, keeping the same one in view. A countdown names its set by position, so it stops. */
-export function rearrange(workout: ActiveWorkout, exercises: ActiveExercise[]): ActiveWorkout {
+function rearrange(workout: ActiveWorkout, exercises: ActiveExercise[]): ActiveWorkout {
   const focus = exercises.findIndex(({ key }) => key === workout.exercises[workout.focus]?.key);
   const timer = workout.timer?.place ? null : workout.timer;
   return {

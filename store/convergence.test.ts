@@ -55,6 +55,10 @@ function createReferee(server) {
 async function play(server, skewsMs, script) {
   const ann = await server.member();
   const habitId = (await ann.save('habit', SAMPLES.habit())).id;
+  // A first meal makes the server write her target's basis, which the referee would not expect.
+  const first = await ann.save('mealEntry', SAMPLES.mealEntry());
+  await server.settle();
+  await ann.sync([{ type: 'mealEntry', id: first.id, value: null }]);
   const { cursor: cursorAtStart } = await ann.sync();
   const referee = createReferee(server);
   const network = referee.watching(NETWORKS.up);

@@ -24,6 +24,8 @@ export function openSqlite(file: string): Db {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Deleted health data is overwritten, and not left in the file's free space.
+  sqlite.pragma('secure_delete = ON');
   // A savepoint's journal would otherwise spill into a file, and a busy page be copied out every few commits.
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('wal_autocheckpoint = 4000');

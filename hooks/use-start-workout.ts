@@ -5,7 +5,7 @@ import { useToast } from '@/context/toast';
 import { countSets, startWorkout } from '@/domain/training/active/workout';
 import type { PlanItem } from '@/domain/training/plan';
 import { newId } from '@/services/ids';
-import { useRun } from './use-action';
+import { useAction } from './use-action';
 import { useProfile } from './use-history';
 import { useTrainee } from './use-trainee';
 
@@ -17,11 +17,11 @@ interface Workout {
 }
 
 /** Opens the player. A workout that already has sets in it is never replaced: she is taken back to it. */
-export function useStartWorkout(): (workout: Workout) => void {
+export function useStartWorkout(): { start(workout: Workout): void; busy: boolean } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const run = useRun();
+  const { run, busy } = useAction();
   const trainee = useTrainee();
   const { store } = useAccount();
   const { timeZone } = useProfile();
@@ -49,5 +49,5 @@ export function useStartWorkout(): (workout: Workout) => void {
     navigation.navigate('Player', undefined, { pop: true });
   }
 
-  return (workout) => run(() => start(workout));
+  return { start: (workout) => run(() => start(workout)), busy };
 }

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { fromKeys } from '@/domain/collections';
+import { byId, fromKeys, remembered } from '@/domain/collections';
 import type { History, RecordType, Stored } from '@/domain/records/history';
 import { RECORD_TYPES } from '@/domain/records/registry';
 import type { Row } from '@/domain/sync';
@@ -7,15 +7,14 @@ import type { AccountState, QueuedWrite } from './state';
 
 type Version = Omit<Row, 'seq'>;
 
-const storedCache = new WeakMap<Version, Stored<RecordType>>();
-
 /** The same row always gives the same object, so that lists redraw only what changed. */
-function toStored(version: Version): Stored<RecordType>[] {
-  if (!version.value) return [];
-  const stored = storedCache.get(version) ?? { ...version.value, id: version.id };
-  storedCache.set(version, stored);
-  return [stored];
-}
+const toStored = remembered(
+  (version: Version) => ({ ...version.value, id: version.id }) as Stored<RecordType>,
+  new WeakMap(),
+);
+
+// Listing years of rows is slow, and an edit need not wait for it.
+const listed = remembered((rows: Record<string, Row>) => Object.values(rows), new WeakMap());
 
 const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
@@ -34,9 +33,10 @@ function recordsSelector(
   return createSelector(
     [({ rows }: Pick<AccountState, 'rows' | 'outbox'>) => rows[type], ({ outbox }) => pendingOfType(outbox)],
     (rows, pending) => {
-      const versions: Record<string, Version> = { ...rows };
-      for (const write of pending) versions[write.id] = write;
-      return Object.values(versions).flatMap(toStored);
+      const edits = byId(pending);
+      const versions: Version[] = listed(rows).map((row) => edits.get(row.id) ?? row);
+      for (const edit of edits.values()) if (!rows[edit.id]) versions.push(edit);
+      return versions.filter(({ value }) => value).map(toStored);
     },
     // The server's confirmation of a write changes nothing on screen, so nothing is worked out again for it.
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameValues } },

@@ -86,6 +86,7 @@ const Navigator = createRoleNavigator({
     </>
   ),
   listener: <ReminderTaps />,
+  preparesTabs: true,
 });
 
 // On its own, so that a timer's changes do not redraw the navigator.

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { SyncStatus } from '@/components/sync/sync-status';
 import { UpdateBar } from '@/components/sync/update-bar';
@@ -12,6 +13,7 @@ import { PasswordScreen } from '../account/password-screen';
 import { SettingsScreen } from '../account/settings-screen';
 import { UnsavedScreen } from '../account/unsaved-screen';
 import { AppStack } from './app-stack';
+import { PreparedTab } from './prepared-tab';
 import type { Entry, ScreenTable, Tab } from './route-table';
 import { SideBar, TabBar } from './tab-bars';
 
@@ -30,10 +32,19 @@ interface Role {
   bar?: ReactNode;
   /** Mounted once inside the navigator, for whatever opens screens from outside it. */
   listener?: ReactNode;
+  /** Draws the other tabs ahead, in a browser. A phone freezes a tab that is out of sight. */
+  preparesTabs?: boolean;
 }
 
 /** Tabs on a phone and a side bar on a wide screen, with the role's other screens stacked over them. */
-export function createRoleNavigator({ tabs: table, screens, bar, listener }: Role): ComponentType {
+export function createRoleNavigator({
+  tabs: table,
+  screens,
+  bar,
+  listener,
+  preparesTabs,
+}: Role): ComponentType {
+  const lazy = !preparesTabs || Platform.OS !== 'web';
   const tabs = Object.entries(table).map(([name, tab]) => ({ ...tab, name }) as Tab);
   const status = (
     <>
@@ -49,11 +60,13 @@ export function createRoleNavigator({ tabs: table, screens, bar, listener }: Rol
       <ScreenChrome value={{ status, hasTabBar: !isWide }}>
         <TabNavigator.Navigator
           backBehavior="history"
-          screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          screenOptions={{ headerShown: false, freezeOnBlur: true, lazy }}
           screenLayout={({ children }) => (
-            <ScreenFocus>
-              <ErrorBoundary>{children}</ErrorBoundary>
-            </ScreenFocus>
+            <PreparedTab>
+              <ScreenFocus>
+                <ErrorBoundary>{children}</ErrorBoundary>
+              </ScreenFocus>
+            </PreparedTab>
           )}
           tabBar={({ state, navigation }) =>
             !isWide && (

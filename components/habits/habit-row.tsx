@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
@@ -44,30 +44,29 @@ export function HabitRow({ habit, date, showsBest, onPress }: Props): ReactNode 
   const { isOwn } = useSubject();
   const { id: habitId, name, unit, targetPerDay } = habit;
   const logs = useRecords('habitLog').filter((log) => log.habitId === habitId);
-  const { count = 0, target = targetPerDay } = logs.find((log) => log.date === date) ?? {};
+  const { count: saved = 0, target = targetPerDay } = logs.find((log) => log.date === date) ?? {};
+  const [count, showCount] = useOptimistic(saved);
   const isMet = count >= target;
   const streak = currentStreak(logs, today);
   const best = showsBest ? bestStreak(logs) : 0;
 
   function change(next: (latest: number) => number): void {
+    const after = (latest: number): number => clamp(next(latest), { min: 0, max: MAX_DAILY_COUNT });
     haptics.tick();
-    run(() =>
-      store.saveFrom((state) => {
+    run(() => {
+      const saving = store.saveFrom((state) => {
         const latest = selectorOf('habitLog')(state).find(
           (log) => log.habitId === habitId && log.date === date,
         );
-        return [
-          {
-            type: 'habitLog',
-            value: {
-              habitId,
-              date,
-              count: clamp(next(latest?.count ?? 0), { min: 0, max: MAX_DAILY_COUNT }),
-            },
-          },
-        ];
-      }),
-    );
+        return [{ type: 'habitLog', value: { habitId, date, count: after(latest?.count ?? 0) } }];
+      });
+      // The count moves at once, and goes back if the save fails. Streaks and goals follow the save.
+      startTransition(async () => {
+        showCount(after(count));
+        await Promise.allSettled([saving]);
+      });
+      return saving;
+    });
   }
 
   const controls =
@@ -117,13 +116,7 @@ export function HabitRow({ habit, date, showsBest, onPress }: Props): ReactNode 
       ? `${t('common.outOf', { part: count, total: target })} ${unit}`.trim()
       : t(isMet ? 'common.done' : 'habits.notYet');
   return (
-    <ListRow
-      leading={ring}
-      title={name}
-
-      action={isOwn && controls}
-      onPress={onPress}
-    >
+    <ListRow leading={ring} title={name} action={isOwn && controls} onPress={onPress}>
       <Row wrap gap="none" style={{ columnGap: space.sm }}>
         <Hint>{tally}</Hint>
         {streaks ? <Hint color={streak > 0 ? 'accentText' : 'secondary'}>{streaks}</Hint> : null}

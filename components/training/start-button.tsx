@@ -15,7 +15,7 @@ export function StartButton({
   variant?: 'secondary';
 }): ReactNode {
   const { t } = useTranslation();
-  const start = useStartWorkout();
+  const { start, busy } = useStartWorkout();
   const exercises = useExercises();
   const { id: planWorkoutId, title, easier } = scheduled.workout;
   const inProgress = useAccountState(({ drafts }) => drafts.workout?.planWorkoutId === planWorkoutId);
@@ -27,6 +27,7 @@ export function StartButton({
   return (
     <Button
       grow
+      busy={busy}
       variant={variant}
       icon="play"
       title={t(verb)}

@@ -20,7 +20,7 @@ const MOST_TO_REPEAT = 4;
 function Choices({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const start = useStartWorkout();
+  const { start } = useStartWorkout();
   const newestFirst = oldestFirst(
     useRecords('workoutLog').filter(({ sets }) => sets.some(wasDone)),
   ).reverse();

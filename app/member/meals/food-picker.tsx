@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Button, IconButton } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { ListRow } from '@/components/ui/list-row';
@@ -55,17 +56,38 @@ interface Props {
   onClose(): void;
 }
 
-export function FoodPicker({ slot, onPick, onClose }: Props): ReactNode {
+interface ListProps extends Pick<Props, 'slot' | 'onPick'> {
+  list: (typeof LISTS)[number];
+  name: string;
+}
+
+function FoodList({ slot, list, name, onPick }: ListProps): ReactNode {
   const { t } = useTranslation();
-  const [list, setList] = useState<(typeof LISTS)[number]>('recent');
-  const [query, setQuery] = useState('');
-  const name = query.trim();
   const recent = recentFoods(useRecords('mealEntry'), slot);
   const saved = [...new Map(useRecords('savedFood').map((food) => [foodKey(food), food]))]
     .sort(([a], [b]) => compareText(a, b))
     .map(([, food]) => foodIn(food));
   const foods = { recent, saved }[list];
   const found = searchFoods(foods, name).slice(0, MOST_SHOWN);
+  return (
+    <>
+      {found.length === 0 && (
+        <Hint center>{t(foods.length === 0 ? `meals.noFoods.${list}` : 'meals.noMatch')}</Hint>
+      )}
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginHorizontal: -space.lg }}>
+        {found.map((food) => (
+          <FoodRow key={foodKey(food)} food={food} onPress={() => onPick(food)} />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+export function FoodPicker({ slot, onPick, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [list, setList] = useState<ListProps['list']>('recent');
+  const [query, setQuery] = useState('');
+  const name = query.trim();
 
   const enterNew = (
     <Button
@@ -97,14 +119,9 @@ export function FoodPicker({ slot, onPick, onClose }: Props): ReactNode {
         value={list}
         onChange={setList}
       />
-      {found.length === 0 && (
-        <Hint center>{t(foods.length === 0 ? `meals.noFoods.${list}` : 'meals.noMatch')}</Hint>
-      )}
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginHorizontal: -space.lg }}>
-        {found.map((food) => (
-          <FoodRow key={foodKey(food)} food={food} onPress={() => onPick(food)} />
-        ))}
-      </ScrollView>
+      <AfterPaint>
+        <FoodList slot={slot} list={list} name={name} onPick={onPick} />
+      </AfterPaint>
     </Dialog>
   );
 }

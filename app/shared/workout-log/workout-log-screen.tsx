@@ -67,7 +67,7 @@ function OwnActions({ log }: { log: Log }): ReactNode {
   const navigation = useNavigation();
   const toast = useToast();
   const run = useRun();
-  const start = useStartWorkout();
+  const { start } = useStartWorkout();
   const { store } = useAccount();
   const items = itemsOfLog(log);
   const put = (value: Log | null): Promise<void> => store.save({ type: 'workoutLog', id: log.id, value });

@@ -25,6 +25,7 @@ async function save(page: Page, name: string): Promise<void> {
 async function member(page: Page): Promise<void> {
   await press(page, /Margaret/);
   await page.getByText("Today's workout").waitFor();
+  await press(page, 'Dismiss');
   await save(page, 'today');
   await pressTab(page, 'Plans');
   await save(page, 'week');
@@ -32,6 +33,8 @@ async function member(page: Page): Promise<void> {
   await press(page, /Weight goal/);
   await save(page, 'goal');
   await press(page, /^Back$/);
+  await pressTab(page, 'Badges');
+  await save(page, 'badges');
   await pressTab(page, 'Today');
   await press(page, /^Start$/);
   while ((await page.getByRole('checkbox').count()) < 2) await press(page, 'Next exercise');
@@ -41,6 +44,7 @@ async function member(page: Page): Promise<void> {
 
 async function coach(page: Page): Promise<void> {
   await press(page, /Priya/);
+  await press(page, 'Dismiss');
   await pressTab(page, 'Plans');
   await press(page, /^Dumbbells at home/);
   await press(page, 'Copy and edit');

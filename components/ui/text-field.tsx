@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { space, typeScale } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/context/theme';
@@ -8,6 +8,7 @@ import { IconButton } from './button';
 import { Field, useBoxStyles, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { TextBox } from './text-box';
 
 interface InputProps extends TextInputProps {
   label: string;
@@ -38,7 +39,7 @@ export function Input({
   return (
     <View style={[boxes.box, boxStyle, focused && boxes.focused, invalid && boxes.invalid]}>
       {icon && <Icon name={icon} />}
-      <TextInput
+      <TextBox
         {...rest}
         aria-label={label}
         aria-invalid={invalid}

@@ -13,19 +13,19 @@ export interface Typing {
 }
 
 export function createTyping(tell: (threadId: string) => void): Typing {
-  const expiries = new Map<string, ReturnType<typeof setTimeout>>();
-  const typingIn = observable<string[]>([]);
+  const expiries = observable(new Map<string, ReturnType<typeof setTimeout>>());
   let told = { threadId: '', at: 0 };
 
   function hear(threadId: string, isTyping: boolean): void {
-    clearTimeout(expiries.get(threadId));
+    const next = new Map(expiries.get());
+    clearTimeout(next.get(threadId));
     if (isTyping)
-      expiries.set(
+      next.set(
         threadId,
         setTimeout(() => hear(threadId, false), SHOWN_FOR_MS),
       );
-    else expiries.delete(threadId);
-    typingIn.set([...expiries.keys()]);
+    else next.delete(threadId);
+    expiries.set(next);
   }
 
   return {
@@ -35,7 +35,7 @@ export function createTyping(tell: (threadId: string) => void): Typing {
       told = { threadId, at: Date.now() };
       tell(threadId);
     },
-    isTyping: (threadId) => typingIn.get().includes(threadId),
-    subscribe: typingIn.subscribe,
+    isTyping: (threadId) => expiries.get().has(threadId),
+    subscribe: expiries.subscribe,
   };
 }

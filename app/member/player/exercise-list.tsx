@@ -76,14 +76,7 @@ export function ExerciseList({ workout: { exercises: entries, focus }, onChosen 
       </Row>
     );
     return (
-      <ListRow
-        key={entry.key}
-        title={title}
-
-        selected={index === focus}
-        onPress={jump}
-        action={controls}
-      >
+      <ListRow key={entry.key} title={title} selected={index === focus} onPress={jump} action={controls}>
         <Row gap="xs">
           {done === total && <Icon name="checkmark-circle" size={16} color="success" />}
           <Hint>{t('player.setsDone', { done, count: total })}</Hint>

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { workout } from '@/test/records';
 import { addDays } from '../calendar';
 import { toMetric } from '../units/convert';
-import { estimatedSingle, isSurprisingLoad, replayRecords } from './personal-records';
+import { estimatedSingle, isSurprisingLoad, replayRecords, SMALLEST_GAIN_KG } from './personal-records';
 
 const exerciseId = randomUUID();
 const toSet = (set) => ({ exerciseId, reps: 8, ...(typeof set === 'number' ? { weightKg: set } : set) });
@@ -107,3 +107,43 @@ test('records agree with comparing every set to every earlier one, in any order 
   });
   fc.assert(property, { seed: 4, numRuns: 200 });
 });
+
+test.each(['load', 'assisted'])(
+  '%s: reps records and best sets agree with comparing every pair of sets',
+  (kind) => {
+    const anySet = fc.record({
+      weightKg: fc.constantFrom(null, 0, 10, 10.03, 10.06, 12, 20),
+      reps: fc.constantFrom(null, 0, 1, 2, 5, 6, 40),
+      type: fc.constantFrom('work', 'work', 'warmup'),
+    });
+    const hardness = ({ weightKg }) => (kind === 'assisted' ? -1 : 1) * (weightKg ?? 0);
+    const counted = (logs) =>
+      logs.flatMap(({ sets }) => sets).filter(({ reps, type }) => reps && type === 'work');
+    const property = fc.property(
+      fc.array(fc.array(anySet, { maxLength: 4 }), { maxLength: 10 }),
+      (workouts) => {
+        const logs = logsOf(workouts);
+        const book = replayRecords(logs, new Map([[exerciseId, { kind }]]));
+        const records = logs.flatMap((log, index) =>
+          counted([log])
+            .filter((set) => {
+              const asHard = counted(logs.slice(0, index)).filter(
+                (other) => hardness(other) >= hardness(set) - SMALLEST_GAIN_KG,
+              );
+              return asHard.length > 0 && asHard.every(({ reps }) => set.reps > reps);
+            })
+            .sort((a, b) => hardness(b) - hardness(a) || b.reps - a.reps)
+            .slice(0, 1),
+        );
+        expect(setsOf(book, 'reps')).toEqual(records);
+
+        const matches = (a, b) => hardness(a) >= hardness(b) && a.reps >= b.reps;
+        const unbeaten = counted(logs).filter((set, index, all) =>
+          all.every((other, at) => !matches(other, set) || (at >= index && matches(set, other))),
+        );
+        expect(book.bests.get(exerciseId)?.frontier ?? []).toEqual(unbeaten);
+      },
+    );
+    fc.assert(property, { seed: 4, numRuns: 300 });
+  },
+);

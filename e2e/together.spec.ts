@@ -91,4 +91,12 @@ test('a coach opens weekly slots, which a member abroad books in her own time an
   await button(coach, 'View').click();
   await expect(text(coach, 'Cancelled')).toBeVisible();
   await expect(news).toBeHidden();
+
+  await tab(coach, 'Slots').click();
+  await button(coach, /^Remove: /)
+    .first()
+    .click();
+  await button(coach, /^This and 1 later week/).click();
+  await expect(text(coach, 'No slots open')).toBeVisible();
+  await expect(button(member, /^Book: /)).toHaveCount(0);
 });

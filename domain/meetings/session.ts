@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, HOUR_MS, MINUTE_MS } from '../calendar';
+import { addDays, HOUR_MS, localDate, localTime, MINUTE_MS, weekdayOf } from '../calendar';
 import { id, instant, whole } from '../fields';
 import { expertSchema, joinOpensAt, spanAt, timingSchema, type Span } from './meeting';
 
@@ -20,6 +20,14 @@ export function weeklySpans({ weeks, ...timing }: SlotInput, zone: string): Span
   return Array.from({ length: weeks }, (_, week) =>
     spanAt({ ...timing, date: addDays(timing.date, 7 * week) }, zone),
   );
+}
+
+/** Those of `others` that fall in later weeks than `slot`, on its weekday, at its time and for as long. */
+export function laterRepeats<Other extends Span>(slot: Span, others: Other[], zone: string): Other[] {
+  const placeInWeek = ({ start, end }: Span): string =>
+    `${weekdayOf(localDate(start, zone))} ${localTime(start, zone)} ${end - start}`;
+  const wanted = placeInWeek(slot);
+  return others.filter((other) => other.start > slot.start && placeInWeek(other) === wanted);
 }
 
 export const slotSchema = z.object({

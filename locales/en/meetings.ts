@@ -72,6 +72,13 @@ export const slots = {
   blocked: 'Cancelled late',
   reopen: 'Reopen',
   remove: 'Remove',
+  removeTitle: 'Remove a weekly slot',
+  removeOne: 'Only this one',
+  removeRun_one: 'This and 1 later week',
+  removeRun_other: 'This and {{count}} later weeks',
+  removeRunText: 'Up to {{date}}. Booked sessions stay.',
+  removed_one: 'The slot is removed.',
+  removed_other: '{{count}} slots are removed.',
 };
 
 export const classes = {

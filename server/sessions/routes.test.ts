@@ -32,6 +32,29 @@ describe('slots', () => {
     expect(items.map(({ start }) => start)).toEqual(['2027-10-26T08:00:00.000Z', '2027-11-02T09:00:00.000Z']);
   });
 
+  test('a weekly slot is removed from one week on, across a clock change, sparing bookings and other times', async () => {
+    const { server, coach, member } = await pair();
+    const run = { date: '2027-10-12', time: '09:00', durationMin: 30, weeks: 5 };
+    const open = async (host, fields) => (await host.post('/slots', { ...run, ...fields })).items;
+    const left = async (host) => (await host.get('/slots')).items.map(({ id }) => id).sort();
+    const [before, from, booked] = await open(coach);
+    const unlike = [
+      ...(await open(coach, { time: '10:00' })),
+      ...(await open(coach, { date: '2027-10-13' })),
+      ...(await open(coach, { date: '2027-11-16', durationMin: 45 })),
+    ];
+    const colleague = await server.coach();
+    await open(colleague);
+    await member.post('/sessions', { slotId: booked.id });
+
+    const remove = (host, { id }) => outcome(host.call('DELETE', `/slots/${id}?weekly=true`));
+    expect(await remove(colleague, from)).toBe('notFound');
+    expect(await remove(coach, booked)).toBe('slotBooked');
+    expect(await remove(coach, from)).toBe('ok');
+    expect(await left(coach)).toEqual([before, booked, ...unlike].map(({ id }) => id).sort());
+    expect(await left(colleague)).toHaveLength(5);
+  });
+
   test.each([
     [{ date: '2027-06-14' }, { code: 'pastDate', field: 'date' }],
     [

@@ -10,7 +10,15 @@ import { readAppointments } from './appointments';
 import { bookSlot, cancelSession } from './bookings';
 import { dismissChange, readMeetingChanges } from './changes';
 import { findSession, selectSessions, toSession } from './queries';
-import { openSlots, removeSlot, reopenSlot, selectOpenSlots, selectSlots, toSlot } from './slots';
+import {
+  openSlots,
+  removeSlot,
+  removeWeeklySlots,
+  reopenSlot,
+  selectOpenSlots,
+  selectSlots,
+  toSlot,
+} from './slots';
 
 const SOONEST_SLOT_FIRST = { table: 'slot', time: 'start', direction: 'asc' } as const;
 
@@ -39,8 +47,13 @@ export const sessionRoutes = [
   route('DELETE /slots/:slotId', {
     summary: 'Remove a slot that is not booked',
     access: 'coach',
-    handle: ({ services, caller, params }) =>
-      services.transact((tx) => removeSlot(tx, caller.id, params.slotId)),
+    query: z.object({
+      weekly: z.stringbool().optional().describe('Also removes its unbooked repeats in later weeks.'),
+    }),
+    handle: ({ services, caller, params, query }) =>
+      services.transact((tx) =>
+        (query.weekly ? removeWeeklySlots : removeSlot)(tx, caller.id, params.slotId),
+      ),
   }),
 
   route('POST /slots/:slotId/reopen', {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { checkTiming, instantsOf } from '@/domain/meetings/meeting';
-import { MOST_SLOTS_AHEAD, weeklySpans, type Slot, type SlotInput } from '@/domain/meetings/session';
+import {
+  laterRepeats,
+  MOST_SLOTS_AHEAD,
+  weeklySpans,
+  type Slot,
+  type SlotInput,
+} from '@/domain/meetings/session';
 import { refuse } from '@/domain/problem';
 import { lockRow } from '../db/lock-row';
 import type { Db } from '../db/schema';
@@ -46,17 +52,34 @@ export async function openSlots(tx: Tx, coachId: string, input: SlotInput): Prom
   return rows.map((row) => toSlot({ ...row, status: null }));
 }
 
-/** One of her own slots that no member is counting on. */
-async function lockUnbookedSlot({ db }: Tx, coachId: string, slotId: string): Promise<void> {
+async function lockSlot({ db }: Tx, coachId: string, slotId: string): Promise<Slot | undefined> {
   await lockRow(db, 'slot', slotId);
   const own = selectSlots(db).where('slot.id', '=', slotId).where('slot.coachId', '=', coachId);
-  if (toSlot((await own.executeTakeFirst()) ?? refuse('notFound')).booked) refuse('slotBooked');
+  const row = await own.executeTakeFirst();
+  return row && toSlot(row);
+}
+
+/** One of her own slots that no member is counting on. */
+async function lockUnbookedSlot(tx: Tx, coachId: string, slotId: string): Promise<void> {
+  const slot = (await lockSlot(tx, coachId, slotId)) ?? refuse('notFound');
+  if (slot.booked) refuse('slotBooked');
 }
 
 export async function removeSlot(tx: Tx, coachId: string, slotId: string): Promise<void> {
   await lockUnbookedSlot(tx, coachId, slotId);
   await tx.db.deleteFrom('slot').where('id', '=', slotId).execute();
   announceSlots(tx, coachId);
+}
+
+/** Removes a slot and its repeats in later weeks, apart from those that are booked. */
+export async function removeWeeklySlots(tx: Tx, coachId: string, slotId: string): Promise<void> {
+  const { slots, zone } = await lockDiary(tx, coachId);
+  const first = slots.find(({ id }) => id === slotId) ?? refuse('notFound');
+  await removeSlot(tx, coachId, slotId);
+  for (const { id } of laterRepeats(first, slots, zone)) {
+    const slot = await lockSlot(tx, coachId, id);
+    if (slot && !slot.booked) await tx.db.deleteFrom('slot').where('id', '=', id).execute();
+  }
 }
 
 export async function reopenSlot(tx: Tx, coachId: string, slotId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
@@ -14,9 +14,10 @@ import { useList } from '@/hooks/use-server-data';
 import { formatDay, formatTimes, formatWhen } from '@/locales/meetings';
 import { facts } from '@/locales/prescription';
 import { useClock, useSessionWrites } from '../../shared/meetings/use-meetings';
+import { RemoveSlot } from './remove-slot';
 import { SlotDialog } from './slot-dialog';
 
-function SlotRow({ slot, clock }: { slot: Slot; clock: Clock }): ReactNode {
+function SlotRow({ slot, all, clock }: { slot: Slot; all: Slot[]; clock: Clock }): ReactNode {
   const { t } = useTranslation();
   const { run, busy } = useAction();
   const send = useSessionWrites();
@@ -34,13 +35,7 @@ function SlotRow({ slot, clock }: { slot: Slot; clock: Clock }): ReactNode {
           onPress={() => run(() => send('POST', `/slots/${slot.id}/reopen`))}
         />
       )}
-      <IconButton
-        icon="trash-outline"
-        color="secondary"
-        label={labelled(t('slots.remove'))}
-        disabled={busy}
-        onPress={() => run(() => send('DELETE', `/slots/${slot.id}`))}
-      />
+      <RemoveSlot slot={slot} all={all} clock={clock} label={labelled(t('slots.remove'))} />
     </Row>
   );
   return (
@@ -66,7 +61,7 @@ export function SlotList(): ReactNode {
             items={slots.filter((slot) => spanOf(slot).start > clock.now)}
             header={<Button variant="add" title={t('slots.add')} onPress={() => setAdding(true)} />}
             empty={<EmptyState icon="calendar-outline" title={t('slots.none')} text={t('slots.noneText')} />}
-            renderItem={(slot) => <SlotRow slot={slot} clock={clock} />}
+            renderItem={(slot) => <SlotRow slot={slot} all={slots} clock={clock} />}
           />
         )}
       </QueryState>

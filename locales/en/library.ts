@@ -74,10 +74,6 @@ export const library = {
   noVariation: 'None',
   clearVariation: 'Clear: {{label}}',
   mendAbove: 'Not saved yet. {{problem}}',
-  discardTitle: 'Discard your changes?',
-  discardText: 'What you have entered will not be saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 
   videoRules:
     'MP4 or MOV (H.264), up to {{megabytes}} MB and {{minutes}} minutes. Everyone signed in can watch it.',

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Dialog } from '@/components/ui/dialog';
 import { FormProblem } from '@/components/ui/form-problem';
+import { LeaveDialog } from '@/components/ui/leave-dialog';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
 import { useExercises } from '@/context/catalogues';
@@ -56,17 +56,7 @@ export function ExerciseDialog({ saved, onSaved, onClose }: Props): ReactNode {
       </ScrollView>
       {problem && <Notice tone="danger" text={t('library.mendAbove', { problem })} />}
       <FormProblem form={form} />
-      {leaving && (
-        <ConfirmDialog
-          destructive
-          title={t('library.discardTitle')}
-          text={t('library.discardText')}
-          confirmTitle={t('library.discard')}
-          cancelTitle={t('library.keepEditing')}
-          onConfirm={onClose}
-          onCancel={() => setLeaving(false)}
-        />
-      )}
+      {leaving && <LeaveDialog onLeave={onClose} onStay={() => setLeaving(false)} />}
     </Dialog>
   );
 }

@@ -20,6 +20,7 @@ export function LongList<Item extends { id: string }>({
   const styles = useStyles();
   return (
     <FlatList
+      testID="long-list"
       data={items}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

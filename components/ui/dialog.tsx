@@ -49,20 +49,20 @@ export function Dialog({ title, onClose, children, footer, tall, holdsInput }: P
           ]}
         >
           <Row style={styles.header}>
-            <Text grow variant="heading" role="heading" aria-level={2}>
+            <Text grow variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
           </Row>
           {tall ? (
-            <Column grow style={styles.content}>
+            <Column grow style={[styles.content, Boolean(footer) && styles.aboveFooter]}>
               {children}
             </Column>
           ) : (
             <ScrollView
               ref={scrollableByKeys}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
             >
               {children}
             </ScrollView>
@@ -97,6 +97,9 @@ const useStyles = themedStyles((colors) => ({
   },
   tall: { flex: 1, maxWidth: 600, maxHeight: 820 },
   header: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.sm },
+  title: { paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
-  footer: { padding: space.xl, paddingTop: 0 },
+  // Part of the gap is the footer's, so that scrolled content never touches its buttons.
+  aboveFooter: { paddingBottom: space.sm },
+  footer: { padding: space.xl, paddingTop: space.md },
 }));

@@ -62,7 +62,12 @@ test('a coach assigns to everyone at once, and is asked about a plan that is run
   await expect(page.getByRole('dialog')).toContainText(/may not suit 1 member.*Cath Cole/);
   await button(page, 'Untick them').click();
   await button(page, 'Assign to 2 members').click();
-  await expect(page.getByRole('dialog')).toContainText('Ann Archer');
+  await expect(page.getByRole('dialog')).toContainText('For Ann Archer.');
+  await button(page, /^Untick them/).click();
+  await expect(button(page, 'Assign to 1 member')).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Ann Archer/ }).click();
+  await expect(button(page, 'As written: Ann Archer')).toBeVisible();
+  await button(page, 'Assign to 2 members').click();
   await button(page, /^Replace it/).click();
 
   await expect(text(page, 'Assigned to 2 members.')).toBeVisible();

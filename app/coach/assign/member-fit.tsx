@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FitReport } from '@/components/training/fit-report';
 import { OutlinePreview } from '@/components/training/outline-preview';
-import { Chip } from '@/components/ui/chip';
+import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useExercises } from '@/context/catalogues';
 import type { IsoDate } from '@/domain/calendar';
 import { planFor, type RosterEntry } from '@/domain/training/assignment';
+import type { ExerciseLookup } from '@/domain/training/exercise';
 import { planClashes } from '@/domain/training/suitability';
 import type { Template } from '@/domain/training/template';
 import { describeReason } from '@/locales/fitting';
@@ -17,16 +17,22 @@ import { facts, titleOf } from '@/locales/prescription';
 import { HealthFlagNotice } from '../members/intake-answers';
 import { hasHealthFlag } from '../members/roster';
 
-interface Props {
-  member: RosterEntry;
+/** What is assigned, to whoever is chosen. */
+export interface Terms {
   template: Template;
   startDate: IsoDate;
   fit: boolean;
 }
 
+interface Props {
+  member: RosterEntry;
+  terms: Terms;
+}
+
 export function reviewFit(
-  { member, template, startDate, fit }: Props,
-  exercises: ReturnType<typeof useExercises>,
+  member: RosterEntry,
+  { template, startDate, fit }: Terms,
+  exercises: ExerciseLookup,
 ) {
   const { intake } = member;
   const fitted = planFor(template, fit ? intake : null, startDate, exercises);
@@ -41,15 +47,12 @@ export function reviewFit(
 }
 
 /** Exactly what one member will get, and why it differs from the template. */
-export function MemberFit(props: Props): ReactNode {
+export function MemberFit({ member, terms }: Props): ReactNode {
   const { t } = useTranslation();
   const exercises = useExercises();
-  const {
-    member: { intake },
-    startDate,
-    fit,
-  } = props;
-  const { fitted, clashes, isTooHard } = reviewFit(props, exercises);
+  const { intake } = member;
+  const { startDate, fit } = terms;
+  const { fitted, clashes, isTooHard } = reviewFit(member, terms, exercises);
   return (
     <>
       <HealthFlagNotice intake={intake} />
@@ -75,36 +78,33 @@ export function MemberFit(props: Props): ReactNode {
   );
 }
 
-/** One line of a bulk assignment, which opens the whole review. */
-export function MemberFitRow(props: Props): ReactNode {
+/** Sums that up in a word or two, and opens the whole review. */
+export function FitButton({ member, terms }: Props): ReactNode {
   const { t } = useTranslation();
-  const exercises = useExercises();
   const [open, setOpen] = useState(false);
-  const { member, fit } = props;
-  const {
-    fitted: { outline, changes },
-    isTooHard,
-    needsLook,
-  } = reviewFit(props, exercises);
+  const { fitted, needsLook } = reviewFit(member, terms, useExercises());
+
+  function summary(): string {
+    if (fitted.outline.workouts.length === 0) return t('coach.nothingFits');
+    if (needsLook) return t('coach.needsLook');
+    return terms.fit && member.intake
+      ? t('coach.changeCount', { count: fitted.changes.length })
+      : t('coach.asWritten');
+  }
+
+  const title = summary();
   return (
     <>
-      <ListRow
-        title={member.name}
-        detail={
-          outline.workouts.length === 0
-            ? t('coach.nothingFits')
-            : fit && member.intake
-              ? t('coach.changeCount', { count: changes.length })
-              : t('coach.asWritten')
-        }
-        trailing={
-          needsLook && <Chip tone="danger" text={t(isTooHard ? 'coach.healthFlag' : 'coach.needsLook')} />
-        }
+      <Button
+        compact
+        variant={needsLook ? 'danger' : 'quiet'}
+        title={title}
+        label={t('common.labelled', { label: title, value: member.name })}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Dialog title={member.name} onClose={() => setOpen(false)}>
-          <MemberFit {...props} />
+          <MemberFit member={member} terms={terms} />
         </Dialog>
       )}
     </>

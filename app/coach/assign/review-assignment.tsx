@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
 import { ChooseOne } from '@/components/ui/choices';
 import { DateField } from '@/components/ui/date-field';
-import { Dialog } from '@/components/ui/dialog';
 import { FormProblem } from '@/components/ui/form-problem';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useAccount } from '@/context/account';
 import { useExercises } from '@/context/catalogues';
 import { useToast } from '@/context/toast';
@@ -25,10 +20,11 @@ import { useAction } from '@/hooks/use-action';
 import { useForm } from '@/hooks/use-form';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useToday } from '@/hooks/use-today';
-import { listed, outlineFacts } from '@/locales/fitting';
+import { outlineFacts } from '@/locales/fitting';
 import { newId } from '@/services/ids';
+import { DoubtfulDialog, RunningDialog } from './assign-dialogs';
 import { MemberChoice } from './member-choice';
-import { MemberFit, MemberFitRow, reviewFit } from './member-fit';
+import { MemberFit, reviewFit } from './member-fit';
 
 interface Props {
   template: Template;
@@ -75,38 +71,47 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
   });
   const { memberIds, fit } = form.values;
   const startDate = isoDate.safeParse(form.values.startDate).data ?? today;
+  // Its identity is kept, so that a tick fits the plan to no one else again.
+  const terms = useMemo(() => ({ template, startDate, fit }), [template, startDate, fit]);
   const chosen = matching(members, '').filter(({ id }) => memberIds.includes(id));
-  const busyNames = chosen.filter(({ busyUntil }) => (busyUntil ?? '') >= startDate).map(({ name }) => name);
+  const busy = chosen.filter(({ busyUntil }) => (busyUntil ?? '') >= startDate);
   const nobodyChosen = form.field('memberIds').error;
 
-  const rowsFor = (some: RosterEntry[]): ReactNode => (
-    <ListCard>
-      {some.map((each) => (
-        <MemberFitRow key={each.id} member={each} {...{ template, startDate, fit }} />
-      ))}
-    </ListCard>
-  );
-
-  // Under a long list of members, their warnings are far out of sight.
+  // In a long list of members, a warning may be far out of sight.
   function checkAndSubmit(): void {
-    const found = member
-      ? []
-      : chosen.filter((each) => reviewFit({ member: each, template, startDate, fit }, exercises).needsLook);
+    const found = member ? [] : chosen.filter((each) => reviewFit(each, terms, exercises).needsLook);
     if (found.length > 0) setDoubtful(found);
     else form.submit();
   }
-  function leaveOut(): void {
+  function leaveOut(some: RosterEntry[]): void {
     form.set(
       'memberIds',
-      memberIds.filter((id) => !doubtful.some((each) => each.id === id)),
+      memberIds.filter((id) => !some.some((each) => each.id === id)),
     );
     setDoubtful([]);
+    setBlocked(undefined);
   }
   function assignAnyway(): void {
     setDoubtful([]);
     form.submit();
   }
 
+  const fields = (
+    <>
+      <DateField {...form.field('startDate')} label={t('fields.startDate')} min={today} />
+      {(!member || member.intake) && (
+        <ChooseOne
+          {...form.field('fit')}
+          look="pills"
+          label={t('coach.fitLabel')}
+          options={[true, false].map((value) => ({
+            value,
+            title: t(value ? 'coach.fitted' : 'coach.asWritten'),
+          }))}
+        />
+      )}
+    </>
+  );
   const footer = (
     <Column grow>
       {nobodyChosen ? <Notice tone="danger" text={nobodyChosen} /> : <FormProblem form={form} />}
@@ -121,54 +126,33 @@ export function ReviewAssignment({ template, members, member }: Props): ReactNod
     <Screen
       title={template.title}
       subtitle={member ? t('coach.forMember', { name: member.name }) : outlineFacts(template)}
+      scrolls={Boolean(member)}
       footer={footer}
     >
-      <DateField {...form.field('startDate')} label={t('fields.startDate')} min={today} />
-      {(!member || member.intake) && (
-        <ChooseOne
-          {...form.field('fit')}
-          look="pills"
-          label={t('coach.fitLabel')}
-          options={[true, false].map((value) => ({
-            value,
-            title: t(value ? 'coach.fitted' : 'coach.asWritten'),
-          }))}
+      {member ? (
+        <>
+          {fields}
+          <MemberFit member={member} terms={terms} />
+        </>
+      ) : (
+        <MemberChoice header={fields} members={members} terms={terms} {...form.field('memberIds')} />
+      )}
+      {doubtful.length > 0 && (
+        <DoubtfulDialog
+          members={doubtful}
+          terms={terms}
+          onLeaveOut={() => leaveOut(doubtful)}
+          onAssign={assignAnyway}
+          onClose={() => setDoubtful([])}
         />
       )}
-      {member ? (
-        <MemberFit {...{ member, template, startDate, fit }} />
-      ) : (
-        <MemberChoice members={members} {...form.field('memberIds')} />
-      )}
-      {!member && chosen.length > 0 && <Section title={t('coach.reviewEach')}>{rowsFor(chosen)}</Section>}
-      {doubtful.length > 0 && (
-        <Dialog
-          title={t('coach.doubtful', { count: doubtful.length })}
-          onClose={() => setDoubtful([])}
-          footer={
-            <>
-              <Button grow variant="secondary" title={t('coach.leaveOut')} onPress={leaveOut} />
-              <Button grow title={t('coach.assignAnyway')} onPress={assignAnyway} />
-            </>
-          }
-        >
-          {rowsFor(doubtful)}
-        </Dialog>
-      )}
       {blocked && (
-        <Dialog title={t('coach.runningTitle')} onClose={() => setBlocked(undefined)}>
-          {busyNames.length > 0 && <Text color="secondary">{listed(busyNames)}</Text>}
-          <ListCard>
-            {(['replace', 'keepBoth'] as const).map((whenRunning) => (
-              <ListRow
-                key={whenRunning}
-                title={t(`coach.${whenRunning}`)}
-                detail={t(`coach.${whenRunning}Text`)}
-                onPress={() => run(() => assign({ ...blocked, whenRunning }))}
-              />
-            ))}
-          </ListCard>
-        </Dialog>
+        <RunningDialog
+          members={busy}
+          onAssign={(whenRunning) => run(() => assign({ ...blocked, whenRunning }))}
+          onLeaveOut={busy.length > 0 && busy.length < chosen.length ? () => leaveOut(busy) : undefined}
+          onClose={() => setBlocked(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -12,7 +12,6 @@ import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
-import { useMe } from '@/context/account';
 import { addDays } from '@/domain/calendar';
 import { mostPressingFirst, type Reason } from '@/domain/people/attention';
 import { matching } from '@/domain/people/search';
@@ -21,6 +20,7 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { useToday } from '@/hooks/use-today';
 import { ReasonChips, useAssessed, type Assessed } from './attention';
 import { MemberPage } from './member-page';
+import { NoMembers } from './no-members';
 import { hasHealthFlag, planLine, useRoster } from './roster';
 
 const hasAny =
@@ -37,31 +37,26 @@ const FILTERS = {
 };
 type Filter = keyof typeof FILTERS;
 
-function MemberList({
-  roster,
-  selected,
-}: {
+interface ListProps {
   roster: RosterEntry[];
+  search: string;
   selected: string | undefined;
-}): ReactNode {
+  onClearSearch(): void;
+}
+
+function MemberList({ roster, search, selected, onClearSearch }: ListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const { acceptingMembers } = useMe();
   const members = useAssessed(roster);
   const weekAgo = addDays(useToday(), -7);
   const [filter, setFilter] = useState<Filter>('all');
-  const [search, setSearch] = useState('');
-  if (members.length === 0) {
-    return (
-      <EmptyState
-        icon="people-outline"
-        title={t('coach.noMembers')}
-        text={t(acceptingMembers ? 'coach.noMembersText' : 'coach.notAcceptingText')}
-      />
-    );
-  }
+  if (members.length === 0) return <NoMembers />;
 
+  function showAll(): void {
+    setFilter('all');
+    onClearSearch();
+  }
   const open = (memberId: string): void =>
     isWide
       ? navigation.dispatch(CommonActions.setParams({ selected: memberId }))
@@ -89,13 +84,6 @@ function MemberList({
           })}
         />
       </StatTiles>
-      <Input
-        icon="search"
-        label={t('coach.search')}
-        placeholder={t('coach.search')}
-        value={search}
-        onChangeText={setSearch}
-      />
       <ChooseOne
         hideLabel
         look="pills"
@@ -111,7 +99,13 @@ function MemberList({
     <LongList
       items={matching(members.filter(FILTERS[filter]), search).sort(mostPressingFirst)}
       header={header}
-      empty={<EmptyState icon="search" title={t('admin.noMatch')} />}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('admin.noMatch')}
+          action={{ title: t('coach.showAll'), onPress: showAll }}
+        />
+      }
       renderItem={(member) => (
         <ListRow
           leading={<Avatar name={member.name} />}
@@ -131,6 +125,8 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const roster = useRoster();
+  const [search, setSearch] = useState('');
+  const wanted = useDeferredValue(search);
   const selected = route.params?.selected;
   const list = (
     <Screen
@@ -145,9 +141,27 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
           onPress={() => navigation.navigate('Wins')}
         />
       }
+      pinned={
+        roster.data?.length !== 0 && (
+          <Input
+            icon="search"
+            label={t('coach.search')}
+            placeholder={t('coach.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )
+      }
     >
       <QueryState query={roster}>
-        {(members) => <MemberList roster={members} selected={selected} />}
+        {(members) => (
+          <MemberList
+            roster={members}
+            search={wanted}
+            selected={selected}
+            onClearSearch={() => setSearch('')}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -10,19 +9,22 @@ import { LongList } from '@/components/ui/long-list';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
+import { Row } from '@/components/ui/stack';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
+import { space } from '@/constants/theme';
 import { byId, groupBy } from '@/domain/collections';
 import type { Person } from '@/domain/people/account';
 import { plain } from '@/domain/people/search';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { InviteDialog } from './invite-dialog';
 import { PersonDetail } from './person-screen';
-import { coachLine, nameOf, usePeople } from './use-people';
+import { useOpenPerson } from './use-open-person';
+import { coachLine, inOrder, nameOf, usePeople } from './use-people';
 
 type Group = 'team' | 'members';
-const groupOf = ({ role }: Person): Group => (role === 'member' ? 'members' : 'team');
+const groupOf = (person: Person | undefined): Group => (person?.role === 'member' ? 'members' : 'team');
 
 function lackOfCoaches(people: Person[]): 'needsFirstCoach' | 'needsCoach' | undefined {
   const coaches = people.filter(({ role }) => role === 'coach');
@@ -32,24 +34,17 @@ function lackOfCoaches(people: Person[]): 'needsFirstCoach' | 'needsCoach' | und
 
 interface ListProps {
   people: Person[];
-  group: Group;
-  search: string;
+  shown: Person[];
+  isSearch: boolean;
   selected: string | undefined;
 }
 
-function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
+function PeopleList({ people, shown, isSearch, selected }: ListProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isWide = useIsWide();
+  const open = useOpenPerson();
   const everyone = byId(people);
   const membersOf = groupBy(people, ({ coachId }) => coachId);
-  const wanted = plain(search.trim());
-  const shown = people
-    .filter(
-      (person) => groupOf(person) === group && plain(`${person.name ?? ''} ${person.email}`).includes(wanted),
-    )
-    .sort((a, b) => Number(b.active) - Number(a.active) || nameOf(a).localeCompare(nameOf(b)));
-
   const lack = lackOfCoaches(people);
 
   function detailOf({ id, role, coachId, name, specialty }: Person): string {
@@ -60,11 +55,6 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
     return t(name ? 'admin.waitingForCoach' : 'admin.notOnboarded');
   }
 
-  const open = (personId: string): void =>
-    isWide
-      ? navigation.navigate('Tabs', { screen: 'People', params: { selected: personId } })
-      : navigation.navigate('Person', { personId });
-
   return (
     <LongList
       items={shown}
@@ -72,8 +62,8 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
       empty={
         <EmptyState
           icon="people-outline"
-          title={t(wanted ? 'admin.noMatch' : 'admin.noMembers')}
-          text={wanted ? undefined : t('admin.noMembersText')}
+          title={t(isSearch ? 'admin.noMatch' : 'admin.noMembers')}
+          text={isSearch ? undefined : t('admin.noMembersText')}
         />
       }
       renderItem={(person) => (
@@ -81,16 +71,18 @@ function PeopleList({ people, group, search, selected }: ListProps): ReactNode {
           leading={<Avatar name={nameOf(person)} />}
           title={nameOf(person)}
           detail={detailOf(person)}
-          trailing={
-            person.active ? (
-              !person.hasSignedIn && <Chip tone="accent" text={t('admin.invited')} />
-            ) : (
-              <Chip text={t('admin.deactivated')} />
-            )
-          }
           selected={isWide && person.id === selected}
           onPress={() => open(person.id)}
-        />
+        >
+          {!(person.active && person.hasSignedIn) && (
+            <Row style={{ marginTop: space.xs }}>
+              <Chip
+                tone={person.active ? 'accent' : 'neutral'}
+                text={t(person.active ? 'admin.invited' : 'admin.deactivated')}
+              />
+            </Row>
+          )}
+        </ListRow>
       )}
     />
   );
@@ -100,10 +92,16 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactNode {
   const { t } = useTranslation();
   const query = usePeople();
   const selected = route.params?.selected;
-  const [group, setGroup] = useState<Group>('team');
+  const [chosenGroup, setGroup] = useState<Group>();
   const [search, setSearch] = useState('');
   const [inviting, setInviting] = useState(false);
-  const groups = groupBy(query.data ?? [], groupOf);
+  const wanted = plain(useDeferredValue(search).trim());
+  const group = chosenGroup ?? groupOf(query.data?.find(({ id }) => id === selected));
+  // Both counts follow the search, which shows when the match is in the other group.
+  const groups = groupBy(
+    inOrder(query.data ?? []).filter(({ name, email }) => plain(`${name ?? ''} ${email}`).includes(wanted)),
+    groupOf,
+  );
   const options = (['team', 'members'] as const).map((value) => ({
     value,
     title: t(`admin.${value}`, { total: groups.get(value)?.length ?? 0 }),
@@ -131,7 +129,14 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactNode {
       }
     >
       <QueryState query={query}>
-        {(people) => <PeopleList {...{ people, group, search, selected }} />}
+        {(people) => (
+          <PeopleList
+            people={people}
+            shown={groups.get(group) ?? []}
+            isSearch={wanted !== ''}
+            selected={selected}
+          />
+        )}
       </QueryState>
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
     </Screen>

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
-import { Card } from '@/components/ui/card';
+import { Card, ListCard } from '@/components/ui/card';
 import { Chip, Chips } from '@/components/ui/chip';
 import { ChooseOne } from '@/components/ui/choices';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { ErrorState, QueryState } from '@/components/ui/states';
 import { Hint, Text } from '@/components/ui/text';
@@ -15,15 +17,19 @@ import { useAccount } from '@/context/account';
 import type { Person } from '@/domain/people/account';
 import { useAction } from '@/hooks/use-action';
 import { formatDate } from '@/locales/dates';
+import { facts } from '@/locales/prescription';
 import { StaffTools } from './staff-tools';
-import { coachLine, nameOf, PEOPLE_KEY, usePeople } from './use-people';
+import { useOpenPerson } from './use-open-person';
+import { coachLine, inOrder, nameOf, PEOPLE_KEY, usePeople } from './use-people';
 
 function CoachChoice({ member, people }: { member: Person; people: Person[] }): ReactNode {
   const { t } = useTranslation();
   const { api, queries } = useAccount();
   const { run, busy } = useAction();
   const [chosen, setChosen] = useState<Person>();
-  const coaches = people.filter(({ role, hasSignedIn, active }) => role === 'coach' && hasSignedIn && active);
+  const coaches = inOrder(people).filter(
+    ({ role, hasSignedIn, active }) => role === 'coach' && hasSignedIn && active,
+  );
   if (coaches.length === 0) return <Notice tone="accent" text={t('admin.noCoaches')} />;
 
   async function reassign(coachId: string): Promise<void> {
@@ -42,7 +48,10 @@ function CoachChoice({ member, people }: { member: Person; people: Person[] }): 
         options={coaches.map((coach) => ({
           value: coach.id,
           title: nameOf(coach),
-          detail: coachLine(coach.specialty, people.filter(({ coachId }) => coachId === coach.id).length),
+          detail: facts(
+            coachLine(coach.specialty, people.filter(({ coachId }) => coachId === coach.id).length),
+            !coach.acceptingMembers && t('admin.notAccepting'),
+          ),
         }))}
       />
       {chosen && (
@@ -59,6 +68,22 @@ function CoachChoice({ member, people }: { member: Person; people: Person[] }): 
         />
       )}
     </>
+  );
+}
+
+/** The way to hand some of them to another coach. */
+function HerMembers({ members }: { members: Person[] }): ReactNode {
+  const { t } = useTranslation();
+  const open = useOpenPerson();
+  if (members.length === 0) return null;
+  return (
+    <Section title={t('admin.members', { total: members.length })}>
+      <ListCard>
+        {inOrder(members).map((member) => (
+          <ListRow key={member.id} title={nameOf(member)} onPress={() => open(member.id)} />
+        ))}
+      </ListCard>
+    </Section>
   );
 }
 
@@ -91,6 +116,7 @@ function PersonCards({ person, people }: { person: Person; people: Person[] }): 
       ) : (
         <StaffTools {...{ person, role, people }} />
       )}
+      <HerMembers members={people.filter(({ coachId }) => coachId === person.id)} />
     </>
   );
 }

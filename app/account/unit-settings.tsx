@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Select } from '@/components/ui/select';
-import { useAccount } from '@/context/account';
+import { Hint } from '@/components/ui/text';
+import { useAccount, useMe } from '@/context/account';
 import type { Profile } from '@/domain/people/profile';
 import { BODY_UNITS, LOAD_UNITS, UNIT_SYSTEMS } from '@/domain/units/convert';
 import { useAction } from '@/hooks/use-action';
@@ -17,6 +18,7 @@ export function UnitSettings(): ReactNode {
   const { store } = useAccount();
   const { run } = useAction();
   const profile = useProfile();
+  const isCoach = useMe().role === 'coach';
   const units = useUnits();
   const change = (changes: Partial<Profile>): void =>
     run(() => store.save({ type: 'profile', id: profile.id, value: { ...profile, ...changes } }));
@@ -24,6 +26,7 @@ export function UnitSettings(): ReactNode {
   return (
     <Section title={t('account.units')}>
       <Card gap="lg">
+        {isCoach && <Hint>{t('account.coachUnits')}</Hint>}
         <Select
           label={t('account.unitSystem')}
           value={profile.units}

@@ -6,6 +6,7 @@ export const account = {
   profile: 'Your profile',
   profileHint: 'Name, birth year, sex and height',
   units: 'Units and calendar',
+  coachUnits: 'These are for your templates and lists. A member’s own pages use the units that they chose.',
   weekStart: 'Week starts on',
   unitSystem: 'Measurements',
   system: { metric: 'Metric', imperial: 'Imperial' },

@@ -48,6 +48,7 @@ export const goals = {
   noneText: 'A small one is a good place to start.',
 
   when: 'When will I get there?',
+  when_coach: 'When will they get there?',
   forecast: 'Forecast',
   pace: 'Pace',
   inWeeks: 'In about {{soonest}} to {{count}} weeks',

@@ -40,7 +40,7 @@ export const history = {
   addComment: 'Leave a comment',
   commentTitle: 'Comment on this workout',
   commentHint: 'It shows on the workout, and on Today for a week.',
-  clearToRemove: 'Clear it to remove the comment.',
+  clearToRemove: 'To remove it, clear the box and save.',
   hasComment: 'Comment',
 
   measure: { workouts: 'Workouts', minutes: 'Time', volumeKg: 'Lifted' },

@@ -79,7 +79,7 @@ export const meals = {
     useAutomatic: 'Use the automatic target',
     unansweredCoach: 'The health questions are not answered yet',
     onlyHigher: 'So the target keeps weight level. You can set a higher one, but a lower one is not shown.',
-    noneYet: 'So, without a height to work from, no target is shown.',
+    noneYet: 'There is no height to check a target against either, so one that you set is not shown yet.',
     unused: 'The {{kcal}} that was set is not in use.',
   },
 

@@ -6,7 +6,7 @@ import { FormDialog } from '@/components/ui/form-dialog';
 import { FormProblem } from '@/components/ui/form-problem';
 import { TextField } from '@/components/ui/text-field';
 import { radius } from '@/constants/theme';
-import { useAccount } from '@/context/account';
+import { useAccount, useMe } from '@/context/account';
 import { postTextSchema, refuseEmptyPost } from '@/domain/community';
 import { useForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-send';
@@ -19,6 +19,7 @@ const PREVIEW = { height: 160, borderRadius: radius.card };
 
 export function PostDialog({ communityId, onClose }: { communityId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const isMember = useMe().role === 'member';
   const { api } = useAccount();
   const send = useSend(`communities/${communityId}`);
   const [id] = useState(newId);
@@ -47,7 +48,7 @@ export function PostDialog({ communityId, onClose }: { communityId: string; onCl
         multiline
         autoFocus
         label={t('communities.yourPost')}
-        hint={t('communities.privacy')}
+        hint={isMember ? t('communities.privacy') : undefined}
         onSubmitEditing={undefined}
       />
       {photoUri ? (

@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useExercises } from '@/context/catalogues';
 import { RECORD_KINDS, type Bests } from '@/domain/training/personal-records';
 import { sessionsOf } from '@/domain/training/sessions';
-import { useRecords, useUnits } from '@/hooks/use-history';
+import { useMemberName, useRecords, useUnits } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { formatDate } from '@/locales/dates';
@@ -50,6 +50,7 @@ function BestsCard({ bests: { scores, frontier } }: { bests: Bests }): ReactNode
 }
 
 export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>): ReactNode {
+  const memberName = useMemberName();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useOpen();
@@ -71,6 +72,7 @@ export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>)
   return (
     <Screen
       title={exercise.title}
+      subtitle={memberName}
       scrolls={false}
       actions={
         <Button

@@ -16,7 +16,7 @@ import { outlookOf, type Outlook } from '@/domain/goals/outlook';
 import { MAINTENANCE_BAND_KG } from '@/domain/goals/progress';
 import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
 import { useDailyWeights, type TrackedGoal } from '@/hooks/use-goals';
-import { useHistory, useUnits } from '@/hooks/use-history';
+import { useHistory, useUnits, useVoice } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
 import { formatChange, formatWeight } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
@@ -30,6 +30,7 @@ function ForecastCard({
 }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const voice = useVoice();
   const [soonest = 0, , latest = 0] = forecast?.weeks.map((weeks) => Math.max(1, Math.round(weeks))) ?? [];
 
   function answer(): [headline: string, detail: string] {
@@ -56,7 +57,7 @@ function ForecastCard({
     <Card gap="sm">
       <Column gap="xs">
         <Text bold variant="small" color="accentText">
-          {t('goals.when')}
+          {t('goals.when', voice)}
         </Text>
         <Text variant="figure">{headline}</Text>
         <Hint>{detail}</Hint>

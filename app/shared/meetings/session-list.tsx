@@ -39,7 +39,7 @@ function SessionCard({ session, action }: { session: Session; action: ReactNode 
 
   return (
     <Card current={door === 'open'}>
-      <Row justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Text bold>{when}</Text>
         <Chip tone={TONES[status]} text={t(`sessions.status.${status}`)} />
       </Row>

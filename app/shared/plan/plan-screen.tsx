@@ -21,6 +21,7 @@ import { useExercises } from '@/context/catalogues';
 import { useSubject } from '@/context/subject';
 import { itemsToDo, justFinished } from '@/domain/training/agenda';
 import { isCurrent, type ScheduledPlan } from '@/domain/training/schedule';
+import { useMemberName } from '@/hooks/use-history';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useToday } from '@/hooks/use-today';
 import { formatPercent } from '@/locales/amounts';
@@ -85,6 +86,7 @@ function PlanDetail({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOwn, userId } = useSubject();
+  const memberName = useMemberName();
   const exercises = useExercises();
   const { plan, state, workouts } = scheduled;
   const { done, due, total, percent, extra } = useAdherence(scheduled);
@@ -97,7 +99,11 @@ function PlanDetail({
     isOwn ? navigation.navigate('Suggestions') : navigation.navigate('Assign', { memberId: userId });
 
   return (
-    <Screen title={plan.title} subtitle={planTiming(scheduled)} actions={<PlanStateChip state={state} />}>
+    <Screen
+      title={plan.title}
+      subtitle={facts(memberName, planTiming(scheduled))}
+      actions={<PlanStateChip state={state} />}
+    >
       {state === 'finished' && (
         <PlanSummaryCard scheduled={scheduled}>
           {isLatestFinished && <Button title={t('plans.chooseNext')} onPress={chooseNext} />}

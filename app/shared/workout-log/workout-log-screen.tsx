@@ -23,7 +23,7 @@ import type { Stored } from '@/domain/records/history';
 import { itemsOfLog } from '@/domain/training/active/workout';
 import { EFFORTS } from '@/domain/training/workout-log';
 import { useRun } from '@/hooks/use-action';
-import { useRecords, useUnits } from '@/hooks/use-history';
+import { useMemberName, useRecords, useUnits } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { useStartWorkout } from '@/hooks/use-start-workout';
@@ -114,6 +114,7 @@ function OwnActions({ log }: { log: Log }): ReactNode {
 export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNode {
   const { t } = useTranslation();
   const { isOwn } = useSubject();
+  const memberName = useMemberName();
   const exercises = useExercises();
   const log = useRecords('workoutLog').find(({ id }) => id === route.params.logId);
   if (!log) return <MissingScreen />;
@@ -124,6 +125,7 @@ export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNod
     <Screen
       title={logTitle(log)}
       subtitle={facts(
+        memberName,
         formatDate(log.date, 'full'),
         effort && t('history.felt', { effort: t(`player.effort.${effort}`).toLowerCase() }),
       )}

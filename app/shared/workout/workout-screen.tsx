@@ -21,6 +21,7 @@ import { estimateMinutes } from '@/domain/training/estimate';
 import type { Exercise } from '@/domain/training/exercise';
 import type { ScheduledPlan, ScheduledWorkout } from '@/domain/training/schedule';
 import { useAction } from '@/hooks/use-action';
+import { useMemberName } from '@/hooks/use-history';
 import { useOpen } from '@/hooks/use-open';
 import { useScheduledWorkout } from '@/hooks/use-schedule';
 import { formatDate } from '@/locales/dates';
@@ -39,6 +40,7 @@ function WorkoutDetail({
   const { store } = useAccount();
   const { run } = useAction();
   const exercises = useExercises();
+  const memberName = useMemberName();
   const [dialog, setDialog] = useState<'move' | 'skip' | Exercise>();
   const { plan, workout, change, log, date, movedFrom, status } = scheduled;
   const canChange = useSubject().isOwn && !log && inPlan.state !== 'archived';
@@ -79,7 +81,7 @@ function WorkoutDetail({
   return (
     <Screen
       title={workout.title}
-      subtitle={facts(date && formatDate(date, 'long'), plan.title)}
+      subtitle={facts(date && formatDate(date, 'long'), memberName ?? plan.title)}
       footer={footer}
     >
       <Chips>

@@ -41,10 +41,10 @@ test('an admin adds a badge from a form, and a member who qualifies gets it with
   await mainTab(page, 'Badges').click();
   await button(page, 'Add a badge').click();
   await field(page, 'Title').fill('<b>Twice</b>');
-  await field(page, 'Amount needed').fill('2.5');
+  await field(page, 'Amount').fill('2.5');
   await button(page, 'Save').click();
-  await expect(text(page, 'Amount needed must be a whole number.')).toBeVisible();
-  await field(page, 'Amount needed').fill('2');
+  await expect(text(page, 'Amount must be a whole number.')).toBeVisible();
+  await field(page, 'Amount').fill('2');
   await expect(text(page, 'Finish 2 workouts.')).toBeVisible();
   await expect(text(page, '1 of 1 member would earn it now')).toBeVisible();
   await button(page, 'Save').click();

@@ -86,7 +86,7 @@ export function SideBar({ onOpenSettings, ...props }: Props & { onOpenSettings()
       </Column>
       <Touchable label={t('account.settingsOf', { name })} onPress={onOpenSettings} style={styles.sideItem}>
         <Avatar name={name} size={36} />
-        <Text grow bold variant="small" numberOfLines={1}>
+        <Text grow bold variant="small" numberOfLines={2}>
           {name}
         </Text>
         <Icon name="settings-outline" size={18} />

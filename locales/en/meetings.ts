@@ -12,7 +12,7 @@ export const meetings = {
   past: 'Past',
   join: 'Join',
   start: 'Start',
-  joinOpens: 'Join opens {{minutes}} minutes before.',
+  joinOpens: 'Opens {{minutes}} minutes before it starts.',
   sessionWith: 'Session with {{name}}',
   at: { session: 'Session at {{time}}', class: 'Class at {{time}}', masterclass: 'Masterclass at {{time}}' },
   with: 'With {{name}}',

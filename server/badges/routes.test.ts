@@ -87,8 +87,8 @@ test('an invalid badge is refused with the reason, and nothing is added', async 
   const reasonFor = async (changes) => (await put({ ...TWO, ...changes })).body.error.message;
   const ruled = (measure, atLeast, more) => reasonFor({ rule: { measure, atLeast, ...more } });
   expect(await ruled('caloriesSkipped', 2)).toBe('What it counts is not valid.');
-  expect(await ruled('workouts', 2.5)).toBe('Amount needed must be a whole number.');
-  expect(await ruled('weightLostPercent', 80)).toBe('Amount needed must be in the range 1–50.');
+  expect(await ruled('workouts', 2.5)).toBe('Amount must be a whole number.');
+  expect(await ruled('weightLostPercent', 80)).toBe('Amount must be in the range 1–50.');
   expect(await ruled('workouts', 10)).toBe('Another badge already has this rule.');
   expect(await ruled('workouts', 2, { withinDays: 7 })).toBe('Rule is not valid.');
   expect(await reasonFor({ title: 'first WORKOUT' })).toMatch(/^Another badge has that title/);

@@ -8,7 +8,6 @@ import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
-import { Hint } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/context/toast';
 import { badgeDetailsSchema, TIERS } from '@/domain/badges/badge';
@@ -117,6 +116,7 @@ export function BadgeForm({ id, all }: Props): ReactNode {
           <Select
             {...form.field('measure')}
             label={t('fields.measure')}
+            hint={t(`badges.detail.${measure}`)}
             options={MEASURES.map((value) => ({ value, title: t(`badges.measure.${value}`) }))}
           />
           <TextField
@@ -125,7 +125,6 @@ export function BadgeForm({ id, all }: Props): ReactNode {
             inputMode={VOCABULARY[measure].isAmount ? 'decimal' : 'numeric'}
             suffix={unit && t(`units.symbol.${unit}`)}
           />
-          <Hint>{t(`badges.detail.${measure}`)}</Hint>
         </>
       )}
       <ChooseOne

@@ -42,7 +42,7 @@ export function CopyDialog({ week, workout, onClose }: Props): ReactNode {
 
   return (
     <FormDialog
-      title={t('builder.copyTo', { title: workout?.title ?? t('training.week', { week }) })}
+      title={workout ? t('builder.copyTo', { title: workout.title }) : t('builder.copyWeekTitle', { week })}
       submitTitle={t('builder.copy')}
       form={{ submit, busy: false, dirty: days.length > 0 }}
       onClose={onClose}
@@ -63,6 +63,11 @@ export function CopyDialog({ week, workout, onClose }: Props): ReactNode {
       <ChooseMany
         look="pills"
         label={t(workout ? 'builder.inWeeks' : 'builder.toWeeks')}
+        hint={
+          weekOptions.includes(draft.weeks + 1)
+            ? t('builder.lengthens', { week: draft.weeks + 1 })
+            : undefined
+        }
         options={weekOptions.map((value) => ({ value, title: String(value) }))}
         value={weeks}
         onChange={setWeeks}

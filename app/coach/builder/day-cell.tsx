@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -12,6 +13,7 @@ import type { DraftWorkout } from '@/domain/training/building/draft';
 import type { Lock } from '@/domain/training/building/live';
 import { estimateMinutes } from '@/domain/training/estimate';
 import { facts } from '@/locales/prescription';
+import { reveal } from './reveal';
 import { CELL_ID } from './shortcuts';
 import { fullDayName } from './wording';
 
@@ -41,6 +43,11 @@ export const DayCell = memo(function DayCell({
   const { t } = useTranslation();
   const styles = useStyles();
   const exercises = useExercises();
+  const cell = useRef<View>(null);
+  // A live plan opens on its next workout, which may be far down the grid.
+  useEffect(() => {
+    if (selected) reveal(cell.current);
+  }, [selected]);
   const minutes = workout && t('builder.minutes', { minutes: estimateMinutes(workout.items, exercises) });
   const value = facts(
     workout?.title ?? t('builder.restDay'),
@@ -60,6 +67,7 @@ export const DayCell = memo(function DayCell({
 
   return (
     <Touchable
+      ref={cell}
       id={CELL_ID + day}
       tabIndex={selected ? 0 : -1}
       aria-current={selected}

@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { ListRow } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { EmptyState, QueryState } from '@/components/ui/states';
-import { localDate } from '@/domain/calendar';
+import { Text } from '@/components/ui/text';
+import { layout, space } from '@/constants/theme';
+import { localDate, type IsoDate } from '@/domain/calendar';
+import { groupBy } from '@/domain/collections';
 import { spanOf, type Clock } from '@/domain/meetings/meeting';
 import type { Slot } from '@/domain/meetings/session';
 import { useAction } from '@/hooks/use-action';
@@ -39,13 +41,21 @@ function SlotRow({ slot, all, clock }: { slot: Slot; all: Slot[]; clock: Clock }
     </Row>
   );
   return (
-    <ListRow
-      title={formatDay(localDate(span.start, clock.zone), clock.today)}
-      detail={facts(formatTimes(span, clock.zone), slot.blocked && t('slots.blocked'))}
-      trailing={slot.booked && <Chip tone="accent" text={t('slots.booked')} />}
-      action={!slot.booked && actions}
-    />
+    <Row style={{ minHeight: layout.touchTarget }}>
+      <Text grow tabular>
+        {facts(formatTimes(span, clock.zone), slot.blocked && t('slots.blocked'))}
+      </Text>
+      {slot.booked ? <Chip tone="accent" text={t('slots.booked')} /> : actions}
+    </Row>
   );
+}
+
+function daysAhead(slots: Slot[], { now, zone }: Clock): { id: IsoDate; slots: Slot[] }[] {
+  const ahead = slots.filter((slot) => spanOf(slot).start > now);
+  return [...groupBy(ahead, (slot) => localDate(spanOf(slot).start, zone))].map(([id, those]) => ({
+    id,
+    slots: those,
+  }));
 }
 
 export function SlotList(): ReactNode {
@@ -58,10 +68,22 @@ export function SlotList(): ReactNode {
       <QueryState query={query}>
         {(slots) => (
           <LongList
-            items={slots.filter((slot) => spanOf(slot).start > clock.now)}
+            items={daysAhead(slots, clock)}
             header={<Button variant="add" title={t('slots.add')} onPress={() => setAdding(true)} />}
             empty={<EmptyState icon="calendar-outline" title={t('slots.none')} text={t('slots.noneText')} />}
-            renderItem={(slot) => <SlotRow slot={slot} all={slots} clock={clock} />}
+            renderItem={(day) => (
+              <Column
+                gap="none"
+                style={{ paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs }}
+              >
+                <Text bold role="heading" aria-level={2}>
+                  {formatDay(day.id, clock.today)}
+                </Text>
+                {day.slots.map((slot) => (
+                  <SlotRow key={slot.id} slot={slot} all={slots} clock={clock} />
+                ))}
+              </Column>
+            )}
           />
         )}
       </QueryState>

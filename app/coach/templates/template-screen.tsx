@@ -77,19 +77,6 @@ export function TemplateDetail({ templateId }: { templateId: string }): ReactNod
     <Screen
       title={template.title}
       subtitle={outlineFacts(template)}
-      actions={
-        isOwn && (
-          <Row gap="none">
-            <IconButton
-              icon="copy-outline"
-              color="secondary"
-              label={t('builder.copyAndEdit')}
-              onPress={copy}
-            />
-            <DeleteButton template={template} />
-          </Row>
-        )
-      }
       footer={
         <>
           <Button
@@ -107,12 +94,27 @@ export function TemplateDetail({ templateId }: { templateId: string }): ReactNod
       }
     >
       <Column>
-        <Chips>
-          {!isOwn && <Chip tone="accent" text={t('builder.starter')} />}
-          <Chip text={t(`training.level.${template.level}`)} />
-          <Chip text={t(`builder.focus.${template.focus}`)} />
-          {template.gentle && <Chip tone="success" text={t('builder.gentle')} />}
-        </Chips>
+        <Row gap="none">
+          <Column grow>
+            <Chips>
+              {!isOwn && <Chip tone="accent" text={t('builder.starter')} />}
+              <Chip text={t(`training.level.${template.level}`)} />
+              <Chip text={t(`builder.focus.${template.focus}`)} />
+              {template.gentle && <Chip tone="success" text={t('builder.gentle')} />}
+            </Chips>
+          </Column>
+          {isOwn && (
+            <>
+              <IconButton
+                icon="copy-outline"
+                color="secondary"
+                label={t('builder.copyAndEdit')}
+                onPress={copy}
+              />
+              <DeleteButton template={template} />
+            </>
+          )}
+        </Row>
         {template.description ? <Text color="secondary">{template.description}</Text> : null}
       </Column>
       <OutlinePreview outline={template} />

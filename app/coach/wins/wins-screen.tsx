@@ -8,7 +8,7 @@ import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
@@ -28,13 +28,16 @@ const MARK = 28;
 const latestOf = ({ badges, records }: Wins): string =>
   [badges[0]?.date ?? '', records[0]?.date ?? ''].sort().at(-1) ?? '';
 
-function Win({ mark, text }: { mark: ReactNode; text: string }): ReactNode {
+function Win({ mark, title, detail }: { mark: ReactNode; title: string; detail: string }): ReactNode {
   return (
     <Row gap="sm" style={{ marginTop: space.sm }}>
       {mark}
-      <Text grow variant="small">
-        {text}
-      </Text>
+      <Column grow gap="none">
+        <Text variant="small">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </Column>
     </Row>
   );
 }
@@ -64,19 +67,22 @@ function MemberWins({ id: memberId, name, badges, records }: Wins): ReactNode {
     >
       {badges.slice(0, MOST_BADGES).map(({ badgeId, date }) => {
         const badge = catalogue.get(badgeId);
-        const text = facts(badge?.title, formatDate(date, 'short'));
-        return badge && <Win key={badgeId} mark={<Medal badge={badge} size={MARK} />} text={text} />;
+        return (
+          badge && (
+            <Win
+              key={badgeId}
+              mark={<Medal badge={badge} size={MARK} />}
+              title={badge.title}
+              detail={formatDate(date, 'short')}
+            />
+          )
+        );
       })}
       {record && (
         <Win
           mark={<IconDisc name="trophy" size={MARK} />}
-          text={facts(
-            t('common.labelled', {
-              label: titleOf(exercises.get(record.set.exerciseId)),
-              value: formatRecord(record.kind, record.set, units),
-            }),
-            formatDate(record.date, 'short'),
-          )}
+          title={titleOf(exercises.get(record.set.exerciseId))}
+          detail={facts(formatRecord(record.kind, record.set, units), formatDate(record.date, 'short'))}
         />
       )}
     </ListRow>

@@ -25,7 +25,7 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
 
 /** The date on the wall calendar in `zone` at that moment. */
 export function localDate(epochMs: number, zone: string): IsoDate {
-  return DateTime.fromMillis(epochMs, { zone }).toFormat('yyyy-MM-dd', { numberingSystem: 'latn' });
+  return DateTime.fromMillis(epochMs, { zone }).toISODate() ?? '';
 }
 
 /** `HH:mm` on the wall clock in `zone` at that moment. */

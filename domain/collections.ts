@@ -27,6 +27,11 @@ export function remembered<Key, Value>(
   };
 }
 
+/** Works a list out once, however many goals, badges and screens ask. Neither it nor the answer may be changed. */
+export const oncePerList = <Item, Value>(
+  answer: (list: readonly Item[]) => Value,
+): ((list: readonly Item[]) => Value) => remembered(answer, new WeakMap());
+
 export function byId<T extends { id: string }>(items: readonly T[]): Map<string, T> {
   return new Map(items.map((item) => [item.id, item]));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { compareText, daysBetween, type IsoDate } from '../calendar';
+import { groupBy, oncePerList } from '../collections';
 import { amount, BODY_WEIGHT_KG, GIRTH_CM, instant, isoDate, isWithin, type Limits } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord, refuseFuture, type WithId } from '../records/definition';
@@ -38,16 +39,21 @@ export const measurement = defineRecord<MeasurementInput, Measurement>({
   },
 });
 
+const byKind = oncePerList((measurements: readonly WithId<Measurement>[]) =>
+  groupBy(
+    [...measurements].sort(
+      (a, b) => compareText(a.date, b.date) || compareText(a.takenAt, b.takenAt) || compareText(a.id, b.id),
+    ),
+    ({ kind }) => kind,
+  ),
+);
+
 /** Oldest first: by date, then by time taken. The id settles a tie the same way on every device. */
 export function measurementsOf<T extends WithId<Measurement>>(
   measurements: readonly T[],
   wanted: MeasurementKind,
 ): T[] {
-  return measurements
-    .filter(({ kind }) => kind === wanted)
-    .sort(
-      (a, b) => compareText(a.date, b.date) || compareText(a.takenAt, b.takenAt) || compareText(a.id, b.id),
-    );
+  return (byKind(measurements).get(wanted)?.slice() ?? []) as T[];
 }
 
 export const weighInsOf = <T extends WithId<Measurement>>(measurements: readonly T[]): T[] =>

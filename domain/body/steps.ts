@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { compareText, type IsoDate } from '../calendar';
-import { groupBy } from '../collections';
+import { oncePerList } from '../collections';
 import { isoDate, whole } from '../fields';
 import { PROVIDERS } from '../imports/providers';
-import { defineRecord, refuseFuture } from '../records/definition';
+import { defineRecord, refuseFuture, type WithId } from '../records/definition';
 
 export const MAX_STEPS = 200_000;
 
@@ -29,12 +29,20 @@ const outranks = (a: StepCount, b: StepCount): boolean =>
   b.source !== 'manual' &&
   (a.source === 'manual' || (a.steps - b.steps || compareText(a.source, b.source)) > 0);
 
-/** Oldest first. Her own count wins, and otherwise the highest: a watch and a phone count the same steps. */
-export function dailySteps<T extends StepCount>(
-  counts: readonly T[],
-): { date: IsoDate; value: number; count: T }[] {
-  return [...groupBy(counts, ({ date }) => date).values()]
-    .map((day) => day.reduce((kept, other) => (outranks(other, kept) ? other : kept)))
-    .map((count) => ({ date: count.date, value: count.steps, count }))
-    .sort((a, b) => compareText(a.date, b.date));
+export interface DaySteps {
+  date: IsoDate;
+  value: number;
+  count: WithId<StepCount>;
 }
+
+/** Oldest first. Her own count wins, and otherwise the highest: a watch and a phone count the same steps. */
+export const dailySteps = oncePerList((counts: readonly WithId<StepCount>[]): readonly DaySteps[] =>
+  counts
+    .map((count) => ({ date: count.date, value: count.steps, count }))
+    .sort(
+      (a, b) =>
+        compareText(a.date, b.date) ||
+        Number(outranks(b.count, a.count)) - Number(outranks(a.count, b.count)),
+    )
+    .filter(({ date }, index, all) => date !== all[index - 1]?.date),
+);

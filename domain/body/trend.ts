@@ -11,8 +11,9 @@ export interface DayWeight {
 
 /** Each day's last weigh-in, oldest first. */
 export function dailyWeights(measurements: readonly WithId<Measurement>[]): DayWeight[] {
-  const lastOfDay = new Map(weighInsOf(measurements).map(({ date, valueMetric }) => [date, valueMetric]));
-  return [...lastOfDay].map(([date, kg]) => ({ day: dayNumber(date), kg }));
+  return weighInsOf(measurements)
+    .filter(({ date }, index, all) => date !== all[index + 1]?.date)
+    .map(({ date, valueMetric }) => ({ day: dayNumber(date), kg: valueMetric }));
 }
 
 const SMOOTHING = 0.1;

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, startOfWeek, type IsoDate } from '../calendar';
 import { groupBy, sum } from '../collections';
-import { streakDays } from '../habits/streak';
+import { streaksByHabit } from '../habits/streak';
 import { EPSILON } from '../units/convert';
 import type { Goal } from './goal';
 import { readingsFor, type AnyGoal, type GoalEvidence } from './readings';
@@ -24,6 +24,12 @@ export const isDaily = ({ type }: Pick<Goal, 'type'>): boolean => type === 'step
 export const isInBand = ({ target }: Pick<Goal, 'target'>, kg: number): boolean =>
   Math.abs(kg - target) <= MAINTENANCE_BAND_KG + EPSILON;
 
+/** A value meets the goal at or beyond `line`: above it if `direction` is 1, below it if -1, and never if 0. */
+export function finishLine({ target }: Goal, start: number): { direction: number; line: number } {
+  const span = target - start;
+  return { direction: Math.abs(span) < EPSILON ? 0 : Math.sign(span), line: target - span * EPSILON };
+}
+
 /** The goal judged alone, whatever other goals she has. */
 export function ownProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): GoalProgress {
   const { start, current, past } = readingsFor(goal, evidence, today);
@@ -32,7 +38,9 @@ export function ownProgress(goal: AnyGoal, evidence: GoalEvidence, today: IsoDat
     if (goal.maintains) return Number(isInBand(goal, value));
     return Math.abs(span) < EPSILON ? 0 : (value - start) / span;
   };
-  const isMet = (value: number): boolean => share(value) >= 1 - EPSILON;
+  const { direction, line } = finishLine(goal, start);
+  const isMet = (value: number): boolean =>
+    goal.maintains ? isInBand(goal, value) : direction !== 0 && (value - line) * direction >= 0;
   const achievedOn = isOngoing(goal)
     ? undefined
     : past.find(({ date, value }) => date >= goal.startDate && isMet(value))?.date;
@@ -96,8 +104,11 @@ export function periodsOf(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate)
   const dates = Array.from({ length: count }, (_, index) => addDays(first, index * days));
 
   if (goal.type === 'habitStreak') {
-    const logs = evidence.habitLog.filter(({ habitId }) => habitId === goal.habitId);
-    const streaks = new Map(streakDays(logs).map(({ log, streak }) => [log.date, streak]));
+    const streaks = new Map(
+      streaksByHabit(evidence.habitLog)
+        .get(goal.habitId)
+        ?.map(({ log, streak }) => [log.date, streak]),
+    );
     return dates.map((date) => ({ date, value: streaks.get(date) ?? 0, met: streaks.has(date) }));
   }
   return dates.flatMap((date) => {

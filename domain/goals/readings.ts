@@ -1,8 +1,8 @@
-import { measurementsOf, weighInsOf } from '../body/measurement';
+import { measurementsOf, type MeasurementKind } from '../body/measurement';
 import { dailySteps } from '../body/steps';
 import { addDays, compareText, startOfWeek, type IsoDate } from '../calendar';
 import { groupBy } from '../collections';
-import { currentStreak, streakDays } from '../habits/streak';
+import { standingStreak, streaksByHabit } from '../habits/streak';
 import type { History } from '../records/history';
 import { countsAsWorkout } from '../training/workout-log';
 import type { Goal } from './goal';
@@ -29,15 +29,27 @@ export const EVIDENCE_FOR: Record<Goal['type'], readonly (keyof GoalEvidence)[]>
 /** A goal that is not yet saved has no id, and so no entries. */
 export type AnyGoal = Goal & { id?: string };
 
+interface Reading {
+  date: IsoDate;
+  value: number;
+}
+
 export interface Readings {
   start: number;
   current: number;
   /** Every value that the goal has had. Those since its start come oldest first. */
-  past: { date: IsoDate; value: number }[];
+  past: readonly Reading[];
 }
 
+/** The kind of measurement that feeds a goal, if one does. */
+export const measuredKind = ({ type, girth }: Goal): MeasurementKind | null =>
+  type === 'weight' ? 'weight' : type === 'custom' ? girth : null;
+
+export const measuredStart = (goal: Goal, ofItsKind: History['measurement']): number =>
+  ofItsKind.find(({ id }) => id === goal.startMeasurementId)?.valueMetric ?? goal.startValue;
+
 function measuredReadings(goal: Goal, oldestFirst: History['measurement']): Readings {
-  const start = oldestFirst.find(({ id }) => id === goal.startMeasurementId)?.valueMetric ?? goal.startValue;
+  const start = measuredStart(goal, oldestFirst);
   return {
     start,
     current: oldestFirst.at(-1)?.valueMetric ?? start,
@@ -69,41 +81,40 @@ function weeklyWorkoutReadings(goal: Goal, { workoutLog, profile }: GoalEvidence
 }
 
 function streakReadings(goal: Goal, { habitLog }: GoalEvidence, today: IsoDate): Readings {
-  const logs = habitLog.filter(({ habitId }) => habitId === goal.habitId);
-  const past = streakDays(logs).flatMap(({ log, streak }, index, days) => {
-    if (days[index + 1]?.streak === streak + 1) return { date: log.date, value: streak };
-    const next = days[index + 1]?.log.date;
-    const missed = addDays(log.date, 1);
-    // Both ends of a lapse are marked, so that a chart stays at 0 throughout. Today is still open.
-    const lapse = missed < (next ?? today) ? new Set([missed, next ? addDays(next, -1) : today]) : [];
-    return [{ date: log.date, value: streak }, ...[...lapse].map((date) => ({ date, value: 0 }))];
-  });
+  const days = streaksByHabit(habitLog).get(goal.habitId) ?? [];
   const streakOn = (day: IsoDate): number =>
-    currentStreak(
-      logs.filter(({ date }) => date <= day),
+    standingStreak(
+      days.findLast(({ log }) => log.date <= day),
       day,
     );
-  return {
-    start: 0,
-    current: currentStreak(logs, today),
-    past: [...openingReading(goal, today, streakOn), ...past],
-  };
+  const past = [...openingReading(goal, today, streakOn)];
+  days.forEach(({ log, streak }, index) => {
+    past.push({ date: log.date, value: streak });
+    const next = days[index + 1];
+    if (next?.streak === streak + 1) return;
+    // Both ends of a lapse are marked, so that a chart stays at 0 throughout. Today is still open.
+    const missed = addDays(log.date, 1);
+    if (missed >= (next?.log.date ?? today)) return;
+    const lastMissed = next ? addDays(next.log.date, -1) : today;
+    past.push({ date: missed, value: 0 });
+    if (lastMissed !== missed) past.push({ date: lastMissed, value: 0 });
+  });
+  return { start: 0, current: standingStreak(days.at(-1), today), past };
 }
 
 export function readingsFor(goal: AnyGoal, evidence: GoalEvidence, today: IsoDate): Readings {
+  const kind = measuredKind(goal);
+  if (kind) return measuredReadings(goal, measurementsOf(evidence.measurement, kind));
   switch (goal.type) {
-    case 'weight':
-      return measuredReadings(goal, weighInsOf(evidence.measurement));
     case 'workoutsPerWeek':
       return weeklyWorkoutReadings(goal, evidence, today);
     case 'habitStreak':
       return streakReadings(goal, evidence, today);
     case 'steps': {
       const past = dailySteps(evidence.stepCount);
-      return { start: 0, current: past.find(({ date }) => date === today)?.value ?? 0, past };
+      return { start: 0, current: past.findLast(({ date }) => date === today)?.value ?? 0, past };
     }
-    case 'custom': {
-      if (goal.girth) return measuredReadings(goal, measurementsOf(evidence.measurement, goal.girth));
+    default: {
       const past = evidence.goalEntry
         .filter(({ goalId, date }) => goalId === goal.id && date >= goal.startDate)
         .sort((a, b) => compareText(a.date, b.date));

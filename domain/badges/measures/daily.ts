@@ -1,25 +1,24 @@
 import { dailySteps } from '../../body/steps';
-import { compareText, daysBetween } from '../../calendar';
-import { groupBy } from '../../collections';
+import { compareText } from '../../calendar';
 import { ownProgress } from '../../goals/progress';
 import { GOAL_EVIDENCE } from '../../goals/readings';
-import { streakDays } from '../../habits/streak';
-import { reader, tally, type Log } from './course';
+import { standingStreak, streaksByHabit } from '../../habits/streak';
+import { reader, tally, type Log, type Step } from './course';
 import { BADGE_WEEK_START } from './weeks';
 
 const inOrder = (a: Log, b: Log): number => compareText(a.date, b.date) || compareText(a.id, b.id);
 
 export const habitStreak = reader(['habitLog', 'today'], ({ habitLog, today }) => {
-  const habits = [...groupBy(habitLog, ({ habitId }) => habitId).values()].map(streakDays);
-  const running = habits
-    .flatMap((days) => days.slice(-1))
-    .filter(({ log }) => daysBetween(log.date, today) <= 1);
+  const habits = [...streaksByHabit(habitLog).values()];
+  const steps: Step[] = [];
+  for (const days of habits) {
+    // Only a habit's longest streak so far can be her longest.
+    let longest = 0;
+    for (const { log, streak } of days) if (streak > longest) steps.push({ value: (longest = streak), log });
+  }
   return {
-    steps: habits
-      .flat()
-      .map(({ log, streak }) => ({ value: streak, log }))
-      .sort((a, b) => inOrder(a.log, b.log)),
-    now: Math.max(0, ...running.map(({ streak }) => streak)),
+    steps: steps.sort((a, b) => inOrder(a.log, b.log)),
+    now: Math.max(0, ...habits.map((days) => standingStreak(days.at(-1), today))),
   };
 });
 

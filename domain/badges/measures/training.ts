@@ -1,5 +1,5 @@
 import { daysBetween } from '../../calendar';
-import { remembered } from '../../collections';
+import { oncePerList } from '../../collections';
 import type { History } from '../../records/history';
 import { volumeKg } from '../../training/overview';
 import type { RecordKind } from '../../training/personal-records';
@@ -12,10 +12,9 @@ const BREAK_DAYS = 14;
 // Past this, it is more often a timer left running.
 const MOST_MINUTES_COUNTED = 6 * 60;
 
-/** Those that count, oldest first. Most measures start here, so one list is sorted once. */
-export const workoutsOf = remembered(
-  (logs: History['workoutLog']): History['workoutLog'] => oldestFirst(logs.filter(countsAsWorkout)),
-  new WeakMap(),
+/** Those that count, oldest first. */
+export const workoutsOf = oncePerList((logs: History['workoutLog']): History['workoutLog'] =>
+  oldestFirst(logs.filter(countsAsWorkout)),
 );
 
 export const workouts = reader(['workoutLog'], ({ workoutLog }) => tally(workoutsOf(workoutLog)));

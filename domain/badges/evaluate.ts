@@ -31,6 +31,9 @@ const READERS: Record<Measure, Reader> = {
   comebacks: training.comebacks,
 };
 
+/** What a measure follows from. */
+export const factsBehind = (measure: Measure): readonly (keyof Facts)[] => READERS[measure].reads;
+
 export interface Reading {
   /** The steps that went further than any before, oldest first. */
   highs: Step[];

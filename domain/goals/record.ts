@@ -5,7 +5,7 @@ import { refuse } from '../problem';
 import { defineRecord, type WithId } from '../records/definition';
 import { goalSchema, type Goal, type GoalInput } from './goal';
 import { isOngoing, otherActiveWeightGoals, ownProgress } from './progress';
-import { EVIDENCE_FOR, type GoalEvidence } from './readings';
+import { EVIDENCE_FOR, type AnyGoal, type GoalEvidence } from './readings';
 import { checkTargetWeight, judgeDeadline } from './safety';
 
 type Related = GoalEvidence & { goal: readonly WithId<Goal>[] };
@@ -54,6 +54,29 @@ function earlierTargetsOf(current: Goal | undefined, target: number, today: IsoD
   return [...kept, { target: current.target, changedOn: today }];
 }
 
+/** What a goal is, and where it began, never change. */
+function asEdited(input: GoalInput, current: Goal | undefined, today: IsoDate): Goal {
+  const { type, startValue, startMeasurementId, startDate = today, maintains, girth } = current ?? input;
+  return {
+    ...{ ...input, type, startValue, startMeasurementId, startDate },
+    repeats: input.repeats && (type === 'workoutsPerWeek' || type === 'steps'),
+    maintains: maintains && type === 'weight',
+    earlierTargets: earlierTargetsOf(current, input.target, today),
+    girth: type === 'custom' ? girth : null,
+  };
+}
+
+/** The goals whose progress `settle` looks at for a write: its own before and after, and any that it may clash with. */
+export function goalsJudgedFor(id: string, input: unknown, held: Related['goal'], today: IsoDate): AnyGoal[] {
+  const { data } = goalSchema.safeParse(input);
+  if (!data) return [];
+  const current = held.find((each) => each.id === id);
+  const edited = { ...asEdited(data, current, today), id };
+  const mayClash = ({ type, status }: Goal): boolean =>
+    edited.type === 'weight' && type === 'weight' && status !== 'archived';
+  return [edited, ...held.filter((each) => each === current || mayClash(each))];
+}
+
 export const goal = defineRecord<GoalInput, Goal, Related>({
   schema: goalSchema,
   writer: 'owner',
@@ -66,14 +89,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
   shard: () => 'all',
   settle(input, { id, current, related, today, heightCm }) {
     if (!current && related.goal.length >= MAX_GOALS) refuse('tooManyGoals', undefined, { max: MAX_GOALS });
-    const { type, startValue, startMeasurementId, startDate = today, maintains, girth } = current ?? input;
-    const value: Goal = {
-      ...{ ...input, type, startValue, startMeasurementId, startDate },
-      repeats: input.repeats && (type === 'workoutsPerWeek' || type === 'steps'),
-      maintains: maintains && type === 'weight',
-      earlierTargets: earlierTargetsOf(current, input.target, today),
-      girth: type === 'custom' ? girth : null,
-    };
+    const value = asEdited(input, current, today);
     const before = current && ownProgress({ ...current, id }, related, today);
 
     const edited = EDITABLE.find((field) => value[field] !== current?.[field]);
@@ -83,7 +99,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
       checkTarget(value, heightCm);
       checkDeadline(
         value,
-        before ? { date: today, value: before.current } : { date: startDate, value: startValue },
+        before ? { date: today, value: before.current } : { date: value.startDate, value: value.startValue },
       );
     }
 
@@ -91,7 +107,7 @@ export const goal = defineRecord<GoalInput, Goal, Related>({
     // An achieved goal is locked, so a mistyped edit that achieved it could never be put right.
     if (before && achievedOn && edited) refuse('goalAchieved', edited);
     if (
-      type === 'weight' &&
+      value.type === 'weight' &&
       status === 'active' &&
       before?.status !== 'active' &&
       otherActiveWeightGoals({ ...value, id }, related, today).length > 0

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { IsoDate } from '../calendar';
+import { localDate, type IsoDate } from '../calendar';
 import { amount, BODY_WEIGHT_KG, HEIGHT_CM, id, isoDate, orNull, text, timeZone, whole } from '../fields';
 import { refuse } from '../problem';
 import { defineRecord } from '../records/definition';
@@ -44,3 +44,10 @@ export const profile = defineRecord({
     return { ...input, birthYear, baseline: current?.baseline ?? null };
   },
 });
+
+/** Someone who has no profile yet lives in UTC. */
+export const timeZoneOf = (person: Pick<Profile, 'timeZone'> | undefined): string =>
+  person?.timeZone ?? 'UTC';
+
+export const todayFor = (person: Pick<Profile, 'timeZone'> | undefined, now: number): IsoDate =>
+  localDate(now, timeZoneOf(person));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { localDate } from '../calendar';
 import { id as uuid } from '../fields';
-import type { Profile } from '../people/profile';
+import { timeZoneOf, type Profile } from '../people/profile';
 import { parse, refuse } from '../problem';
 import type { History, RecordType, RecordValues } from './history';
 import { RECORDS } from './registry';
@@ -67,7 +67,7 @@ export function admit<T extends RecordType>(type: T, write: Admission<T>): Recor
   readId(type, id, userId);
   if (input === null) return null;
 
-  const timeZone = profile?.timeZone ?? 'UTC';
+  const timeZone = timeZoneOf(profile);
   const heightCm = profile?.heightCm ?? null;
   const context = { id, editedAt, current, related, timeZone, heightCm, today: localDate(now, timeZone) };
   const value = definition.settle(parse(definition.schema, input), context);

@@ -1,5 +1,5 @@
-import { readMeasure, type BadgeFacts, type Memory } from '@/domain/badges/evaluate';
-import { MEASURES } from '@/domain/badges/rule';
+import { factsBehind, readMeasure, type BadgeFacts, type Memory } from '@/domain/badges/evaluate';
+import type { Measure } from '@/domain/badges/rule';
 import { RECENT_DAYS, type RecentRecord } from '@/domain/badges/wins';
 import { addDays } from '@/domain/calendar';
 import { fromInserted } from '../db/batches';
@@ -17,15 +17,15 @@ export interface Highlights {
 export async function changedHighlights(
   db: Db,
   userId: string,
+  measures: readonly Measure[],
   facts: BadgeFacts,
   memory: Memory,
 ): Promise<Highlights> {
   const saved = await db.selectFrom('measureBest').selectAll().where('userId', '=', userId).execute();
-  const bests = MEASURES.map((measure) => ({
-    userId,
-    measure,
-    best: readMeasure(measure, facts, memory).best,
-  }));
+  const bests = measures
+    .map((measure) => ({ userId, measure, best: readMeasure(measure, facts, memory).best }))
+    .filter(({ measure, best }) => best !== (saved.find((row) => row.measure === measure)?.best ?? 0));
+  if (!measures.some((measure) => factsBehind(measure).includes('book'))) return { bests, recent: [] };
 
   const since = addDays(facts.today, -RECENT_DAYS);
   const records = JSON.stringify(
@@ -41,12 +41,7 @@ export async function changedHighlights(
     .selectAll()
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return {
-    bests: bests.filter(
-      ({ measure, best }) => best !== (saved.find((row) => row.measure === measure)?.best ?? 0),
-    ),
-    recent: records === (before?.records ?? '[]') ? [] : [{ userId, records }],
-  };
+  return { bests, recent: records === (before?.records ?? '[]') ? [] : [{ userId, records }] };
 }
 
 export async function saveHighlights(db: Db, { bests, recent }: Highlights): Promise<void> {

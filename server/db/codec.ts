@@ -11,6 +11,8 @@ export interface Codec<Value> {
   fields: string[];
   encode(value: Value): Columns<Value>;
   decode(row: Columns<Value>): Value;
+  /** `decode` without the copy, for a long list of rows that hold no column too many. */
+  decodeInPlace(row: object): Value;
 }
 
 /** Maps a value to its table's columns and back, following its schema. */
@@ -24,22 +26,32 @@ export function codecFor<Value extends object>(schema: z.ZodObject): Codec<Value
     };
   });
 
+  const encoded = columns.filter(({ isFlag, isJson }) => isFlag || isJson);
+
+  function pick(source: object): object {
+    const picked: Record<string, unknown> = {};
+    for (const { name } of columns) picked[name] = (source as Record<string, unknown>)[name] ?? null;
+    return picked;
+  }
+
   function convert(
-    source: object,
+    target: object,
     flag: (value: unknown) => unknown,
     json: (value: string) => unknown,
   ): unknown {
-    const converted: Record<string, unknown> = {};
-    for (const { name, isFlag, isJson } of columns) {
-      const value = (source as Record<string, string | null>)[name] ?? null;
-      converted[name] = value === null ? null : isFlag ? flag(value) : isJson ? json(value) : value;
+    const fields = target as Record<string, unknown>;
+    for (const { name, isFlag } of encoded) {
+      const value = fields[name];
+      if (value !== null) fields[name] = isFlag ? flag(value) : json(value as string);
     }
-    return converted;
+    return target;
   }
 
+  const decodeInPlace = (row: object): Value => convert(row, Boolean, JSON.parse) as Value;
   return {
     fields: columns.map(({ name }) => name),
-    encode: (value) => convert(value, Number, JSON.stringify) as Columns<Value>,
-    decode: (row) => convert(row, Boolean, JSON.parse) as Value,
+    encode: (value) => convert(pick(value), Number, JSON.stringify) as Columns<Value>,
+    decode: (row) => decodeInPlace(pick(row)),
+    decodeInPlace,
   };
 }

@@ -17,6 +17,8 @@ import * as rateLimits from './migrations/014-rate-limits';
 import * as recordBytes from './migrations/015-record-bytes';
 import * as meetingChanges from './migrations/016-meeting-changes';
 import * as deletedAccounts from './migrations/017-deleted-accounts';
+import * as derivedUpTo from './migrations/018-derived-up-to';
+import * as measurementIndex from './migrations/019-measurement-index';
 import type { Db } from './schema';
 
 /** In order. A migration that has been released is never edited. */
@@ -38,6 +40,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '015-record-bytes': recordBytes,
   '016-meeting-changes': meetingChanges,
   '017-deleted-accounts': deletedAccounts,
+  '018-derived-up-to': derivedUpTo,
+  '019-measurement-index': measurementIndex,
 };
 
 const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };

@@ -43,6 +43,8 @@ interface AccountTable {
   deletedAt: number | null;
   /** Counts changes to the account's records. Updating it is also the lock on them. */
   cursor: Generated<number>;
+  /** The cursor as it stood when her badges and goals were last worked out. */
+  derivedUpTo: Generated<number>;
   /** The sum of `bytes` over her ledger. */
   recordBytes: Generated<number>;
   createdAt: number;

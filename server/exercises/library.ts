@@ -6,6 +6,7 @@ import type { Exercise, ExerciseDetails } from '@/domain/training/exercise';
 import { admitDetails } from '@/domain/training/exercise-editing';
 import { exerciseCodec, readExercises } from '../catalogue/queries';
 import { attachUpload, discardUpload } from '../media/uploads';
+import { deriveEveryone } from '../records/derive';
 import type { Tx } from '../services';
 
 const NO_VIDEO = { videoUrl: null, videoBytes: null, durationSec: null };
@@ -42,6 +43,8 @@ export async function changeExercise(
   const saved = exerciseCodec.decode(row ?? refuse('notFound'));
   const exercise = { ...saved, ...(await change(saved)) };
   await update.set(exerciseCodec.encode(exercise)).execute();
+  // A per-side set counts twice towards the weight that a member has lifted.
+  if (exercise.perSide !== saved.perSide) await deriveEveryone(tx);
   tellEveryone(tx);
   return exercise;
 }

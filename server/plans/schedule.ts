@@ -1,5 +1,6 @@
-import { localDate, type IsoDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
+import { todayFor } from '@/domain/people/profile';
 import type { History, RecordType, Stored } from '@/domain/records/history';
 import { schedulePlans, type ScheduledPlan } from '@/domain/training/schedule';
 import type { Db } from '../db/schema';
@@ -109,7 +110,7 @@ export async function readSchedules<Member extends MemberDay>(
 }
 
 export async function readSchedule({ db, now }: Pick<Tx, 'db' | 'now'>, id: string): Promise<Schedule> {
-  const today = localDate(now, (await readProfile(db, id))?.timeZone ?? 'UTC');
+  const today = todayFor(await readProfile(db, id), now);
   const [schedule = { today, plans: [], older: [] }] = await readSchedules(db, [{ id, today }]);
   return schedule;
 }

@@ -1,6 +1,13 @@
-import { expect, test } from 'vitest';
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import { groupBy } from '@/domain/collections';
+import { anyLife } from '@/test/lives';
 import { SAMPLES } from '@/test/samples';
 import { startServer, TODAY } from '@/test/server';
+import { deriveJob } from './derive';
+import { readHistory } from './read';
+
+vi.mock('./read', { spy: true });
 
 const weight = (valueMetric) => ({ date: TODAY, kind: 'weight', valueMetric });
 const goalRow = async (member) => (await member.list('records')).find(({ type }) => type === 'goal');
@@ -60,4 +67,42 @@ test('correcting the onboarding weigh-in corrects the first goal’s start', asy
   await ann.save('measurement', weight(100), { id });
   await ann.save('measurement', weight(95));
   expect(await ann.list('goals')).toMatchObject([{ startValue: 100, current: 95, progress: 25 }]);
+});
+
+test('after a weigh-in, her workouts, plans, habits and steps are not read again', async () => {
+  const { server, ann } = await setUp();
+  await ann.save('workoutLog', SAMPLES.workoutLog());
+  await server.settle();
+  await ann.save('measurement', weight(79));
+  readHistory.mockClear();
+  await deriveJob.run(server.services, { userId: ann.id });
+  const read = new Set(readHistory.mock.calls.flatMap(([, , types]) => types));
+  expect([...read].sort()).toEqual(['goal', 'measurement', 'profile', 'userBadge']);
+  expect(await codes(ann)).toEqual(expect.arrayContaining(['workouts-1', 'weight-lost-5']));
+});
+
+test('working out only what each save can have moved leaves nothing for a full run to change', async () => {
+  const server = await startServer();
+  const derived = async ({ id }) => {
+    const hers = (table) => server.db.selectFrom(table).selectAll().where('userId', '=', id);
+    return Promise.all([
+      hers('userBadge').orderBy('id').execute(),
+      hers('measureBest').orderBy('measure').execute(),
+      hers('recentRecords').execute(),
+    ]);
+  };
+  for (const life of fc.sample(anyLife(TODAY), { seed: 11, numRuns: 6 })) {
+    const ann = await server.member();
+    const saves = [...groupBy(life(ann.id), ({ type }) => type).values()];
+    const deletions = saves.map((changes) =>
+      changes.filter((_, index) => index % 2).map((change) => ({ ...change, value: null })),
+    );
+    for (const changes of [...saves, ...deletions]) {
+      await server.put(ann, changes);
+      await deriveJob.run(server.services, { userId: ann.id });
+      const partly = await derived(ann);
+      await deriveJob.run(server.services, { userId: ann.id, everything: true });
+      expect(partly).toEqual(await derived(ann));
+    }
+  }
 });

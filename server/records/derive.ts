@@ -1,15 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
 import { BADGE_EVIDENCE, type BadgeFacts, type Memory } from '@/domain/badges/evaluate';
+import { MEASURES } from '@/domain/badges/rule';
 import { goalProgress } from '@/domain/goals/progress';
 import type { RecordType } from '@/domain/records/history';
-import { awardChanges, readBadgeFacts } from '../badges/awards';
+import { awardChanges, measuresMovedBy, readBadgeFacts } from '../badges/awards';
 import { changedHighlights, saveHighlights } from '../badges/highlights';
 import { readBadges } from '../catalogue/queries';
 import type { Db } from '../db/schema';
 import { enqueue, type Job } from '../jobs/queue';
 import { keepBasisAfter } from '../nutrition/basis';
 import type { Services, Tx } from '../services';
-import { readRow } from './read';
+import { readChangedTypes, readRow } from './read';
 import { withRecords, type Change } from './write';
 
 // Long enough for a burst of saves to share one run, and short enough to land within a second.
@@ -28,29 +29,45 @@ async function goalChanges(db: Db, userId: string, facts: BadgeFacts): Promise<C
   return changes;
 }
 
+interface Request {
+  userId: string;
+  /** Set when the rules have changed. Otherwise only what her latest saves can have moved is worked out. */
+  everything?: true;
+}
+
 /**
  * Saves what follows from a member's logs: her badges, her highlights and her goals' status. It reads without her
  * lock, so that no save waits for it, and starts again if a save came in between.
  */
-async function derive({ db, now, transact }: Services, userId: string): Promise<void> {
-  const account = await db.selectFrom('account').select('cursor').where('id', '=', userId).executeTakeFirst();
+async function derive({ db, now, transact }: Services, request: Request): Promise<void> {
+  const { userId, everything } = request;
+  const account = await db
+    .selectFrom('account')
+    .select(['cursor', 'derivedUpTo'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
   if (!account) return;
+  const { cursor, derivedUpTo } = account;
+  const measures =
+    everything || derivedUpTo === 0
+      ? MEASURES
+      : measuresMovedBy((await readChangedTypes(db, [{ id: userId, cursor: derivedUpTo }]))(userId));
   // SQLite answers synchronously, so years of history in one go would keep requests waiting.
-  const facts = await readBadgeFacts({ db, now: now() }, userId, setImmediate);
+  const facts = await readBadgeFacts({ db, now: now() }, userId, { measures, breathe: setImmediate });
   await setImmediate();
   const memory: Memory = new Map();
-  const changes = [
-    ...awardChanges(userId, await readBadges(db), facts, memory),
-    ...(await goalChanges(db, userId, facts)),
-  ];
-  const highlights = await changedHighlights(db, userId, facts, memory);
-  if (changes.length + highlights.bests.length + highlights.recent.length === 0) return;
+  const badges = (await readBadges(db)).filter(({ rule }) => measures.includes(rule.measure));
+  const changes = [...awardChanges(userId, badges, facts, memory), ...(await goalChanges(db, userId, facts))];
+  const highlights = await changedHighlights(db, userId, measures, facts, memory);
+  if (changes.length + highlights.bests.length + highlights.recent.length === 0 && cursor === derivedUpTo)
+    return;
 
   await transact((tx) =>
     withRecords(tx, userId, async (records) => {
-      if (records.cursor !== account.cursor) return enqueue(tx, deriveJob, { userId });
+      if (records.cursor !== cursor) return enqueue(tx, deriveJob, request);
       await records.put(changes);
       await saveHighlights(tx.db, highlights);
+      await tx.db.updateTable('account').set({ derivedUpTo: cursor }).where('id', '=', userId).execute();
       await keepBasisAfter(
         tx,
         userId,
@@ -60,11 +77,7 @@ async function derive({ db, now, transact }: Services, userId: string): Promise<
   );
 }
 
-export const deriveJob: Job<{ userId: string }> = {
-  kind: 'derive',
-  waitsForQuiet: true,
-  run: (services, { userId }) => derive(services, userId),
-};
+export const deriveJob: Job<Request> = { kind: 'derive', waitsForQuiet: true, run: derive };
 
 export async function deriveAfter(tx: Tx, userId: string, changed: readonly RecordType[]): Promise<void> {
   if (BADGE_EVIDENCE.some((type) => changed.includes(type)))
@@ -84,10 +97,11 @@ export const deriveEveryoneJob: Job<{ after: string }> = {
       .limit(MEMBERS_A_RUN)
       .execute();
     for (const { id } of members) {
-      await derive(services, id).catch(async (error: unknown) => {
+      const request = { userId: id, everything: true } as const;
+      await derive(services, request).catch(async (error: unknown) => {
         // Her own job retries, so that one member cannot hold up the rest.
         services.reportError(error);
-        await services.transact((tx) => enqueue(tx, deriveJob, { userId: id }, SETTLE_MS));
+        await services.transact((tx) => enqueue(tx, deriveJob, request, SETTLE_MS));
       });
     }
     const last = members[MEMBERS_A_RUN - 1];

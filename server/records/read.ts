@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { IsoDate } from '@/domain/calendar';
 import { fromKeys } from '@/domain/collections';
 import type { History, RecordType, RecordValues, Stored } from '@/domain/records/history';
 import { RECORD_TYPES } from '@/domain/records/registry';
@@ -14,6 +15,8 @@ export function toStored<T extends RecordType>(type: T, row: { id: string }): St
 export interface ReadOptions {
   /** List fields that are read as empty, for a caller that would spend most of its time parsing them for nothing. */
   emptied?: readonly string[];
+  /** For logs: the first date to read. */
+  since?: IsoDate;
   /** Awaited after each type. */
   afterEach?(): Promise<void>;
 }
@@ -23,18 +26,19 @@ export async function readAll<T extends RecordType>(
   db: Db,
   userId: string,
   type: T,
-  { emptied = [] }: ReadOptions = {},
+  { emptied = [], since }: ReadOptions = {},
 ): Promise<Stored<T>[]> {
-  const { fields } = recordCodec(type);
+  const { fields, decodeInPlace } = recordCodec(type);
   const rows = await asRecordDb(db)
     .selectFrom(type as RecordType)
-    .select('id')
     .select(fields.map((field) => (emptied.includes(field) ? sql.lit('[]') : sql.ref(field)).as(field)))
+    .select('id')
     .where('userId', '=', userId)
     .$if(fields.includes('date'), (logs) => logs.orderBy('date'))
+    .$if(since !== undefined, (logs) => logs.where('date', '>=', since ?? ''))
     .orderBy('id')
     .execute();
-  return rows.map((row) => toStored(type, row));
+  return rows.map((row) => decodeInPlace(row) as Stored<T>);
 }
 
 export async function readHistory<T extends RecordType>(
@@ -96,6 +100,21 @@ export async function readRow(
 ): Promise<Row | undefined> {
   const found = await ROWS[type].byId(db, userId, id);
   return found && toRow(type, found);
+}
+
+/** Gives the function that says which types of record each of these people has changed after her `cursor`. */
+export async function readChangedTypes(
+  db: Db,
+  people: readonly { id: string; cursor: number }[],
+): Promise<(userId: string) => RecordType[]> {
+  if (people.length === 0) return () => [];
+  const rows = await db
+    .selectFrom('ledger')
+    .select(['userId', 'type'])
+    .distinct()
+    .where((eb) => eb.or(people.map(({ id, cursor }) => eb('userId', '=', id).and('seq', '>', cursor))))
+    .execute();
+  return (id) => rows.filter(({ userId }) => userId === id).map(({ type }) => type);
 }
 
 export interface Changes {

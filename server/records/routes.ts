@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { badgeSchema, userBadgeSchema } from '@/domain/badges/badge';
-import { localDate } from '@/domain/calendar';
 import { id, isoDate } from '@/domain/fields';
 import { goalSchema } from '@/domain/goals/goal';
 import { goalProgress } from '@/domain/goals/progress';
-import { EVIDENCE_FOR } from '@/domain/goals/readings';
+import { todayFor } from '@/domain/people/profile';
 import { RECORDS } from '@/domain/records/registry';
 import { listOf, pageOf, pageQuery, toPage } from '../http/paging';
 import { route, type Route } from '../http/route';
 import { rowSchema } from '../sync/schemas';
-import { readAll, readChanges, readHistory, toStored } from './read';
+import { readGoalEvidence } from './goal-evidence';
+import { readChanges, readHistory, toStored } from './read';
 import { asRecordDb } from './tables';
 
 const owned = { id, userId: id };
@@ -57,13 +57,10 @@ export const recordRoutes = [
       }),
     ),
     async handle({ services, params, query }) {
-      const held = await readAll(services.db, params.id, 'goal');
-      const evidence = held.flatMap(({ type }) => EVIDENCE_FOR[type]);
-      const history = {
-        goal: held,
-        ...(await readHistory(services.db, params.id, ['profile', ...evidence])),
-      };
-      const today = localDate(services.now(), history.profile[0]?.timeZone ?? 'UTC');
+      const held = await readHistory(services.db, params.id, ['profile', 'goal']);
+      const today = todayFor(held.profile[0], services.now());
+      const evidence = await readGoalEvidence(services.db, params.id, { goals: held.goal, today }, held);
+      const history = { ...held, ...evidence };
       const goals = history.goal.map((goal) => {
         const { start, ...progress } = goalProgress(goal, history, today);
         return { ...goal, ...progress, startValue: start, userId: params.id };

@@ -16,6 +16,8 @@ import { withRecords, type Change } from '../records/write';
 import type { Tx } from '../services';
 import { judge, type Owner } from './judge';
 
+const FEW_WRITES = 10;
+
 type Receipt = Insertable<Tables['receipt']>;
 
 const receiptsOf = compiled((db, userId: string, writeIds: string[]) =>
@@ -27,7 +29,12 @@ const saveReceipts = compiled((db, receipts: Receipt[]) => db.insertInto('receip
 /** Applies writes in order. Each leaves a receipt in the same transaction, so sending it again changes nothing. */
 export function applyWrites(tx: Tx, userId: string, writes: readonly Write[]): Promise<Verdict[]> {
   return withRecords(tx, userId, async (records) => {
-    const owner: Required<Owner> = { userId, profile: await readProfile(tx.db, userId), known: {} };
+    const owner: Required<Owner> = {
+      userId,
+      profile: await readProfile(tx.db, userId),
+      known: {},
+      isBulk: writes.length > FEW_WRITES,
+    };
     const writeIds = writes.map(({ writeId }) => writeId);
     const { rows: earlier } = await receiptsOf(tx.db, userId, writeIds);
     const receipts = new Map<string, Receipt>(earlier.map((receipt) => [receipt.writeId, receipt]));

@@ -1,9 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { controlNetwork } from './network';
 import { launchServer } from './server';
 
 export { expect };
-export { setOffline } from './network';
+
+/** Airplane mode, for every tab of the page's browser. */
+export const setOffline = (page, offline) => page.context().setOffline(offline);
 
 // Chromium logs every failed request. A refusal by the API, or being offline, is the app's to handle.
 const EXPECTED = [/status of 4\d\d .* at http:\/\/[^/]+\/(?!app\/)/, /net::ERR_INTERNET_DISCONNECTED/];
@@ -68,7 +69,6 @@ export const test = base.extend({
 
   async context({ context, pageErrors, notifications }, use) {
     pageErrors.watch(context);
-    await controlNetwork(context);
     if (notifications === 'granted') await allowNotifications(context);
     await use(context);
   },
@@ -85,7 +85,6 @@ export const test = base.extend({
       const context = await browser.newContext({ baseURL, ...contextOptions });
       contexts.push(context);
       pageErrors.watch(context);
-      await controlNetwork(context);
       if (notifications === 'granted') await allowNotifications(context);
       const page = await context.newPage();
       if (celebrations === 'close') await closeCelebrations(page);

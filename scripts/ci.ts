@@ -1,6 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { findPostgres } from './postgres';
-import { aptInstall, findChromium } from './programs';
+import { aptInstall, findOnPath } from './programs';
 import { exitWith, EXPO_CLI, EXPO_ENV, run, runNode } from './run';
+import { findSeaweed } from './seaweed';
+
+// Chromium without its windows, which takes a sixth less CPU.
+const BROWSER = 'chromium-headless-shell';
 
 /** The phone bundles catch imports that only the web accepts. */
 async function exportForPhones(): Promise<void> {
@@ -8,14 +13,22 @@ async function exportForPhones(): Promise<void> {
   // The Hermes compiler is not published for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await runNode([EXPO_CLI, 'export', ...platforms, ...bytecode, '--output-dir', 'dist/phones'], EXPO_ENV);
+  const speed = ['--no-minify', '--max-workers', String(availableParallelism())];
+  await runNode(
+    [EXPO_CLI, 'export', ...platforms, ...bytecode, ...speed, '--output-dir', 'dist/phones'],
+    EXPO_ENV,
+  );
+}
+
+async function installPrograms(): Promise<void> {
+  await aptInstall([...(findOnPath(BROWSER) ? [] : [BROWSER]), ...(findPostgres() ? [] : ['postgresql'])]);
+  await findSeaweed();
 }
 
 async function main(): Promise<void> {
-  await aptInstall([...(findChromium() ? [] : ['chromium']), ...(findPostgres() ? [] : ['postgresql'])]);
-  await run('npm', ['test']);
+  await Promise.all([installPrograms(), exportForPhones()]);
+  await run('npm', ['test'], { env: { CHROMIUM_PATH: findOnPath(BROWSER), ...process.env } });
   await run('npm', ['run', 'test:postgres']);
-  await exportForPhones();
 }
 
 main().catch(exitWith);

@@ -38,9 +38,11 @@ export async function administer(serverUrl: string, statement: string): Promise<
   await client.query(statement).finally(() => client.end());
 }
 
-export async function newDatabase(serverUrl: string): Promise<string> {
+export const databaseName = (url: string): string => new URL(url).pathname.slice(1);
+
+export async function newDatabase(serverUrl: string, template = 'template1'): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(serverUrl, `create database ${name}`);
+  await administer(serverUrl, `create database ${name} template ${template}`);
   return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 

@@ -35,8 +35,9 @@ async function ensureBrowser(): Promise<void> {
 
 async function main(quick: boolean): Promise<void> {
   if (!quick) await ensureBrowser();
+  // The longest go first, so that no core is left waiting at the end.
   const outcomes = await runSideBySide(
-    quick ? [vitest, types] : [build, vitest, lint, jest, types, format, unused],
+    quick ? [vitest, types] : [build, jest, lint, vitest, types, format, unused],
   );
   // Browsers get the cores to themselves, and need the build.
   if (!quick && outcomes[0]?.passed) outcomes.push(await runCheck(playwright, { live: true }));

@@ -24,7 +24,7 @@ export const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interv
  * test, unless the test takes it out of `errors`.
  */
 export async function startServer({ env = {}, onDisk = false } = {}) {
-  const environment = { PORT: '0', LOG_LEVEL: 'error', ...(await emptyStorage()), ...env };
+  const environment = { PORT: '0', LOG_LEVEL: 'error', ...(await emptyStorage({ prepared: true })), ...env };
   let time = NOW;
   let running;
 

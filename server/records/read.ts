@@ -123,19 +123,30 @@ export interface Changes {
   hasMore: boolean;
 }
 
-const entriesAfter = compiled((db, userId: string, cursor: number, limit: number) =>
+const selectEntries = (db: Db, userId: string, cursor: number, limit: number) =>
   db
     .selectFrom('ledger')
     .select(['type', 'seq', 'bytes'])
     .where('userId', '=', userId)
     .where('seq', '>', cursor)
     .orderBy('seq')
-    .limit(limit),
-);
+    .limit(limit);
+
+const entriesAfter = compiled(selectEntries);
 
 /** What changed after `cursor`, oldest first. A row that changes again meanwhile comes with a later call. */
-export async function readChanges(db: Db, userId: string, cursor: number, limit: number): Promise<Changes> {
-  const { rows: entries } = await entriesAfter(db, userId, cursor, limit + 1);
+export async function readChanges(
+  db: Db,
+  userId: string,
+  cursor: number,
+  limit: number,
+  onlyTypes?: RecordType[],
+): Promise<Changes> {
+  const entries = onlyTypes
+    ? await selectEntries(db, userId, cursor, limit + 1)
+        .where('type', 'in', onlyTypes)
+        .execute()
+    : (await entriesAfter(db, userId, cursor, limit + 1)).rows;
   let room = MAX_REQUEST_BYTES;
   const page = entries.slice(0, limit).filter(({ bytes }, index) => (room -= bytes) >= 0 || index === 0);
   const upTo = page.at(-1)?.seq ?? cursor;

@@ -28,6 +28,22 @@ test.each(['/members/me/records', '/badges', '/exercises'])(
   },
 );
 
+test('records can be read by type, in pages, and a coach still gets only what is shared', async () => {
+  const server = await startServer();
+  const coach = await server.coach();
+  const ann = await server.member();
+  const types = ['mealEntry', 'workoutLog', 'mealEntry', 'workoutLog', 'mealEntry'];
+  await ann.sync(types.map((type) => ({ type, value: SAMPLES[type]() })));
+  await ann.write('reminderPref', SAMPLES.reminderPref(), { id: `${ann.id}:reminders` });
+  const read = async (person) =>
+    (await allPages(person, `/members/${ann.id}/records?limit=2&types=mealEntry,reminderPref`)).map(
+      ({ type }) => type,
+    );
+  expect(await read(ann)).toEqual(['mealEntry', 'mealEntry', 'mealEntry', 'reminderPref']);
+  expect(await read(coach)).toEqual(['mealEntry', 'mealEntry', 'mealEntry']);
+  expect((await ann.call('GET', '/members/me/records?types=secrets')).status).toBe(400);
+});
+
 test('a bad query is refused with its field', async () => {
   const ann = await (await startServer()).member();
   for (const query of [

@@ -4,7 +4,7 @@ import { id, isoDate } from '@/domain/fields';
 import { goalSchema } from '@/domain/goals/goal';
 import { goalProgress } from '@/domain/goals/progress';
 import { todayFor } from '@/domain/people/profile';
-import { RECORDS } from '@/domain/records/registry';
+import { RECORD_TYPES, RECORDS } from '@/domain/records/registry';
 import { listOf, pageOf, pageQuery, toPage } from '../http/paging';
 import { route, type Route } from '../http/route';
 import { rowSchema } from '../sync/schemas';
@@ -13,6 +13,11 @@ import { readChanges, readHistory, toStored } from './read';
 import { asRecordDb } from './tables';
 
 const owned = { id, userId: id };
+
+const typeList = z
+  .string()
+  .transform((list) => [...new Set(list.split(','))])
+  .pipe(z.array(z.enum(RECORD_TYPES)));
 
 function logRoute(name: string, type: 'workoutLog' | 'measurement' | 'mealEntry'): Route {
   return route(`GET /members/:id/${name}` as 'GET /members/:id/logs', {
@@ -93,7 +98,10 @@ export const recordRoutes = [
   route('GET /members/:id/records', {
     summary: "A member's records as sync rows, in the order that they changed",
     access: 'ownerOrCoach',
-    query: pageQuery.extend({ after: z.coerce.number().int().min(0).default(0) }),
+    query: pageQuery.extend({
+      after: z.coerce.number().int().min(0).default(0),
+      types: typeList.optional().describe('Only these types of record, with commas between them.'),
+    }),
     reply: listOf<object>(rowSchema),
     async handle({ services, caller, params, query }) {
       const { changes, cursor, hasMore } = await readChanges(
@@ -101,6 +109,7 @@ export const recordRoutes = [
         params.id,
         query.after,
         query.limit,
+        query.types,
       );
       const items = changes.filter(({ type }) => caller.id === params.id || RECORDS[type].sharedWithCoach);
       return hasMore ? { items, next: String(cursor) } : { items };

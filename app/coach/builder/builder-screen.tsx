@@ -76,7 +76,7 @@ export function BuilderScreen({ route }: ScreenProps<'Builder'>): ReactNode {
   if (!memberId) return <FromTarget key={key} target={target} />;
   return (
     <MemberRecords key={key} memberId={memberId}>
-      <ForMember target={target} />
+      {() => <ForMember target={target} />}
     </MemberRecords>
   );
 }

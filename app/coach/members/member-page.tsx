@@ -24,7 +24,13 @@ import { PainNotice } from './pain-notice';
 
 const VIEWS = ['plans', 'week', 'history', 'meals', 'progress'] as const;
 
-function MemberViews({ wanted }: { wanted: string | undefined }): ReactNode {
+function MemberViews({
+  wanted,
+  untilDailyLogs,
+}: {
+  wanted: string | undefined;
+  untilDailyLogs: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: memberId, name, birthYear, sex, heightCm } = useProfile();
@@ -95,8 +101,8 @@ function MemberViews({ wanted }: { wanted: string | undefined }): ReactNode {
       )}
       {view === 'week' && <WeekView />}
       {view === 'history' && <HistoryList />}
-      {view === 'meals' && <MemberMeals />}
-      {view === 'progress' && <Panel />}
+      {view === 'meals' && (untilDailyLogs ?? <MemberMeals />)}
+      {view === 'progress' && (untilDailyLogs ?? <Panel />)}
     </Screen>
   );
 }
@@ -104,7 +110,7 @@ function MemberViews({ wanted }: { wanted: string | undefined }): ReactNode {
 export function MemberPage({ memberId, view }: CoachRoutes['Member']): ReactNode {
   return (
     <MemberRecords memberId={memberId}>
-      <MemberViews wanted={view} />
+      {(untilDailyLogs) => <MemberViews wanted={view} untilDailyLogs={untilDailyLogs} />}
     </MemberRecords>
   );
 }

@@ -1,57 +1,64 @@
-import { useQuery } from '@tanstack/react-query';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, QueryState } from '@/components/ui/states';
-import { useAccount, useAccountState } from '@/context/account';
+import { useAccountState } from '@/context/account';
 import { SubjectProvider } from '@/context/subject';
 import type { Row } from '@/domain/sync';
-import { createReduxStore, updated } from '@/store/state';
-import { memberKey } from '@/store/stay-fresh';
+import { createReduxStore, START, updated } from '@/store/state';
+import { useMemberRows } from './use-member-rows';
 
-interface Props {
+interface StoreProps {
   memberId: string;
-  children: ReactNode;
+  main: Row[];
+  daily: Row[] | undefined;
+  children(hasDailyLogs: boolean): ReactNode;
 }
 
-function MemberStore({ memberId, rows, children }: Props & { rows: Row[] }): ReactNode {
+function MemberStore({ memberId, main, daily, children }: StoreProps): ReactNode {
   const [redux] = useState(() => {
     const store = createReduxStore();
-    store.dispatch(updated({ rows }));
+    store.dispatch(updated({ rows: main }));
     return store;
   });
-  useLayoutEffect(() => void redux.dispatch(updated({ rows })), [redux, rows]);
+  // Read from the store, so that nothing is drawn between the logs arriving and their being in it.
+  const hasDailyLogs = useSyncExternalStore(redux.subscribe, () => redux.getState().position.complete);
+  useLayoutEffect(() => void redux.dispatch(updated({ rows: main })), [redux, main]);
+  useLayoutEffect(() => {
+    if (daily) redux.dispatch(updated({ rows: daily, position: { ...START, complete: true } }));
+  }, [redux, daily]);
   return (
     <SubjectProvider isOwn={false} userId={memberId} redux={redux}>
-      {children}
+      {children(hasDailyLogs)}
     </SubjectProvider>
   );
 }
 
-/** Puts a member's records on show, read-only, so that her coach sees them through the member's own components. */
-export function MemberRecords({ memberId, children }: Props): ReactNode {
-  const { api, queries } = useAccount();
-  const epoch = useAccountState(({ position }) => position.epoch);
-  const queryKey = [...memberKey(memberId), 'records', epoch];
-  // Held in memory only: a member's health data is not left on her coach's device.
-  const query = useQuery({
-    queryKey,
-    async queryFn() {
-      const held = queries.getQueryData<Row[]>(queryKey) ?? [];
-      return held.concat(await api.list<Row>(`/members/${memberId}/records`, held.at(-1)?.seq.toString()));
-    },
-    structuralSharing: false,
-  });
+interface Props {
+  memberId: string;
+  /** `untilDailyLogs` is there to be shown in place of anything that reads her meals, habits, measurements or steps. */
+  children(untilDailyLogs: ReactNode | undefined): ReactNode;
+}
 
-  if (query.data?.some(({ type }) => type === 'profile')) {
+/**
+ * Puts a member's records on show, read-only, so that her coach sees them through the member's own components.
+ * Her daily logs follow the rest, so that her training does not wait for them.
+ */
+export function MemberRecords({ memberId, children }: Props): ReactNode {
+  const epoch = useAccountState(({ position }) => position.epoch);
+  const main = useMemberRows(memberId, 'main');
+  const daily = useMemberRows(memberId, 'daily', main.data !== undefined);
+  if (!main.data?.some(({ type }) => type === 'profile')) {
     return (
-      <MemberStore key={`${memberId} ${epoch}`} memberId={memberId} rows={query.data}>
-        {children}
-      </MemberStore>
+      <Screen centered>
+        <QueryState query={main}>{() => <ErrorState problem={{ code: 'notFound' }} />}</QueryState>
+      </Screen>
     );
   }
   return (
-    <Screen centered>
-      <QueryState query={query}>{() => <ErrorState problem={{ code: 'notFound' }} />}</QueryState>
-    </Screen>
+    <MemberStore key={`${memberId} ${epoch}`} memberId={memberId} main={main.data} daily={daily.data}>
+      {(hasDailyLogs) =>
+        children(hasDailyLogs ? undefined : <QueryState query={daily}>{() => null}</QueryState>)
+      }
+    </MemberStore>
   );
 }

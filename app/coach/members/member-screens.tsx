@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import { Screen } from '@/components/ui/screen';
 import type { Entry } from '../../navigation/route-table';
 import { SHARED_SCREENS } from '../../shared/shared-screens';
 import { MemberRecords } from './member-records';
@@ -13,7 +14,9 @@ function aboutMember({ path, component }: Entry): Entry {
     path: `members/:memberId/${path}`,
     component: ({ route }: Props): ReactNode => (
       <MemberRecords memberId={route.params.memberId}>
-        <Shared route={route} />
+        {(untilDailyLogs) =>
+          untilDailyLogs ? <Screen centered>{untilDailyLogs}</Screen> : <Shared route={route} />
+        }
       </MemberRecords>
     ),
   };

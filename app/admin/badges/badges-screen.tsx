@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Medal } from '@/components/badges/medal';
 import { Button } from '@/components/ui/button';
@@ -35,6 +35,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
   const query = useManagedBadges();
   const [shelf, setShelf] = useState<Shelf>('all');
   const [search, setSearch] = useState('');
+  const wanted = useDeferredValue(search).trim().toLowerCase();
   const selected = route.params?.selected;
 
   const open = (badgeId: string): void =>
@@ -43,7 +44,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
       : navigation.navigate('EditBadge', { badgeId });
   const matches = (badge: Badge): boolean =>
     SHELVES[shelf](badge) &&
-    `${badge.title} ${describeRule(badge.rule, units)}`.toLowerCase().includes(search.trim().toLowerCase());
+    (!wanted || `${badge.title} ${describeRule(badge.rule, units)}`.toLowerCase().includes(wanted));
 
   const list = (
     <Screen

@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ItemList } from '@/components/training/item-list';
@@ -19,6 +19,8 @@ import type { ItemProps } from './item-options';
 import { useEditor } from './use-editor';
 import { textError } from './wording';
 
+const ITEMS_IN_VIEW = 4;
+
 /** Follows an item as it is moved. The same exercise may be in a workout twice. */
 const keyOf = (exerciseId: string, before: readonly DraftItem[]): string =>
   `${exerciseId} ${before.filter((item) => item.exerciseId === exerciseId).length}`;
@@ -34,6 +36,8 @@ export function DayEditor({ day, keyboard }: Props): ReactNode {
   const { draft, change, source } = useEditor();
   const search = useRef<TextInput>(null);
   const [justAdded, setJustAdded] = useState<string>();
+  // The rest are out of sight, and follow just after.
+  const mostDrawn = useDeferredValue(MAX_ITEMS, ITEMS_IN_VIEW);
   const workout = workoutOn(draft, day);
   const items = workout?.items ?? [];
   const intake = source.member?.intake;
@@ -98,7 +102,7 @@ export function DayEditor({ day, keyboard }: Props): ReactNode {
       )}
       {workout && (
         <Column gap="none">
-          {items.map((item, index) => {
+          {items.slice(0, mostDrawn).map((item, index) => {
             const key = keyOf(item.exerciseId, items.slice(0, index));
             return (
               <Fragment key={key}>

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -46,7 +47,9 @@ export function TwoPanes({ children }: { children: ReactNode }): ReactNode {
           <GridHeadings />
         </Column>
         <EditorContext value={settled}>
-          <PlanGrid />
+          <AfterPaint>
+            <PlanGrid />
+          </AfterPaint>
         </EditorContext>
       </ScrollView>
       <ScrollView
@@ -67,7 +70,9 @@ export function TwoPanes({ children }: { children: ReactNode }): ReactNode {
               {t('builder.shortcuts')}
             </Text>
           )}
-          <WeekSummary />
+          <AfterPaint>
+            <WeekSummary />
+          </AfterPaint>
         </Column>
       </ScrollView>
     </Row>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListAndDetail } from '@/components/ui/list-and-detail';
 import { LongList } from '@/components/ui/long-list';
@@ -45,6 +45,7 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
   const isWide = useIsWide();
   const query = useThreads();
   const [search, setSearch] = useState('');
+  const wanted = useDeferredValue(search);
   const selected = route.params?.selected;
   const open = (memberId: string): void =>
     isWide
@@ -71,7 +72,7 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
       <QueryState query={query}>
         {(threads) => (
           <LongList
-            items={matching(threads, search).sort(latestFirst)}
+            items={matching(threads, wanted).sort(latestFirst)}
             empty={
               threads.length > 0 ? (
                 <EmptyState icon="search" title={t('admin.noMatch')} />

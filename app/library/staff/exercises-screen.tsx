@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseFilters } from '@/components/library/exercise-filters';
 import { ExerciseList } from '@/components/library/exercise-list';
 import { useExerciseSearch } from '@/components/library/use-exercise-search';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Button } from '@/components/ui/button';
 import { ListAndDetail } from '@/components/ui/list-and-detail';
 import { Screen } from '@/components/ui/screen';
@@ -69,18 +70,20 @@ export function ExercisesScreen({ route }: ScreenProps<'Exercises'>): ReactNode 
         </>
       }
     >
-      <ExerciseList
-        search={search}
-        selectedId={selected}
-        onPress={open}
-        empty={
-          <EmptyState
-            icon="barbell-outline"
-            title={t(`library.emptyShelf.${shelf}`)}
-            text={t(`library.emptyShelfText.${shelf}`)}
-          />
-        }
-      />
+      <AfterPaint>
+        <ExerciseList
+          search={search}
+          selectedId={selected}
+          onPress={open}
+          empty={
+            <EmptyState
+              icon="barbell-outline"
+              title={t(`library.emptyShelf.${shelf}`)}
+              text={t(`library.emptyShelfText.${shelf}`)}
+            />
+          }
+        />
+      </AfterPaint>
     </Screen>
   );
   return (

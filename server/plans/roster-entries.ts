@@ -40,11 +40,9 @@ function readLatest(db: Db, ids: string[]) {
     .execute();
 }
 
-function planStanding({
-  plans,
-  older,
-  today,
-}: Schedule): Pick<RosterEntry, 'plan' | 'busyUntil' | 'finishedTemplateIds'> {
+type PlanStanding = Pick<RosterEntry, 'plan' | 'busyUntil' | 'finishedTemplateIds'>;
+
+function planStanding({ plans, older, today }: Schedule): PlanStanding {
   const shown = plans.find(({ state }) => state === 'running') ?? plans.find(isCurrent) ?? plans[0];
   const kept = shown && adherenceOf(shown, [], today);
   const finished = [
@@ -72,8 +70,18 @@ function planStanding({
   };
 }
 
+async function readPlanStandings(db: Db, members: readonly MemberDay[]): Promise<Map<string, PlanStanding>> {
+  const schedules = members.length > 0 ? await readSchedules(db, members) : [];
+  return new Map(schedules.map((schedule) => [schedule.id, planStanding(schedule)]));
+}
+
+export interface RosterMember extends MemberDay {
+  /** Where she stands in her plans, if that is known already. It is most of the work. */
+  standing?: PlanStanding;
+}
+
 /** For one member or more. An entry depends only on her records and her date. */
-export async function readRosterEntries(db: Db, members: readonly MemberDay[]): Promise<RosterEntry[]> {
+export async function readRosterEntries(db: Db, members: readonly RosterMember[]): Promise<RosterEntry[]> {
   const ids = members.map(({ id }) => id);
   const [earliestToday = ''] = members.map(({ today }) => today).sort();
   const weighIns = db
@@ -88,10 +96,14 @@ export async function readRosterEntries(db: Db, members: readonly MemberDay[]): 
     await db.selectFrom('intake').selectAll().where('userId', 'in', ids).execute(),
   );
   const latestOf = byId(await readLatest(db, ids));
+  const standings = await readPlanStandings(
+    db,
+    members.filter(({ standing }) => !standing),
+  );
 
-  return (await readSchedules(db, members)).flatMap(({ id, ...schedule }) => {
+  return members.flatMap(({ id, today, standing = standings.get(id) }) => {
     const latest = latestOf.get(id);
-    if (!latest) return [];
+    if (!latest || !standing) return [];
     const { name, baseline, timeZone } = toStored('profile', latest);
     const joinedOn = baseline?.date ?? localDate(latest.createdAt, timeZone);
     const loggedOn = [latest.workoutOn, latest.measuredOn, latest.mealOn, latest.habitOn];
@@ -102,8 +114,10 @@ export async function readRosterEntries(db: Db, members: readonly MemberDay[]): 
       lastWorkoutOn: latest.workoutOn,
       lastLoggedOn: loggedOn.reduce<string>((last, date) => (date && date > last ? date : last), joinedOn),
       hurtLastTime: (latest.painIn ?? '[]') !== '[]',
-      rapidLossKgAWeek: rapidLoss(dailyWeights(weighInsOf(id)), joinedOn, schedule.today) ?? null,
-      ...planStanding(schedule),
+      rapidLossKgAWeek: rapidLoss(dailyWeights(weighInsOf(id)), joinedOn, today) ?? null,
+      busyUntil: standing.busyUntil,
+      finishedTemplateIds: standing.finishedTemplateIds,
+      plan: standing.plan,
     };
   });
 }

@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { localDate, MINUTE_MS } from '@/domain/calendar';
-import { fromKeys } from '@/domain/collections';
+import { byId, fromKeys } from '@/domain/collections';
 import type { RosterEntry } from '@/domain/training/assignment';
+import { SCHEDULE_EVIDENCE } from '@/domain/training/schedule';
 import type { Db } from '../db/schema';
 import { toPage, type Page, type PageQuery } from '../http/paging';
+import { readChangedTypes } from '../records/read';
 import type { Services } from '../services';
 import { readRosterEntries } from './roster-entries';
 
@@ -11,8 +13,14 @@ import { readRosterEntries } from './roster-entries';
 const MEMBERS_AT_ONCE = 25;
 const STAMPS_AT_ONCE = 500;
 
+interface Stamp {
+  id: string;
+  cursor: number;
+  today: string;
+}
+
 /** An entry holds until its stamp changes. That is read from the database, so a write through another server counts. */
-type Memory = Map<string, { stamp: string; entry: RosterEntry }>;
+type Memory = Map<string, Stamp & { entry: RosterEntry }>;
 const memories = new WeakMap<Services, Memory>();
 
 const selectCoached = (db: Db, after: string) =>
@@ -24,27 +32,46 @@ const selectCoached = (db: Db, after: string) =>
     .where('account.id', '>', after)
     .orderBy('account.id');
 
+/** Most saves are meals, habits and weigh-ins, which leave her where she stood in her plans. */
+async function refresh(db: Db, memory: Memory, members: readonly Stamp[]): Promise<void> {
+  const fromToday = byId(
+    members.flatMap(({ id, today }) => {
+      const known = memory.get(id);
+      return known?.today === today ? known : [];
+    }),
+  );
+  const changesOf = await readChangedTypes(db, [...fromToday.values()]);
+  const withStandings = members.map((member) => {
+    const changed = changesOf(member.id);
+    const hasMoved = SCHEDULE_EVIDENCE.some((type) => changed.includes(type));
+    return { ...member, standing: hasMoved ? undefined : fromToday.get(member.id)?.entry };
+  });
+  const entries = byId(await readRosterEntries(db, withStandings));
+  for (const stamp of members) {
+    const entry = entries.get(stamp.id);
+    if (entry) memory.set(stamp.id, { ...stamp, entry });
+  }
+}
+
 /** Works out only the entries that are not remembered as they stand. */
 async function entriesOf(
   services: Services,
   rows: { id: string; cursor: number; timeZone: string }[],
 ): Promise<RosterEntry[]> {
-  const { db, now, epoch } = services;
+  const { db, now } = services;
   const memory: Memory = memories.get(services) ?? new Map();
   memories.set(services, memory);
   const todayIn = fromKeys([...new Set(rows.map(({ timeZone }) => timeZone))], (zone) =>
     localDate(now(), zone),
   );
-  const members = rows.map(({ id, cursor, timeZone }) => {
-    const today = todayIn[timeZone] ?? '';
-    return { id, today, stamp: `${epoch} ${cursor} ${today}` };
-  });
+  const members = rows.map(({ id, cursor, timeZone }) => ({ id, cursor, today: todayIn[timeZone] ?? '' }));
 
-  const changed = members.filter(({ id, stamp }) => memory.get(id)?.stamp !== stamp);
+  const changed = members.filter(({ id, cursor, today }) => {
+    const known = memory.get(id);
+    return known?.cursor !== cursor || known.today !== today;
+  });
   while (changed.length > 0) {
-    const batch = changed.splice(0, MEMBERS_AT_ONCE);
-    for (const entry of await readRosterEntries(db, batch))
-      memory.set(entry.id, { entry, stamp: batch.find(({ id }) => id === entry.id)?.stamp ?? '' });
+    await refresh(db, memory, changed.splice(0, MEMBERS_AT_ONCE));
     await setImmediate();
   }
   return members.flatMap(({ id }) => memory.get(id)?.entry ?? []);

@@ -6,6 +6,7 @@ import type { RecordType } from '@/domain/records/history';
 import { awardChanges, measuresMovedBy, readBadgeFacts } from '../badges/awards';
 import { changedHighlights, saveHighlights } from '../badges/highlights';
 import { readBadges } from '../catalogue/queries';
+import { compiledFirst } from '../db/compiled';
 import type { Db } from '../db/schema';
 import { enqueue, type Job } from '../jobs/queue';
 import { keepBasisAfter } from '../nutrition/basis';
@@ -35,17 +36,18 @@ interface Request {
   everything?: true;
 }
 
-/**
- * Saves what follows from a member's logs: her badges, her highlights and her goals' status. It reads without her
- * lock, so that no save waits for it, and starts again if a save came in between.
- */
-async function derive({ db, now, transact }: Services, request: Request): Promise<void> {
-  const { userId, everything } = request;
-  const account = await db
-    .selectFrom('account')
-    .select(['cursor', 'derivedUpTo'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
+const readCursors = compiledFirst((db, id: string) =>
+  db.selectFrom('account').select(['cursor', 'derivedUpTo']).where('id', '=', id),
+);
+
+class Overtaken extends Error {}
+
+/** Saves what follows from a member's logs: her badges, her highlights and her goals' status. */
+async function deriveUnlessOvertaken(
+  { db, now, transact }: Services,
+  { userId, everything }: Request,
+): Promise<void> {
+  const account = await readCursors(db, userId);
   if (!account) return;
   const { cursor, derivedUpTo } = account;
   const measures =
@@ -53,8 +55,12 @@ async function derive({ db, now, transact }: Services, request: Request): Promis
       ? MEASURES
       : measuresMovedBy((await readChangedTypes(db, [{ id: userId, cursor: derivedUpTo }]))(userId));
   // SQLite answers synchronously, so years of history in one go would keep requests waiting.
-  const facts = await readBadgeFacts({ db, now: now() }, userId, { measures, breathe: setImmediate });
-  await setImmediate();
+  async function breathe(): Promise<void> {
+    await setImmediate();
+    if ((await readCursors(db, userId))?.cursor !== cursor) throw new Overtaken();
+  }
+  const facts = await readBadgeFacts({ db, now: now() }, userId, { measures, breathe });
+  await breathe();
   const memory: Memory = new Map();
   const badges = (await readBadges(db)).filter(({ rule }) => measures.includes(rule.measure));
   const changes = [...awardChanges(userId, badges, facts, memory), ...(await goalChanges(db, userId, facts))];
@@ -64,7 +70,7 @@ async function derive({ db, now, transact }: Services, request: Request): Promis
 
   await transact((tx) =>
     withRecords(tx, userId, async (records) => {
-      if (records.cursor !== cursor) return enqueue(tx, deriveJob, request);
+      if (records.cursor !== cursor) throw new Overtaken();
       await records.put(changes);
       await saveHighlights(tx.db, highlights);
       await tx.db.updateTable('account').set({ derivedUpTo: cursor }).where('id', '=', userId).execute();
@@ -75,6 +81,16 @@ async function derive({ db, now, transact }: Services, request: Request): Promis
       );
     }),
   );
+}
+
+/** It reads without her lock, so that no save waits for it, and gives way to start again if one comes in between. */
+async function derive(services: Services, request: Request): Promise<void> {
+  try {
+    await deriveUnlessOvertaken(services, request);
+  } catch (error) {
+    if (!(error instanceof Overtaken)) throw error;
+    await services.transact((tx) => enqueue(tx, deriveJob, request));
+  }
 }
 
 export const deriveJob: Job<Request> = { kind: 'derive', waitsForQuiet: true, run: derive };

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import express from 'express';
 import { HOUR_MS } from '@/domain/calendar';
 import { mailLinkJob } from './auth/links';
 import { serveSocket } from './events/socket';
-import { createApp } from './http/app';
+import { setUpApp } from './http/app';
 import { answerClientError } from './http/client-errors';
+import { messageClassesFor } from './http/message-classes';
 import { stoppable } from './http/stoppable';
 import { runJobs } from './jobs/runner';
 import { sweepMediaJob } from './media/uploads';
@@ -42,10 +44,12 @@ export interface RunningServer {
 
 export async function serve(services: Services, webFolder: string): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
-  const server = createServer({ requestTimeout: LONGEST_REQUEST_MS, keepAliveTimeout: KEEP_ALIVE_MS }).listen(
-    PORT,
-    HOST,
-  );
+  const app = express();
+  const server = createServer({
+    ...messageClassesFor(app),
+    requestTimeout: LONGEST_REQUEST_MS,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+  }).listen(PORT, HOST);
   try {
     await once(server, 'listening');
   } catch (error) {
@@ -57,7 +61,8 @@ export async function serve(services: Services, webFolder: string): Promise<Runn
   services.publicUrl = publicUrlOf({ ...services.settings, PORT: port });
 
   const stopRequests = stoppable(server);
-  server.on('request', createApp(services, ROUTES, webFolder));
+  setUpApp(app, services, ROUTES, webFolder);
+  server.on('request', app);
   server.on('clientError', answerClientError);
   const stopSocket = serveSocket(server, services);
   const stopJobs = runJobs(services, JOBS);

@@ -19,6 +19,18 @@ function mapValues(source: unknown, replace: (value: unknown) => unknown): unkno
   return copy;
 }
 
+/** Adds the values in `source` to `values`, in the order of `mapValues`, and gives a name for how they were laid out. */
+function flatten(source: unknown, values: unknown[]): string {
+  if (typeof source !== 'object' || source === null) {
+    values.push(source);
+    return '?';
+  }
+  let shape = Array.isArray(source) ? '[' : '{';
+  for (const key of Object.keys(source))
+    shape += key + flatten((source as Record<string, unknown>)[key], values);
+  return `${shape})`;
+}
+
 /**
  * For the queries of every request or save, where building the SQL takes as long as running it. `build` is given
  * stand-ins, so it may only hand its arguments to the query, and never look at them.
@@ -29,13 +41,16 @@ export function compiled<Args extends unknown[], Row>(
   const queries = new Map<string, CompiledQuery<Row>>();
   return (db, ...args) => {
     const values: unknown[] = [];
-    const slots = mapValues(args, (value) => new Slot(values.push(value) - 1)) as Args;
+    const shape = String(isPostgres(db)) + flatten(args, values);
     if (values.length > MOST_VALUES_KEPT) return db.executeQuery(build(db, ...args));
-    const shape = JSON.stringify([isPostgres(db), slots]);
-    const query = queries.get(shape) ?? build(db, ...slots).compile();
-    queries.set(shape, query);
-    const parameters = query.parameters.map((each) => (each instanceof Slot ? values[each.index] : each));
-    return db.executeQuery({ ...query, parameters });
+    let known = queries.get(shape);
+    if (!known) {
+      let count = 0;
+      known = build(db, ...(mapValues(args, () => new Slot(count++)) as Args)).compile();
+      queries.set(shape, known);
+    }
+    const parameters = known.parameters.map((each) => (each instanceof Slot ? values[each.index] : each));
+    return db.executeQuery({ query: known.query, queryId: known.queryId, sql: known.sql, parameters });
   };
 }
 

@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import express, { type Express, type RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import { parse, refuse } from '@/domain/problem';
 import { authorize } from '../access';
 import { authenticate } from '../auth/sign-ins';
@@ -39,9 +39,14 @@ function handlerFor(route: Route, services: Services): RequestHandler<Record<str
   };
 }
 
-export function createApp(services: Services, routes: readonly Route[], webFolder: string): Express {
+export function setUpApp(
+  app: Express,
+  services: Services,
+  routes: readonly Route[],
+  webFolder: string,
+): void {
   // Behind a proxy that is not trusted, every visitor has its address and shares one rate limit.
-  const app = express().set('trust proxy', services.settings.TRUST_PROXY);
+  app.set('trust proxy', services.settings.TRUST_PROXY);
   app.use(securityHeaders(services.publicUrl), compression({ threshold: SMALLEST_COMPRESSED }));
   app.use('/auth', cookieParser());
   for (const route of routes) {
@@ -50,5 +55,4 @@ export function createApp(services: Services, routes: readonly Route[], webFolde
   app.use(webApp(webFolder));
   app.use(() => refuse('notFound'));
   app.use(answerErrors(services.reportError));
-  return app;
 }

@@ -30,6 +30,8 @@ export const storage: KeyValueStore = {
         if (value === null) store.delete(key);
         else store.put(value, key);
       }
+      // Otherwise the commit waits for each write to be answered first.
+      store.transaction.commit();
       await promisifyRequest(store.transaction);
     }),
 };

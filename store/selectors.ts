@@ -19,7 +19,7 @@ const listed = remembered((rows: Record<string, Row>) => Object.values(rows), ne
 const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
-const sameValues = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+export const sameValues = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length &&
   a.every((item, index) => item === b[index] || JSON.stringify(item) === JSON.stringify(b[index]));
 

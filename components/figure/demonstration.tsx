@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exercise } from '@/domain/training/exercise';
@@ -8,13 +7,11 @@ import { Icon } from '../ui/icon';
 import { Row } from '../ui/stack';
 import { Touchable } from '../ui/touchable';
 import { frameOf, samplesOf, shapesAt, tellingPosition } from './draw-move';
+import { Loop } from './loop';
 import type { Move } from './move';
 import { MOVES } from './moves';
 import { Picture } from './picture';
 import type { Box } from './shape';
-
-const FRAME_MS = 1000 / 24;
-const USUAL_SECONDS = 1.3;
 
 interface Drawing {
   move: Move;
@@ -24,23 +21,6 @@ interface Drawing {
 
 function Still({ move, box, height, position }: Drawing & { position: number }): ReactNode {
   return <Picture shapes={shapesAt(move, position, box)} box={box} width="100%" height={height} />;
-}
-
-/** On its own, so that each frame draws nothing but the figure. */
-function Loop({ playing, ...drawing }: Drawing & { playing: boolean }): ReactNode {
-  const navigation = use(NavigationContext);
-  const [position, setPosition] = useState(0);
-  const { seconds = USUAL_SECONDS } = drawing.move;
-
-  useEffect(() => {
-    if (!playing) return;
-    const timer = setInterval(() => {
-      if (navigation?.isFocused() ?? true) setPosition((before) => before + FRAME_MS / 1000 / seconds);
-    }, FRAME_MS);
-    return () => clearInterval(timer);
-  }, [playing, seconds, navigation]);
-
-  return <Still {...drawing} position={position} />;
 }
 
 function Animated({ move, height, title }: Omit<Drawing, 'box'> & { title: string }): ReactNode {

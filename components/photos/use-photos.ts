@@ -8,10 +8,11 @@ import { useRecords } from '@/hooks/use-history';
 import { formatDate } from '@/locales/dates';
 import { t } from '@/locales/i18n';
 import { queuedPhotos, type Photo } from '@/store/photo-queue';
+import { sameValues } from '@/store/selectors';
 
 /** Newest first, with those that are still in the queue. */
 export function usePhotos(): Photo[] {
-  const queued = queuedPhotos(useSubjectState(({ drafts }) => drafts));
+  const queued = useSubjectState(({ drafts }) => queuedPhotos(drafts), sameValues);
   const saved = useRecords('progressPhoto');
   return [...byId<Photo>([...saved, ...queued]).values()].sort(newestFirst);
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAccount, useAccountState } from '@/context/account';
@@ -18,8 +18,10 @@ export function useTimerAlert(): void {
   const { t } = useTranslation();
   const { store } = useAccount();
   const change = useChangeWorkout();
-  const endsAt = useAccountState(({ drafts }) => drafts.workout?.timer?.endsAt);
-  const kind = useAccountState(({ drafts }) => (drafts.workout?.timer?.place ? 'set' : 'rest'));
+  // Deferred, so that the tick which starts a rest is painted before its notification is scheduled.
+  const timer = useDeferredValue(useAccountState(({ drafts }) => drafts.workout?.timer));
+  const endsAt = timer?.endsAt;
+  const kind = timer?.place ? 'set' : 'rest';
 
   useEffect(() => {
     if (endsAt === undefined) return;

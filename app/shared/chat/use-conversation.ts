@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useAccount, useAccountState, useMe } from '@/context/account';
 import type { Message } from '@/domain/chat/message';
 import { messagesKey } from '@/store/chat/cache';
@@ -19,7 +20,7 @@ export function useMessages(threadId: string | null): UseQueryResult<Message[]> 
 }
 
 export const useQueuedMessages = (): QueuedMessage[] =>
-  queuedMessages(useAccountState(({ drafts }) => drafts));
+  useAccountState(({ drafts }) => queuedMessages(drafts), shallowEqual);
 
 export function useIsTyping(threadId: string | null): boolean {
   const { typing } = useAccount().chat;

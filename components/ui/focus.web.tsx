@@ -17,6 +17,10 @@ function rescueFocus(target: unknown): void {
   title?.focus({ preventScroll: true });
 }
 
+const FILLING = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
+// The browser then spends nothing on its styles and layout, and still keeps its scroll position.
+const SKIPPED = { ...FILLING, contentVisibility: 'hidden' } as const;
+
 /** Screens that are tabbed away stay in the page. This keeps Tab out of them, and keeps her place for her return. */
 export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
   const isShown = useIsFocused();
@@ -28,7 +32,7 @@ export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
   return (
     <div
       inert={!isShown}
-      style={{ display: 'contents' }}
+      style={isShown ? FILLING : SKIPPED}
       onFocus={({ target, currentTarget }) => {
         // A dialog's events bubble here too, and going back to a text box would raise a phone's keyboard.
         if (currentTarget.contains(target) && !target.matches('input, textarea')) place.current = target;

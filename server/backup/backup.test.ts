@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { emptyBucket, emptyStorage } from '@/test/database';
+import { emptyBucket, emptyStorage, hasS3 } from '@/test/database';
 import { openDevice } from '@/test/device';
 import { plainPicture } from '@/test/photos';
 import { SAMPLES } from '@/test/samples';
@@ -163,6 +163,20 @@ test('a restore refuses a database in use, and leaves it as it was', async () =>
   const ann = await server.member();
   await expect(restore(readSettings(server.environment), path)).rejects.toThrow(/not empty/);
   expect((await ann.get('/me')).onboarded).toBe(true);
+});
+
+test('a restore refuses the live service’s media store, and leaves it as it was', async () => {
+  const bucket = await emptyBucket();
+  const server = await startServer({ onDisk: true, env: bucket });
+  await addPhoto(server, await server.member());
+  const { path } = await backupOf(server);
+  const before = await everythingIn(server);
+  const target = {
+    ...(await emptyStorage()),
+    ...(hasS3 ? bucket : { DATA_DIR: server.environment.DATA_DIR }),
+  };
+  await expect(restore(readSettings(target), path)).rejects.toThrow(/^The media store is not empty/);
+  expect(await everythingIn(server)).toEqual(before);
 });
 
 test('a damaged or newer archive is refused, and a good one then restores to the same place', async () => {

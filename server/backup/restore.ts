@@ -42,28 +42,43 @@ async function requireEmpty(db: Db): Promise<void> {
   );
 }
 
+/** Files there belong to another service, and two services on one store would delete each other's. */
+async function openEmptyStore(settings: Settings): Promise<MediaStore> {
+  const media = await openMediaStore(settings);
+  const setting = settings.S3_BUCKET ? 'S3_BUCKET' : 'DATA_DIR';
+  const isEmpty = await media.isEmpty().catch((error: unknown) => {
+    throw new OperatorError(`Cannot list the media store. Check ${setting}. (${String(error)})`);
+  });
+  if (isEmpty) return media;
+  throw new OperatorError(`The media store is not empty. Choose a new ${setting}. Nothing was changed.`);
+}
+
+/** Adds each file's key to `copied` as it begins on it. */
 async function load(
   connection: Db,
   media: MediaStore,
   path: string,
   { liveKeys }: Contents,
-): Promise<number> {
-  let files = 0;
+  copied: Set<string>,
+): Promise<void> {
   let current: { key: string; path: string } | undefined;
   for await (const entry of readArchive(path)) {
     if (current && (entry.type !== 'file' || entry.offset === 0)) {
       await media.keep(current.key);
       current = undefined;
-      files++;
     }
     if (entry.type === 'file' && liveKeys.has(entry.key)) {
+      copied.add(entry.key);
       current ??= { key: entry.key, path: await media.incoming(entry.key) };
       await writeFile(current.path, entry.data, { encoding: 'base64', flag: entry.offset === 0 ? 'w' : 'a' });
     } else if (entry.type === 'rows') {
       await asAnyDb(connection).insertInto(entry.table).values(entry.rows).execute();
     }
   }
-  return files;
+}
+
+async function removeFiles(media: MediaStore, keys: Iterable<string>): Promise<void> {
+  for (const key of keys) await media.remove(key);
 }
 
 /**
@@ -75,23 +90,27 @@ export async function restore(
   path: string,
 ): Promise<{ rows: number; files: number; takenAt: string }> {
   const contents = await inspect(path);
+  const media = await openEmptyStore(settings);
   // A lost connection also fails the query that is using it.
   const db = await openDatabase(settings, () => undefined, requireEmpty);
-  let files = 0;
+  const copied = new Set<string>();
+  let isCommitting = false;
   try {
-    const media = await openMediaStore(settings);
     await inLoadingTransaction(db, async (connection) => {
       await migrateTo(connection, contents.migration);
       const checkReferences = await suspendReferences(connection);
       // A migration may have added rows, which the archive has too.
       for (const table of await tableNames(connection)) await asAnyDb(connection).deleteFrom(table).execute();
-      files = await load(connection, media, path, contents);
+      await load(connection, media, path, contents, copied);
       await checkReferences();
       await connection.updateTable('service').set({ epoch: randomUUID() }).execute();
       await connection.updateTable('job').set({ leasedUntil: 0 }).execute();
+      isCommitting = true;
     });
-    return { rows: contents.rows, files, takenAt: contents.takenAt };
+    return { rows: contents.rows, files: copied.size, takenAt: contents.takenAt };
   } catch (error) {
+    // So that the next try finds the store empty. A commit whose reply was lost may yet need its files.
+    if (!isCommitting) await removeFiles(media, copied).catch(() => undefined);
     throw new OperatorError(
       `The restore failed. The database is still empty, so it can be run again. (${String(error)})`,
     );

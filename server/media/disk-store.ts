@@ -1,4 +1,4 @@
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { moveIntoPlace, unlessMissing } from '../files';
 import type { MediaStore } from './store';
@@ -28,6 +28,10 @@ export function createDiskStore(folder: string): MediaStore {
       ),
     async remove(key) {
       for (const parent of [incomingFolder, folder]) await rm(join(parent, key), { force: true });
+    },
+    async isEmpty() {
+      const entries = await readdir(folder, { withFileTypes: true }).catch(unlessMissing);
+      return !entries?.some((entry) => entry.isFile());
     },
   };
 }

@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  ListObjectsV2Command,
   NoSuchKey,
   PutObjectCommand,
   S3Client,
@@ -101,6 +102,10 @@ export function createS3Store({ bucket: Bucket, ...place }: S3Place, incomingFol
     async remove(Key) {
       await removeLocal(Key);
       await client.send(new DeleteObjectCommand({ Bucket, Key }));
+    },
+    async isEmpty() {
+      const { Contents = [] } = await client.send(new ListObjectsV2Command({ Bucket, MaxKeys: 1 }));
+      return Contents.length === 0;
     },
   };
 }

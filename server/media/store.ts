@@ -16,6 +16,8 @@ export interface MediaStore {
   send(key: string, response: Response, headers: Record<string, string>): Promise<void>;
   /** Removes the file wherever it has got to, if it exists. */
   remove(key: string): Promise<void>;
+  /** Whether it has kept no file. */
+  isEmpty(): Promise<boolean>;
 }
 
 export async function openMediaStore(settings: Settings): Promise<MediaStore> {

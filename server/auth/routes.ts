@@ -4,7 +4,7 @@ import * as account from '@/domain/people/account';
 import { parse, refuse } from '@/domain/problem';
 import { route } from '../http/route';
 import { enqueue } from '../jobs/queue';
-import { createAccount, hasAdmin, lockPeople } from '../people/accounts';
+import { createAccount, hasAdmin, lockPeopleAndTellAdmins } from '../people/accounts';
 import type { Services } from '../services';
 import { confirmAddress, mailLinkJob, spendLink } from './links';
 import { clearCookies, deliver, tokenInCookies, wantsCookie } from './refresh-cookie';
@@ -81,7 +81,7 @@ export const authRoutes = [
       // Taken for a stranger, the owner of a lapsed token would lose her password. She can refresh and try again.
       if (!caller && request.get('Authorization')) refuse('unauthorized');
       const tokens = await services.transact(async (tx) => {
-        await lockPeople(tx);
+        await lockPeopleAndTellAdmins(tx);
         const userId = (await spendLink(tx, token)).userId ?? refuse('linkExpired');
         await confirmAddress(tx, userId, caller);
         return signIn(tx, userId, { byLink: true });
@@ -122,7 +122,7 @@ export const authRoutes = [
       await limit('signUp', request.ip);
       const passwordHash = await services.passwords.hash(body.password);
       const tokens = await services.transact(async (tx) => {
-        await lockPeople(tx);
+        await lockPeopleAndTellAdmins(tx);
         if ((await spendLink(tx, body.token)).userId !== null || (await hasAdmin(tx.db)))
           refuse('linkExpired');
         const admin = { email: body.email, role: 'admin' as const, passwordHash, emailConfirmedAt: tx.now };
@@ -158,7 +158,7 @@ export const authRoutes = [
       }
       const passwordHash = await services.passwords.hash(body.password);
       const tokens = await services.transact(async (tx) => {
-        await lockPeople(tx);
+        await lockPeopleAndTellAdmins(tx);
         // The sign-in may have been revoked while the password was being hashed.
         await signInOf(tx.db);
         await tx.db.updateTable('account').set({ passwordHash }).where('id', '=', caller.id).execute();

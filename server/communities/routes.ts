@@ -6,7 +6,7 @@ import { lockRow } from '../db/lock-row';
 import { announce } from '../events/announce';
 import { listOf, pageOf, pageQuery } from '../http/paging';
 import { route } from '../http/route';
-import { lockPeople } from '../people/accounts';
+import { lockPeopleAndTellAdmins } from '../people/accounts';
 import { deletePosts } from './posts';
 import { readCommunities } from './queries';
 
@@ -27,7 +27,7 @@ export const communityRoutes = [
     handle: ({ services, params, body }) =>
       services.transact(async (tx) => {
         const communityId = parse(id, params.communityId);
-        await lockPeople(tx);
+        await lockPeopleAndTellAdmins(tx);
         const others = await tx.db
           .selectFrom('community')
           .select('name')

@@ -7,8 +7,8 @@ import { announce } from '../events/announce';
 import { readProfile } from '../records/read';
 import type { Tx } from '../services';
 
-/** Makes changes to who is who run one at a time, and tells the admins of each. Take it before any user's own lock. */
-export async function lockPeople(tx: Tx): Promise<void> {
+/** Makes changes to who is who run one at a time, and tells the admins of each. Call it before taking any user's own lock. */
+export async function lockPeopleAndTellAdmins(tx: Tx): Promise<void> {
   const { db } = tx;
   await db
     .updateTable('service')

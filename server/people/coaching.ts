@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { refuse } from '@/domain/problem';
 import type { Tx } from '../services';
 
-// Callers hold `lockPeople`, so that a member and a coach who arrive together still find each other.
+// Callers first call `lockPeopleAndTellAdmins`, so that a member and a coach who arrive together find each other.
 
 export async function setCoach(tx: Tx, memberId: string, coachId: string): Promise<void> {
   const { db } = tx;

@@ -3,7 +3,7 @@ import { refuse } from '@/domain/problem';
 import { createLink, mailLinkJob } from '../auth/links';
 import { enqueue } from '../jobs/queue';
 import type { Tx } from '../services';
-import { ensureStaffAccount, lockPeople } from './accounts';
+import { ensureStaffAccount, lockPeopleAndTellAdmins } from './accounts';
 
 /** Someone who has joined is refused, since the link would let an admin sign in as her and read her members' logs. */
 export async function invite(
@@ -11,7 +11,7 @@ export async function invite(
   publicUrl: string,
   { email, role, specialty }: Invitee,
 ): Promise<Invitation> {
-  await lockPeople(tx);
+  await lockPeopleAndTellAdmins(tx);
   const id = await ensureStaffAccount(tx, email, role);
   const waiting = await tx.db
     .updateTable('account')

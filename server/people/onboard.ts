@@ -6,7 +6,7 @@ import { refuse } from '@/domain/problem';
 import { readProfile } from '../records/read';
 import { withRecords } from '../records/write';
 import type { Tx } from '../services';
-import { lockPeople } from './accounts';
+import { lockPeopleAndTellAdmins } from './accounts';
 import { assignCoach } from './coaching';
 
 /** Makes a member's profile, first weigh-in and weight goal, and finds her a coach. */
@@ -15,7 +15,7 @@ export async function onboard(tx: Tx, userId: string, answers: Onboarding): Prom
   const date = localDate(tx.now, profile.timeZone);
   checkOnboarding(answers, date);
 
-  await lockPeople(tx);
+  await lockPeopleAndTellAdmins(tx);
   await withRecords(tx, userId, async (records) => {
     if (await readProfile(tx.db, userId)) refuse('alreadyOnboarded');
     const measurementId = randomUUID();

@@ -12,7 +12,7 @@ import { onboardingSchema } from '@/domain/people/onboarding';
 import { refuse } from '@/domain/problem';
 import { listOf, pageQuery, toPage } from '../http/paging';
 import { route } from '../http/route';
-import { lockPeople, readMe, selectPeople, toPerson } from './accounts';
+import { lockPeopleAndTellAdmins, readMe, selectPeople, toPerson } from './accounts';
 import { setCoach } from './coaching';
 import { invite } from './invite';
 import { onboard } from './onboard';
@@ -91,7 +91,7 @@ export const peopleRoutes = [
     body: z.object({ coachId: id }),
     handle: ({ services, params, body }) =>
       services.transact(async (tx) => {
-        await lockPeople(tx);
+        await lockPeopleAndTellAdmins(tx);
         const coach = tx.db
           .selectFrom('account')
           .select('id')

@@ -8,11 +8,11 @@ import { readProfile } from '../records/read';
 import { withRecords } from '../records/write';
 import type { Tx } from '../services';
 import { withdrawFromMeetings } from '../sessions/withdraw';
-import { lockPeople } from './accounts';
+import { lockPeopleAndTellAdmins } from './accounts';
 import { assignCoach, startCoaching } from './coaching';
 
 async function lockStaff(tx: Tx, id: string): Promise<Selectable<Tables['account']>> {
-  await lockPeople(tx);
+  await lockPeopleAndTellAdmins(tx);
   const staff = tx.db
     .selectFrom('account')
     .selectAll()

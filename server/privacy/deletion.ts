@@ -6,7 +6,7 @@ import { announce } from '../events/announce';
 import { enqueue, type Job } from '../jobs/queue';
 import { removeFromOutbox } from '../mail/mailer';
 import { discardUpload } from '../media/uploads';
-import { lockPeople } from '../people/accounts';
+import { lockPeopleAndTellAdmins } from '../people/accounts';
 import { shutOut } from '../people/team';
 import type { Services, Tx } from '../services';
 import { deleteChats } from './chats';
@@ -64,7 +64,7 @@ async function requireAnotherAdmin({ db }: Tx, id: string): Promise<void> {
 /** Locks her out, frees her address and removes whatever others can see. The purge then takes the rest. */
 export async function closeAccount(tx: Tx, { id, role }: Caller): Promise<void> {
   const { db } = tx;
-  await lockPeople(tx);
+  await lockPeopleAndTellAdmins(tx);
   if (role === 'admin') await requireAnotherAdmin(tx, id);
   const account = db.selectFrom('account').select(['email', 'coachId']).where('id', '=', id);
   const { email, coachId } = await account.executeTakeFirstOrThrow();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { amount, optionalText, orNull, text } from '../fields';
+import { plain } from '../plain-text';
 import { defineRecord } from '../records/definition';
 
 export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
@@ -31,16 +32,10 @@ export const foodIn = ({ name, portion, kcal, proteinG, carbsG, fatG }: Food): F
   ...{ proteinG, carbsG, fatG },
 });
 
-const folded = (words: string): string =>
-  words
-    .normalize('NFD')
-    .replace(/\p{Diacritic}/gu, '')
-    .toLowerCase();
-
 /** Two foods are the same when their names and portions are, whatever the capitals and accents. */
-export const foodKey = ({ name, portion }: Food): string => folded(`${name}\n${portion}`);
+export const foodKey = ({ name, portion }: Food): string => plain(`${name}\n${portion}`);
 
 export function searchFoods<T extends Food>(foods: readonly T[], query: string): T[] {
-  const words = folded(query).split(/\s+/);
-  return foods.filter(({ name }) => words.every((word) => folded(name).includes(word)));
+  const words = plain(query).split(/\s+/);
+  return foods.filter(({ name }) => words.every((word) => plain(name).includes(word)));
 }

@@ -1,5 +1,4 @@
-/** Without case or accents. */
-export const plain = (words: string): string => words.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+import { plain } from '../plain-text';
 
 /** Those whose names hold what was typed, in order of name. */
 export function matching<Named extends { name: string | null }>(

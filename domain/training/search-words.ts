@@ -1,3 +1,5 @@
+import { plain } from '../plain-text';
+
 const SPELLED_OUT: ReadonlyMap<string, string> = new Map([
   ['db', 'dumbbell'],
   ['bb', 'barbell'],
@@ -16,10 +18,8 @@ function singular(word: string): string {
 
 /** Lower-case singular words, with no accents or punctuation. */
 export function wordsOf(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return plain(text)
+    .replace(/['’]/g, '')
     .split(/[^\p{L}\p{M}\p{N}]+/u)
     .filter(Boolean)
     .map((word) => SPELLED_OUT.get(word) ?? singular(word));

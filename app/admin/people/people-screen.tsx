@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import { byId, groupBy } from '@/domain/collections';
 import type { Person } from '@/domain/people/account';
-import { plain } from '@/domain/people/search';
+import { plain } from '@/domain/plain-text';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { InviteDialog } from './invite-dialog';
 import { PersonDetail } from './person-screen';

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Main } from '@/components/ui/main';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState } from '@/components/ui/states';
 import { useSession } from '@/hooks/use-session';
@@ -27,8 +28,17 @@ export function Gate(): ReactNode {
     setLink(null);
   }
 
-  if (link?.kind === 'first-admin') return <FirstAdminScreen token={link.token} onDone={closeLink} />;
-  if (link) return <LinkScreen key={link.token} link={link} onDone={closeLink} />;
+  if (link) {
+    return (
+      <Main>
+        {link.kind === 'first-admin' ? (
+          <FirstAdminScreen token={link.token} onDone={closeLink} />
+        ) : (
+          <LinkScreen key={link.token} link={link} onDone={closeLink} />
+        )}
+      </Main>
+    );
+  }
   if (current.status === 'signedIn') {
     const onPasswordChosen = choosingPassword ? () => setChoosingPassword(false) : undefined;
     return (

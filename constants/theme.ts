@@ -74,6 +74,7 @@ export const layout = {
   touchTarget: 44,
   /** From here, tabs become a side bar and staff screens show list and detail together. */
   wideFrom: 900,
+  tabBar: 58,
   sideBar: 232,
   narrowColumn: 460,
   column: 720,

@@ -6,13 +6,15 @@ import { TOURS } from './tour-stops';
 
 test.use({ serverCommand: 'demo', celebrations: 'stay', reducedMotion: 'reduce' });
 
+const LANDMARK_RULE = /^(landmark-|region$)/;
+
 async function violationsOn(page, rules) {
   // Injecting axe takes longer than running it, so a page gets it once.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const options = { resultTypes: ['violations'], runOnly: rules };
   const { violations } = await new AxeBuilder({ page, axeSource }).setLegacyMode().options(options).analyze();
   return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ id, impact }) => impact === 'serious' || impact === 'critical' || LANDMARK_RULE.test(id))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 

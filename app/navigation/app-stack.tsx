@@ -11,6 +11,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { ScreenFocus } from '@/components/ui/focus';
+import { Main } from '@/components/ui/main';
 import { ScreenChrome } from '@/context/screen-chrome';
 import { useTheme } from '@/context/theme';
 import type { Entry } from './route-table';
@@ -24,8 +25,10 @@ interface Props {
   layout?: NativeStackNavigatorProps['layout'];
 }
 
+const bare: NonNullable<Props['layout']> = ({ children }) => <>{children}</>;
+
 /** A stack in which every screen has a URL, a way back and an error boundary. */
-export function AppStack({ screens, status, layout }: Props): ReactNode {
+export function AppStack({ screens, status, layout = bare }: Props): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const entries = Object.entries(screens);
@@ -51,7 +54,7 @@ export function AppStack({ screens, status, layout }: Props): ReactNode {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
-        layout={layout}
+        layout={(props) => layout({ ...props, children: <Main>{props.children}</Main> })}
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, navigation, children }) => (
           <ScreenChrome

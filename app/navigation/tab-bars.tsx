@@ -58,9 +58,11 @@ export function TabBar(props: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Row {...arrowKeys} gap="none" role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
-      <TabButtons {...props} />
-    </Row>
+    <View role="navigation" style={[styles.tabBar, { paddingBottom: bottom }]}>
+      <Row {...arrowKeys} gap="none" role="tablist">
+        <TabButtons {...props} />
+      </Row>
+    </View>
   );
 }
 
@@ -98,7 +100,14 @@ export function SideBar({ onOpenSettings, ...props }: Props & { onOpenSettings()
 const useStyles = themedStyles((colors) => ({
   tabBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   // Sized from its label, so that a long one fits among five on a small phone.
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: layout.tabBar,
+  },
   tabBadge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
   sideBadge: { marginLeft: 'auto' },
   sideBar: {

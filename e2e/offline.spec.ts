@@ -21,6 +21,12 @@ test('a workout and a weigh-in made offline show at once, and reach the server o
   await button(page, 'Done').click();
   await expect(text(page, 'Pending').last()).toBeVisible();
   await expect(text(page, "You're offline. 2 changes are waiting on this device.").last()).toBeVisible();
+  const statuses = page.getByRole('status');
+  const edges = (place) => place.evaluate((element) => element.getBoundingClientRect().toJSON());
+  const bar = await edges(statuses.filter({ hasText: "You're offline.", visible: true }).last());
+  await expect
+    .poll(async () => (await edges(statuses.last())).bottom, 'toasts stay above the bar')
+    .toBeLessThan(bar.top);
 
   await setOffline(page, false);
   await expect(text(page, 'Pending')).toHaveCount(0);

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { Fragment, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { ScreenChrome } from '@/context/screen-chrome';
 import { themedStyles } from '@/context/theme';
 import { IconButton } from './button';
 import { scrollableByKeys } from './focus';
+import { ScreenFoot } from './screen-foot';
 import { Column, Row } from './stack';
 import { SystemBack } from './system-back';
 import { Hint, Text } from './text';
@@ -55,6 +56,8 @@ export function Screen(props: Props): ReactNode {
   const onBack = props.onBack ?? chrome.onBack;
   const column = [styles.column, { maxWidth: layout[width] }];
   const frame = { paddingTop: hero ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  // Only a navigator supplies bars, and some screens are shown outside one.
+  const Foot = chrome.status ? ScreenFoot : Fragment;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, frame]}>
@@ -93,14 +96,16 @@ export function Screen(props: Props): ReactNode {
           {children}
         </Column>
       )}
-      {chrome.status}
-      {footer && (
-        <View style={styles.footer}>
-          <Row align="stretch" style={column}>
-            {footer}
-          </Row>
-        </View>
-      )}
+      <Foot>
+        {chrome.status}
+        {footer && (
+          <View style={styles.footer}>
+            <Row align="stretch" style={column}>
+              {footer}
+            </Row>
+          </View>
+        )}
+      </Foot>
       {!chrome.hasTabBar && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );

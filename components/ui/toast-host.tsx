@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
-import { ToastContext, type Toast } from '@/context/toast';
+import { ToastContext, ToastFloorContext, type Toast } from '@/context/toast';
 import { Button } from './button';
 import { useCatchFocus, useReturnFocus } from './focus';
 import { Icon } from './icon';
@@ -12,8 +12,8 @@ import { Text } from './text';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
-// Clears a tab bar or a pinned button.
-const LIFT = 92;
+// Clears a pinned button, on a screen that gives no floor.
+const LEAST_LIFT = 92;
 
 /** Deleting a row takes the keyboard's place with it, and Undo would be a whole page of Tabs away. */
 function ToastAction(action: { title: string; onPress(): void }): ReactNode {
@@ -27,6 +27,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
+  const [floor, setFloor] = useState(0);
+  const bottom = insets.bottom + Math.max(LEAST_LIFT, floor + space.md);
 
   useEffect(() => {
     if (!toast) return;
@@ -42,8 +44,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      <View role="status" style={[styles.dock, { bottom: insets.bottom + LIFT }]}>
+      <ToastFloorContext value={setFloor}>{children}</ToastFloorContext>
+      <View role="status" style={[styles.dock, { bottom }]}>
         {toast && (
           <Row style={[styles.toast, !toast.action && styles.untouchable]}>
             <Icon

@@ -55,6 +55,7 @@ export function ExerciseFilters({ search, autoFocus, onEnter }: Props): ReactNod
       <Row gap="sm" align="flex-start">
         <Select<Muscle | 'any'>
           grow
+          compact
           hideLabel
           label={t('library.muscle')}
           value={filter.muscle ?? 'any'}
@@ -66,6 +67,7 @@ export function ExerciseFilters({ search, autoFocus, onEnter }: Props): ReactNod
         />
         <Column style={{ flex: EQUIPMENT_SHARE }}>
           <Select<Equipment | 'none' | 'any'>
+            compact
             hideLabel
             label={t('fields.equipment')}
             value={filter.equipment ?? 'any'}

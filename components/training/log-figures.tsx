@@ -11,7 +11,7 @@ import { useOpen } from '@/hooks/use-open';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { formatChange, formatMinutes } from '@/locales/amounts';
 import { formatDate } from '@/locales/dates';
-import { facts, titleOf } from '@/locales/prescription';
+import { titleOf } from '@/locales/prescription';
 import { formatRecord, formatVolume } from '@/locales/records';
 import { ListCard } from '../ui/card';
 import { IconDisc } from '../ui/icon';
@@ -66,7 +66,13 @@ export function LogFigures({ log }: { log: WorkoutLog }): ReactNode {
           />
         )}
       </StatTiles>
-      {previous && <Hint>{t('history.comparedWith', { date: formatDate(previous.date, 'long') })}</Hint>}
+      {previous && (
+        <Hint>
+          {t(log.easier ? 'history.comparedWithEasier' : 'history.comparedWith', {
+            date: formatDate(previous.date, 'long'),
+          })}
+        </Hint>
+      )}
     </Column>
   );
 }
@@ -90,14 +96,14 @@ export function RecordRows({ records }: { records: PersonalRecord[] }): ReactNod
             key={exerciseId}
             leading={<IconDisc name="trophy" />}
             title={titleOf(exercises.get(exerciseId))}
-            detail={facts(
-              ...[...new Map(broken.map(({ kind, set }) => [kind, set]))].map(([kind, set]) =>
+            detail={[...new Map(broken.map(({ kind, set }) => [kind, set]))]
+              .map(([kind, set]) =>
                 t('common.labelled', {
                   label: t(`records.kind.${kind}`),
                   value: formatRecord(kind, set, units),
                 }),
-              ),
-            )}
+              )
+              .join('\n')}
             onPress={() => open('ExerciseHistory', { exerciseId })}
           />
         ))}

@@ -32,8 +32,9 @@ export function SuggestionCard({
         </Column>
         <Icon name="chevron-forward" size={18} />
       </Row>
-      {reasons.length > 0 && (
+      {(isBest || reasons.length > 0) && (
         <Chips>
+          {isBest && <Chip tone="accent" text={t('fitting.best')} />}
           {merits.map((reason) => (
             <Chip key={reason} tone="success" icon="checkmark" text={t(`fitting.reason.${reason}`)} />
           ))}

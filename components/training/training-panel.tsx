@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExercises } from '@/context/catalogues';
+import { useSubject } from '@/context/subject';
 import { fromKeys } from '@/domain/collections';
 import { MUSCLES, type Muscle } from '@/domain/training/exercise';
 import { trainingOverview, type TrainingOverview } from '@/domain/training/overview';
@@ -142,9 +144,20 @@ export function TrainingPanel(): ReactNode {
   const bests = [...useRecordBook().bests]
     .map(([id, best]) => ({ id, bests: best }))
     .sort((a, b) => titleOf(exercises.get(a.id)).localeCompare(titleOf(exercises.get(b.id))));
+  const navigation = useNavigation();
+  const { isOwn } = useSubject();
+  const seePlans = {
+    title: t('history.seePlans'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Plans' }),
+  };
   if (logs.length === 0)
     return (
-      <EmptyState icon="barbell-outline" title={t('plans.noHistory')} text={t('history.noTrainingText')} />
+      <EmptyState
+        icon="barbell-outline"
+        title={t('plans.noHistory')}
+        text={t('history.noTrainingText')}
+        action={isOwn ? seePlans : undefined}
+      />
     );
 
   const overview = trainingOverview(logs, exercises, { today, weekStart, weekCount });

@@ -53,7 +53,7 @@ function LogMarks({ log }: { log: Stored<'workoutLog'> }): ReactNode {
   return (
     <>
       {log.painIn.length > 0 && <Chip tone="danger" text={t('history.pain')} />}
-      {hasComment && <Chip tone="accent" text={t('history.hasComment')} />}
+      {hasComment && <Chip tone="accent" icon="chatbubble-ellipses" text={t('history.hasComment')} />}
       <SaveMark id={log.id} />
     </>
   );

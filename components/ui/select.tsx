@@ -11,14 +11,19 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+// Cuts an option in half, which shows that a long list scrolls.
+const LIST_HEIGHT = 350;
+
 interface Props<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange(value: Value): void;
+  /** Smaller type, for two side by side on a phone. */
+  compact?: boolean;
 }
 
 /** The library draws and places the list. It has no roles or keyboard support, so the controls are ours. */
-export function Select<Value>({ options, value, onChange, ...field }: Props<Value>): ReactNode {
+export function Select<Value>({ options, value, onChange, compact, ...field }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const boxes = useBoxStyles();
@@ -41,7 +46,10 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
             labelField="title"
             valueField="value"
             onChange={choose}
+            mode="auto"
             autoScroll={false}
+            maxHeight={LIST_HEIGHT}
+            backgroundColor={colors.scrim}
             activeColor={colors.card}
             style={styles.fill}
             containerStyle={styles.list}
@@ -62,9 +70,9 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
         <Touchable
           label={t('common.labelled', { label: field.label, value: title ?? t('common.choose') })}
           onPress={() => dropdown.current?.open()}
-          style={[boxes.box, Boolean(field.error) && boxes.invalid]}
+          style={[boxes.box, compact && styles.compact, Boolean(field.error) && boxes.invalid]}
         >
-          <Text grow color={title ? 'text' : 'secondary'}>
+          <Text grow variant={compact ? 'small' : 'body'} color={title ? 'text' : 'secondary'}>
             {title ?? t('common.choose')}
           </Text>
           <Icon name="chevron-down" />
@@ -76,6 +84,7 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
 
 const useStyles = themedStyles((colors) => ({
   anchor: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  compact: { gap: space.xs },
   fill: { height: 52 },
   list: {
     backgroundColor: colors.card,

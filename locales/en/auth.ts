@@ -23,7 +23,7 @@ export const auth = {
   linkTitle: 'Get a sign-in link',
   linkText: 'It opens your account, with no password.',
   resetTitle: 'Reset your password',
-  resetText: 'A link signs you in, so that you can choose a new one.',
+  resetText: 'A link signs you in, and then you choose a new password.',
   askForLink: 'Get a link',
   askAgain: 'Get another link',
   linkSent: 'If {{email}} has an account, a link is on its way. It works once, for 10 minutes.',

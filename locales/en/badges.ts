@@ -32,6 +32,7 @@ export const badges = {
   board: {
     title: 'Record board',
     open: 'Records broken',
+    recent: 'Records from the last {{days}} days are in amber.',
     none: 'No records yet',
     noneText:
       'A record is set by doing more than before on the same exercise: more load, more reps or a longer hold.',

@@ -1,6 +1,7 @@
 import type { ReasonCode } from '@/domain/training/suggest';
 
 export const fitting = {
+  best: 'Best match',
   reason: {
     nextStep: 'The next step up',
     menopause: 'Made for menopause',

@@ -61,7 +61,7 @@ export const goals = {
   needsMore_other: '{{count}} more weigh-ins, on different days, will show the pace.',
   needsMoreBy_one: 'One more weigh-in, on or after {{date}}, will show the pace.',
   needsMoreBy_other:
-    '{{count}} more weigh-ins on different days, the last on or after {{date}}, will show the pace.',
+    '{{count}} more weigh-ins on different days will show the pace, from {{date}} at the earliest.',
   noForecast: 'No honest date just now',
   noForecastText:
     'The last four weeks have not moved clearly enough towards the target. That can change quickly.',
@@ -142,6 +142,7 @@ export const goals = {
   replace: 'Replace',
   showMore: 'Show more',
   steady: 'Steady',
+  noPaceYet: 'Too early',
   lastFourWeeks: 'last four weeks',
   series: {
     steps: 'Steps',
@@ -170,7 +171,7 @@ export const review = {
     move: 'No workout was logged this week. A 10-minute walk counts, and is a good way back in.',
     plateau:
       'Your weight is holding level, and you did {{workouts}}. Measure your waist, and ask your coach about one small change.',
-    justBegun: 'The week has just begun. One workout and one weigh-in make a good start.',
+    justBegun: 'The week has just begun. Aim for one workout and one weigh-in.',
     keepGoing: 'With {{workouts}} and {{weighIns}}, nothing needs fixing. Keep the same routine.',
   } satisfies Record<Focus['type'], string>,
   weighInCount_one: '1 weigh-in',
@@ -178,7 +179,7 @@ export const review = {
   trendTo: 'to {{weight}}',
   trendAt: 'at {{weight}}',
   noTrend: 'Needs a weigh-in',
-  noTrendYet: 'Nothing earlier to compare',
+  noTrendYet: 'Too early',
   ofPlanned: '{{done}} of {{planned}} in the plan',
 };
 
@@ -196,7 +197,7 @@ export const habits = {
   oneLess: 'One less: {{name}}',
   notYet: 'Not yet',
   streak: '{{count}}-day streak',
-  best: 'best {{count}}',
+  best: 'best\u00a0{{count}}',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   howTo: 'Tap a habit to change it. Swipe left to delete.',

@@ -57,7 +57,8 @@ export const meals = {
     noHeightCoach: 'There is no automatic target without a height.',
     addHeight: 'Settings',
     resting: 'Used at rest',
-    restingFrom: 'From {{weight}}, {{height}}, age {{age}} and sex, by the Mifflin-St Jeor formula',
+    restingFrom:
+      'From sex, age ({{age}}), weight ({{weight}}) and height ({{height}}), by the Mifflin-St Jeor formula',
     maintenance: 'Used in a day',
     maintenanceFrom: '{{activity}}, so × {{factor}}',
     deficit: 'To lose weight steadily',

@@ -1,6 +1,6 @@
 export const onboarding = {
   units: {
-    title: 'How do you think of your weight?',
+    title: 'Which units do you weigh yourself in?',
     text: 'You can change this later in Settings.',
     kg: 'Metric, with height in centimetres',
     lb: 'Imperial, with height in feet and inches',

@@ -35,6 +35,6 @@ export const photos = {
   next: 'Next photo',
   delete: 'Delete photo',
   deleteTitle: 'Delete this photo?',
-  deleteText: 'It will go for you and your coach, and cannot be brought back.',
+  deleteText: 'Your coach will no longer see it either, and it cannot be brought back.',
   fictional: 'Fictional sample',
 };

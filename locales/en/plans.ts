@@ -47,11 +47,11 @@ export const plans = {
   pause: 'Pause',
   pauseTitle: 'Pause this plan',
   pauseText:
-    'Nothing is due during a pause, and what is left moves back by the same number of days. A whole number of weeks keeps the usual weekdays.',
+    'Nothing is due during a pause, and what is left comes that many days later. A whole number of weeks keeps the usual weekdays.',
   pauseLength: 'For how long?',
   openEnded: 'Until resumed',
   pausedUntil: 'Paused. It carries on from {{date}}.',
-  pausedOpen: 'Paused. It carries on when it is resumed.',
+  pausedOpen: 'Paused. Nothing is due until it is resumed.',
   resume: 'Resume',
   archive: 'Archive',
   archiveTitle: 'Archive this plan?',

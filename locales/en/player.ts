@@ -94,7 +94,7 @@ export const player = {
   finish: 'Finish',
   finishWorkout: 'Finish workout',
   finishEarlyTitle: 'Finish now?',
-  finishEarlyText_one: 'The 1 set that you logged will be saved. The rest are left out.',
+  finishEarlyText_one: 'The one set that you logged will be saved. The rest are left out.',
   finishEarlyText_other: 'The {{count}} sets that you logged will be saved. The rest are left out.',
   keepGoing: 'Keep going',
   discard: 'Discard workout',

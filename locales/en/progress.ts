@@ -44,5 +44,5 @@ export const body = {
   period: 'Period',
   allTime: 'All',
   chartSummary: 'From {{from}} on {{fromDate}} to {{to}} on {{toDate}}.',
-  onePoint: 'Just one day in this period: {{from}} on {{fromDate}}. The chart appears with a second.',
+  onePoint: 'Just one day in this period: {{from}} on {{fromDate}}. A chart needs two days.',
 };

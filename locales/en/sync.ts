@@ -12,7 +12,7 @@ export const sync = {
   review: 'Review',
   rejectedText: 'The server refused these. They stay here until you fix or discard them.',
   allSaved: 'Nothing to fix',
-  allSavedText: 'The server has refused none of your changes.',
+  allSavedText: 'None of your changes needs another look.',
   change: '{{what}}',
   deletion: '{{what}}, deleted',
   fix: 'Fix',

@@ -5,6 +5,7 @@ import { ConfirmAction } from '@/components/ui/confirm-action';
 import { Column, Row } from '@/components/ui/stack';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Hint, Text } from '@/components/ui/text';
+import { space } from '@/constants/theme';
 import { useToast } from '@/context/toast';
 import { localDate } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
@@ -15,6 +16,8 @@ import { formatDay, formatTimes, formatWhen, formatZone } from '@/locales/meetin
 import { useClock, useSessionWrites } from '../../shared/meetings/use-meetings';
 
 const DAYS_AT_A_TIME = 5;
+// On a phone 360 px wide.
+const THREE_TO_A_ROW = { minWidth: 104, paddingHorizontal: space.xs };
 
 function Days({ slots, expert: { name } }: { slots: Slot[]; expert: Expert }): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ function Days({ slots, expert: { name } }: { slots: Slot[]; expert: Expert }): R
                   value: formatWhen(spanOf(slot), clock),
                 })}
                 onPress={() => setChosen(slot)}
+                style={THREE_TO_A_ROW}
               />
             ))}
           </Row>

@@ -11,7 +11,9 @@ import { Column, Row } from '@/components/ui/stack';
 import { Hint, Text } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { useMe } from '@/context/account';
+import { isCurrent } from '@/domain/training/schedule';
 import { useRecords } from '@/hooks/use-history';
+import { useSchedule } from '@/hooks/use-schedule';
 import { useSuggestions } from './use-suggestions';
 
 export function NoPlan(): ReactNode {
@@ -39,6 +41,16 @@ export function NoPlan(): ReactNode {
         onPress={() => navigation.navigate('Tabs', { screen: 'Coach', params: { view: 'chat' } })}
       />
     </Card>
+  );
+}
+
+/** The way out of an empty week. */
+export function ChoosePlanButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useSchedule().some(isCurrent)) return null;
+  return (
+    <Button variant="add" title={t('plans.suggestions')} onPress={() => navigation.navigate('Suggestions')} />
   );
 }
 

@@ -11,7 +11,7 @@ import { Segmented } from '@/components/ui/segmented';
 import type { ScreenProps } from '@/constants/routes';
 import { useRecords } from '@/hooks/use-history';
 import { OtherWorkoutButton } from '../history/other-workout-button';
-import { NoPlan, TopSuggestion } from './no-plan';
+import { ChoosePlanButton, NoPlan, TopSuggestion } from './no-plan';
 
 const VIEWS = ['week', 'plans', 'history'] as const;
 
@@ -52,6 +52,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
         />
       }
     >
+      {shown === 'week' && <ChoosePlanButton />}
       {shown === 'week' && <WeekView />}
       {shown === 'plans' && <PlanList whenNone={noPlan} />}
       {shown === 'history' && <HistoryList />}

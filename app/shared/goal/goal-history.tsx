@@ -85,10 +85,12 @@ export function PeriodList({ goal }: { goal: TrackedGoal }): ReactNode {
             : index === 0
               ? 'goals.stillOpen'
               : 'goals.notMet';
+          // Today's "0 days" would look like a broken streak.
+          const isAwaited = goal.type === 'habitStreak' && index === 0 && !met;
           return (
             <ListRow
               key={date}
-              title={formatGoalValue(goal, value, units)}
+              title={isAwaited ? t('habits.notYet') : formatGoalValue(goal, value, units)}
               detail={
                 isDaily(goal)
                   ? formatDate(date, 'medium')

@@ -104,7 +104,7 @@ function Milestones({ goal }: { goal: TrackedGoal }): ReactNode {
             key={kg}
             leading={
               <Icon
-                name={reachedOn ? 'checkmark-circle' : 'ellipse-outline'}
+                name={reachedOn ? 'checkmark-circle' : 'flag-outline'}
                 size={24}
                 color={reachedOn ? 'success' : 'outline'}
               />
@@ -160,7 +160,7 @@ export function WeightOutlook({ goal }: { goal: TrackedGoal }): ReactNode {
             edge="teal"
             label={t('goals.pace')}
             value={isSteady ? t('goals.steady') : (change ?? t('common.none'))}
-            detail={t(isSteady ? 'goals.lastFourWeeks' : 'history.aWeek')}
+            detail={t(!change ? 'goals.noPaceYet' : isSteady ? 'goals.lastFourWeeks' : 'history.aWeek')}
           />
         </StatTiles>
       )}

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/stack';
 import { LoadingState } from '@/components/ui/states';
 import { Hint } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { radius, space } from '@/constants/theme';
+import { layout, radius, space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { themedStyles } from '@/context/theme';
 import { MINUTE_MS } from '@/domain/calendar';
@@ -79,6 +79,9 @@ export function SentPhoto({ id, storageKey, isOwn = false }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   frame: {
+    width: '100%',
+    // Any larger, and a post would not fit a laptop's screen.
+    maxWidth: layout.narrowColumn,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { Hint, Text } from '@/components/ui/text';
 import { withTextSize } from '@/components/ui/text-size';
 import { space } from '@/constants/theme';
 import { useExercises } from '@/context/catalogues';
@@ -59,6 +59,7 @@ export function RecordBoardScreen(): ReactNode {
     <Screen title={t('badges.board.title')} subtitle={memberName} scrolls={false}>
       <LongList
         items={recordBoard(records)}
+        header={records.length > 0 && <Hint>{t('badges.board.recent', { days: RECENT_DAYS })}</Hint>}
         renderItem={(entry) => <BoardRow {...entry} />}
         empty={
           <EmptyState

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { MissingScreen } from '@/components/ui/missing-screen';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Hint } from '@/components/ui/text';
 import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/theme';
@@ -144,11 +145,13 @@ export function WorkoutLogScreen({ route }: ScreenProps<'WorkoutLog'>): ReactNod
       <LogFigures log={log} />
       <LogRecords log={log} />
       {exerciseIds.length > 0 && (
-        <ListCard>
-          {exerciseIds.map((exerciseId) => (
-            <ExerciseRow key={exerciseId} log={log} exerciseId={exerciseId} />
-          ))}
-        </ListCard>
+        <Section title={t('history.exercises')}>
+          <ListCard>
+            {exerciseIds.map((exerciseId) => (
+              <ExerciseRow key={exerciseId} log={log} exerciseId={exerciseId} />
+            ))}
+          </ListCard>
+        </Section>
       )}
     </Screen>
   );

@@ -99,16 +99,21 @@ test('a habit is swiped away and brought back with its streak, and the weekly re
   await button(page, 'All habits').click();
   await page.waitForLoadState('networkidle');
 
-  await expect(async () => {
+  async function dragLeft(pixels) {
     const { y } = await button(page, /^Stretch/).boundingBox();
     await page.mouse.move(290, y + 20);
     await page.mouse.down();
-    await page.mouse.move(60, y + 20, { steps: 12 });
+    await page.mouse.move(290 - pixels, y + 20, { steps: 12 });
     await page.mouse.up();
+  }
+  await expect(async () => {
+    await dragLeft(230);
     await expect(text(page, 'Stretch deleted.')).toBeVisible({ timeout: 2000 });
   }).toPass();
   await button(page, 'Undo').click();
   await expect(button(page, /^Stretch/)).toContainText('1-day streak');
+  await dragLeft(50);
+  await expect(page.getByRole('dialog').or(text(page, 'Stretch deleted.'))).toBeHidden();
 
   await page.goto('/app/review');
   await expect(text(page, 'Met on 1 of 1 day')).toBeVisible();

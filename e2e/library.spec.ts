@@ -50,6 +50,21 @@ test('search forgives a typo, and filters by muscle and equipment', async ({ ser
   await expect(page.getByText('No exercise matches')).toBeVisible();
 });
 
+test('a demonstration moves until it is paused', async ({ server, open }) => {
+  const page = await open(await server.member());
+  await page.goto(`/app/exercises/${SIT_TO_STAND}`);
+  const isMoving = () =>
+    page.locator('canvas').evaluate(async (canvas) => {
+      const before = canvas.toDataURL();
+      for (let frame = 0; frame < 20; frame++) await new Promise(requestAnimationFrame);
+      return canvas.toDataURL() !== before;
+    });
+  await expect.poll(isMoving).toBe(true);
+  await button(page, /^Pause/).click();
+  await expect(button(page, /^Play/)).toBeVisible();
+  await expect.poll(isMoving).toBe(false);
+});
+
 test('a coach adds an exercise and gives it a video, which plays and seeks', async ({ server, open }) => {
   const page = await open(await server.coach(), WIDE);
   await page.goto('/app/exercises');

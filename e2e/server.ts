@@ -6,7 +6,7 @@ import { freePorts } from '../scripts/ports';
 import { newDatabase } from '../scripts/postgres';
 import { newBucket } from '../scripts/seaweed';
 import { runCli, spawnCli } from '../test/built-process';
-import { clientOf, introduce, newEmail, ONBOARDING, PASSWORD, signUp } from '../test/client';
+import { clientOf, introduce, newEmail, ONBOARDING, PASSWORD, QUICK_HASHES, signUp } from '../test/client';
 import { linkIn, readOutbox } from '../test/mail';
 import { startProxy } from './round-robin';
 
@@ -15,7 +15,7 @@ const CLUSTER = JSON.parse(process.env.TEST_CLUSTER ?? 'null');
 const RUNNING = /running at (\S+)\s/;
 
 async function launchOne(folder, command) {
-  const env = { PORT: '0', DATA_DIR: join(folder, 'data') };
+  const env = { ...QUICK_HASHES, PORT: '0', DATA_DIR: join(folder, 'data') };
   const only = spawnCli(env, [command]);
   return { envs: [env], processes: [only], url: await only.printed(RUNNING) };
 }

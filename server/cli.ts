@@ -5,11 +5,7 @@ import { parse, ProblemError } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
 import { version } from '../package.json';
 import { createLink } from './auth/links';
-import { backUp } from './backup/backup';
-import { restore } from './backup/restore';
-import { seedDemo } from './demo/seed';
 import { ensureStaffAccount, hasAdmin } from './people/accounts';
-import { serve } from './serve';
 import { openServices, type Services } from './services';
 import { OperatorError, readSettings } from './settings';
 
@@ -32,6 +28,7 @@ const LONGEST_STOP_MS = 25_000;
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
 
 async function run(services: Services): Promise<void> {
+  const { serve } = await import('./serve');
   const server = await serve(services, WEB_FOLDER);
   let stopping: Promise<void> | undefined;
   function stop(): void {
@@ -57,6 +54,7 @@ async function demo(): Promise<void> {
     SMTP_URL: undefined,
   };
   const services = await openServices(settings, { isDemo: true });
+  const { seedDemo } = await import('./demo/seed');
   await seedDemo(services);
   await run(services);
   console.log(`Everyone in this demo is fictional. To start afresh, delete ${settings.DATA_DIR}`);
@@ -78,6 +76,7 @@ async function invite(role: string, email: string): Promise<void> {
 }
 
 async function backUpTo(file: string): Promise<void> {
+  const { backUp } = await import('./backup/backup');
   const { rows, files, missing } = await backUp(readSettings(process.env), file);
   console.log(`Saved ${rows} rows and ${files} files to ${file}`);
   if (missing.length > 0)
@@ -87,6 +86,7 @@ async function backUpTo(file: string): Promise<void> {
 }
 
 async function restoreFrom(file: string): Promise<void> {
+  const { restore } = await import('./backup/restore');
   const { rows, files, takenAt } = await restore(readSettings(process.env), file);
   console.log(`Restored ${rows} rows and ${files} files, as of ${takenAt}. Everyone must sign in again.`);
 }

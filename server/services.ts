@@ -73,7 +73,7 @@ export async function openServices(settings: Settings, options: ServiceOptions =
   await seedCatalogues(db, service.catalogueHash, now());
 
   const events = DATABASE_URL ? await createPostgresBus(db, DATABASE_URL, reportError) : createLocalBus();
-  const passwords = createPasswords();
+  const passwords = createPasswords(settings.PASSWORD_COST);
 
   const commit = DATABASE_URL
     ? <T>(work: (trx: Db) => Promise<T>) => db.transaction().execute(work)
@@ -96,7 +96,7 @@ export async function openServices(settings: Settings, options: ServiceOptions =
     transact,
     now,
     events,
-    mailer: createMailer(settings),
+    mailer: await createMailer(settings),
     media: await openMediaStore(settings),
     limit: createLimiter(settings.RATE_LIMIT_SCALE, DATABASE_URL ? db : undefined),
     passwords,

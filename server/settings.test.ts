@@ -1,8 +1,14 @@
 import { expect, test } from 'vitest';
+import { createPasswords } from './auth/passwords';
 import { publicUrlOf, readSettings } from './settings';
 
 test('with nothing set, or blanks, the server is on loopback at port 3000', () => {
   expect(publicUrlOf(readSettings({ PORT: '', HOST: ' ' }))).toBe('http://127.0.0.1:3000');
+});
+
+test('passwords are hashed at cost 11 unless told otherwise', async () => {
+  const passwords = createPasswords(readSettings({}).PASSWORD_COST);
+  expect(await passwords.hash('correct horse').finally(passwords.close)).toMatch(/^\$2b\$11\$/);
 });
 
 test.each([
@@ -22,6 +28,7 @@ test.each([
   ['PUBLIC_URL', 'https://example.test/coaching'],
   ['SMTP_URL', 'https://example.test'],
   ['RATE_LIMIT_SCALE', '0'],
+  ['PASSWORD_COST', '31'],
   ['TRUST_PROXY', 'yes'],
   ['TRUST_PROXY', '0.0.0.0/0'],
   ['S3_ENDPOINT', 's3.example.test'],

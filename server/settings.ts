@@ -6,6 +6,7 @@ const url = (protocol: RegExp, example: string) =>
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 const PROXY_RULE =
   'must be the number of proxies in front, such as 1, or their addresses, such as 10.0.0.0/8';
+const COST_RULE = 'must be a whole number from 4 to 16';
 const SCALE_RULE = 'must be a number above 0';
 
 const proxyCount = z
@@ -51,6 +52,7 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   TRUST_PROXY: z.union([proxyCount, proxyAddresses], PROXY_RULE).default(0),
   RATE_LIMIT_SCALE: z.coerce.number(SCALE_RULE).positive(SCALE_RULE).default(1),
+  PASSWORD_COST: z.coerce.number(COST_RULE).int(COST_RULE).min(4, COST_RULE).max(16, COST_RULE).default(11),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
     .default('info'),

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
+/** A server's settings, so that tests do not spend their time hashing. */
+export const QUICK_HASHES = { PASSWORD_COST: '4' };
 
 export const ONBOARDING = {
   name: 'Ann Archer',

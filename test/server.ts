@@ -7,7 +7,7 @@ import { withRecords } from '@/server/records/write';
 import { serve } from '@/server/serve';
 import { openServices } from '@/server/services';
 import { readSettings } from '@/server/settings';
-import { clientOf, introduce, newEmail, ONBOARDING } from './client';
+import { clientOf, introduce, newEmail, ONBOARDING, QUICK_HASHES } from './client';
 import { emptyStorage } from './database';
 import { readOutbox } from './mail';
 
@@ -24,7 +24,13 @@ export const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interv
  * test, unless the test takes it out of `errors`.
  */
 export async function startServer({ env = {}, onDisk = false } = {}) {
-  const environment = { PORT: '0', LOG_LEVEL: 'error', ...(await emptyStorage({ prepared: true })), ...env };
+  const environment = {
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...QUICK_HASHES,
+    ...(await emptyStorage({ prepared: true })),
+    ...env,
+  };
   let time = NOW;
   let running;
 

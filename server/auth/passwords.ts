@@ -8,7 +8,7 @@ export interface Passwords {
 }
 
 /** bcrypt takes a tenth of a second, so it runs off the main thread. */
-export function createPasswords(): Passwords {
+export function createPasswords(cost: number): Passwords {
   const pool = new Piscina({
     filename: new URL('./password-worker.mjs', import.meta.url).href,
     minThreads: 0,
@@ -16,8 +16,8 @@ export function createPasswords(): Passwords {
     idleTimeout: 30_000,
   });
   return {
-    hash: (password) => pool.run(password, { name: 'hash' }),
-    verify: (password, passwordHash) => pool.run({ password, passwordHash }, { name: 'verify' }),
+    hash: (password) => pool.run({ password, cost }, { name: 'hash' }),
+    verify: (password, passwordHash) => pool.run({ password, passwordHash, cost }, { name: 'verify' }),
     close: () => pool.destroy(),
   };
 }

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
-import pg from 'pg';
+import type { ClientConfig } from 'pg';
 import { OperatorError, type Settings } from '../settings';
 import type { Db, Tables } from './schema';
 
@@ -48,7 +48,7 @@ export function openSqlite(file: string): Db {
 }
 
 /** So that a database which has gone silent is an error and not a wait, and a frozen server loses its locks. */
-export const connectionOptions = (connectionString: string): pg.ClientConfig => ({
+export const connectionOptions = (connectionString: string): ClientConfig => ({
   connectionString,
   connectionTimeoutMillis: PATIENCE_MS,
   keepAlive: true,
@@ -56,7 +56,8 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
   idle_in_transaction_session_timeout: LONGEST_IDLE_TRANSACTION_MS,
 });
 
-function openPostgres(connectionString: string, onError: (error: Error) => void): Db {
+async function openPostgres(connectionString: string, onError: (error: Error) => void): Promise<Db> {
+  const pg = await import('pg');
   const types = new pg.TypeOverrides();
   // Our bigints are counts and epoch milliseconds, which fit a number.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -81,7 +82,7 @@ export async function openDatabase(
   const { DATABASE_URL } = settings;
   let db: Db | undefined;
   try {
-    db = DATABASE_URL ? openPostgres(DATABASE_URL, onError) : openSqlite(sqliteFile);
+    db = DATABASE_URL ? await openPostgres(DATABASE_URL, onError) : openSqlite(sqliteFile);
     await prepare(db);
     return db;
   } catch (error) {

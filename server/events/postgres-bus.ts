@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import pg from 'pg';
+import type { Client } from 'pg';
 import { connectionOptions } from '../db/connect';
 import type { Db } from '../db/schema';
 import { createLocalBus, type EventBus, type ServerEvent } from './bus';
@@ -15,11 +15,12 @@ export async function createPostgresBus(
   connectionString: string,
   onError: (error: unknown) => void,
 ): Promise<EventBus> {
+  const pg = await import('pg');
   const local = createLocalBus();
   const self = randomUUID();
   const unsent: ServerEvent[] = [];
   let sending: Promise<void> | undefined;
-  let listener: pg.Client;
+  let listener: Client;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 

@@ -42,7 +42,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: PAGE }],
   ],
   // Only the web build sets a base URL: it would move the phone apps' assets too.
-  experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
+  experiments: { reactCompiler: !process.env.CHECKING_PHONES, baseUrl: process.env.WEB_BASE_URL },
 };
 
 // Android's default of 6 MB would hold under four years of an active member's history.

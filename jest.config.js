@@ -15,28 +15,18 @@ const TRANSFORMED = [
 module.exports = {
   // With a cold cache, the first test waits for Babel to transform most of the app.
   testTimeout: 240_000,
+  // One process, so that the phones can share that work.
+  maxWorkers: 1,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/jest-setup.js'],
-    // With the React Compiler on, as in the app, so that tests see the same renders.
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-          // Metro answers import() in the app. Jest only knows require().
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/jest-transform.js', { platform }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
-      '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
   })),

@@ -15,4 +15,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Set by scripts/ci.ts.
+if (process.env.CHECKING_PHONES) config.transformerPath = require.resolve('./test/metro-transform.js');
+
 module.exports = config;

@@ -42,9 +42,10 @@ export async function findSeaweed(): Promise<string | undefined> {
   return weed;
 }
 
-/** Makes a bucket, proves that it takes a file, and gives the server's settings for it. */
+/** Makes an empty bucket, proves that it takes a file, and gives the server's settings for it. */
 export async function newBucket(settings: S3Settings): Promise<S3Settings & { S3_BUCKET: string }> {
-  const { CreateBucketCommand, PutObjectCommand, S3Client } = await import('@aws-sdk/client-s3');
+  const { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } =
+    await import('@aws-sdk/client-s3');
   const client = new S3Client({
     endpoint: settings.S3_ENDPOINT,
     credentials: { accessKeyId: settings.S3_ACCESS_KEY_ID, secretAccessKey: settings.S3_SECRET_ACCESS_KEY },
@@ -56,6 +57,7 @@ export async function newBucket(settings: S3Settings): Promise<S3Settings & { S3
   try {
     await client.send(new CreateBucketCommand({ Bucket }));
     await client.send(new PutObjectCommand({ Bucket, Key: 'probe', Body: 'probe' }));
+    await client.send(new DeleteObjectCommand({ Bucket, Key: 'probe' }));
   } finally {
     client.destroy();
   }

@@ -4,7 +4,8 @@ import { aptInstall, findChromium, isDebian, isRoot } from './programs';
 import { exitWith, PLAYWRIGHT_CLI, runNode, VITEST_CLI } from './run';
 
 const build: Check = { name: 'build', command: '--import tsx scripts/build.ts' };
-const types: Check = { name: 'tsc', command: 'node_modules/typescript/bin/tsc --noEmit' };
+// TypeScript 7, which is much faster. ESLint and knip still need 6.
+const types: Check = { name: 'tsc', command: 'node_modules/@typescript/native/bin/tsc --noEmit' };
 const lint: Check = { name: 'eslint', command: 'node_modules/eslint/bin/eslint.js --max-warnings 0 .' };
 const format: Check = { name: 'prettier', command: 'node_modules/prettier/bin/prettier.cjs --check .' };
 const unused: Check = { name: 'knip', command: 'node_modules/knip/bin/knip.js' };

@@ -242,9 +242,8 @@ test('every route and every record type has an entry here', () => {
   expect(Object.keys(RECORD_ACCESS).sort()).toEqual([...RECORD_TYPES].sort());
 });
 
-test.each(Object.keys(ROUTE_ACCESS))('%s lets in only those whom it should', async (signature) => {
+async function checkAccess(world, signature) {
   const { allowed, refusal, prepare } = ROUTE_ACCESS[signature];
-  const world = await makeWorld();
   const [method, pattern] = signature.split(' ');
   const { params, body = method === 'GET' ? undefined : {} } = (await prepare?.(world)) ?? {};
   const known = { id: world.owner.id, memberId: world.owner.id, ...params };
@@ -257,8 +256,20 @@ test.each(Object.keys(ROUTE_ACCESS))('%s lets in only those whom it should', asy
     got[who] = status < 500 && ![401, 403, 404].includes(status) ? 'let in' : status;
     wanted[who] = allowed.includes(who) ? 'let in' : who === 'anonymous' ? 401 : refusalOf(who);
   }
-  expect(got).toEqual(wanted);
+  expect.soft(got, signature).toEqual(wanted);
+}
+
+const changesNothing = (signature) => signature.startsWith('GET ') && !ROUTE_ACCESS[signature]?.prepare;
+
+test('each route that only reads lets in only those whom it should', async () => {
+  const world = await makeWorld();
+  for (const signature of SIGNATURES.filter(changesNothing)) await checkAccess(world, signature);
 });
+
+test.each(SIGNATURES.filter((signature) => !changesNothing(signature)))(
+  '%s lets in only those whom it should',
+  async (signature) => checkAccess(await makeWorld(), signature),
+);
 
 test('a member with no coach is open to nobody else', async () => {
   const world = await makeWorld();

@@ -9,7 +9,7 @@ export interface StreakDay<T extends HabitLog = HabitLog> {
 }
 
 /** The days on which one habit's target was met, oldest first, each with the streak that it brought. */
-export function streakDays<T extends HabitLog>(logs: readonly T[]): StreakDay<T>[] {
+function streakDays<T extends HabitLog>(logs: readonly T[]): StreakDay<T>[] {
   let lastDay = NaN;
   let streak = 0;
   return logs

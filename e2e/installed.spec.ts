@@ -28,6 +28,8 @@ test('the web app opens offline, and takes an update with its unsent changes and
   await weighIn(page, '89');
   await button(page, 'Start').click();
   await logSets(page, 1, 2);
+  // Requests that are made as the old worker stops must not bring it back.
+  await page.evaluate(() => void setInterval(() => fetch('/health').catch(() => {}), 10));
   await Promise.all([page.waitForEvent('load'), button(page, 'Update').click()]);
   await expect(page.getByRole('checkbox', { name: 'Log set 2' })).toBeChecked();
   expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toMatch(/\?next$/);

@@ -15,7 +15,8 @@ export async function makeInstallable(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out node_modules, which is where Expo files the fonts.
-    globIgnores: ['metadata.json', 'sw.js'],
+    globIgnores: ['metadata.json', 'sw*.js'],
+    importScripts: ['sw-routes.js'],
     dontCacheBustURLsMatching: /(^|\/)(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: '/app/index.html',

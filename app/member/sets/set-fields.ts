@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { check, type Problem } from '@/domain/problem';
 import type { ActiveSet } from '@/domain/training/active/workout';
+import { usesTwoDumbbells } from '@/domain/training/dumbbells';
 import type { Exercise } from '@/domain/training/exercise';
 import type { Intake } from '@/domain/training/intake';
 import { ladderFor } from '@/domain/training/loads';
@@ -63,9 +64,7 @@ export function fieldsFor(
   const symbol = t(`units.symbol.${units.load}`);
   const load: SetField = {
     name: 'weightKg',
-    caption: exercise?.equipment.includes('dumbbells')
-      ? t('player.caption.eachHand', { unit: symbol })
-      : symbol,
+    caption: exercise && usesTwoDumbbells(exercise) ? t('player.caption.eachHand', { unit: symbol }) : symbol,
     show: (kg) => String(shownLoad(kg, units.load)),
     read: (typed) => readMetric(typed, units.load),
     step: (kg, direction) => (direction > 0 ? ladder.heavier(kg ?? 0) : ladder.lighter(kg ?? 0)),

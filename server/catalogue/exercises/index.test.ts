@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { byId } from '@/domain/collections';
+import { usesTwoDumbbells } from '@/domain/training/dumbbells';
 import { EXERCISE_KINDS, exerciseSchema, LEVELS, PATTERNS, type Exercise } from '@/domain/training/exercise';
 import { builtInId } from '../built-in-id';
 import { builtInExercises, exerciseId } from '.';
@@ -66,6 +67,13 @@ describe('the built-in exercises', () => {
       left = left.filter(([easier]) => harderIds.has(easier));
     }
     expect(left.map(([id]) => library.get(id)?.slug)).toEqual([]);
+  });
+
+  it('use as many dumbbells as their cues say', () => {
+    const says = (pattern: RegExp, { cues }: Exercise) => pattern.test(cues.join(' '));
+    const contradiction = (exercise: Exercise) =>
+      usesTwoDumbbells(exercise) ? /(one|the) dumbbell\b/ : /dumbbells|dumbbell at each/;
+    expect(slugsWhere((exercise) => says(contradiction(exercise), exercise))).toEqual([]);
   });
 
   it('are found by slug, and an unknown slug is refused', () => {

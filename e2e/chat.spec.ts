@@ -46,3 +46,17 @@ test('when her coach is deactivated, her message waits for the next, and the old
     await expect(inThread(page, 'Tip 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
 });
+
+test('an earlier chat is called private only while that coach cannot read it', async ({ server, open }) => {
+  const first = await server.coach();
+  const member = await server.member();
+  const [second, admin] = [await server.coach(), await server.admin()];
+  const moveTo = ({ id }) => admin.put(`/admin/members/${member.id}/coach`, { coachId: id });
+  const { threadId } = await member.get('/me');
+  await moveTo(second);
+  const page = await open(member);
+  await page.goto(`/app/coach/earlier/${threadId}`);
+  await expect(text(page, 'Only you can read this chat now.')).toBeVisible();
+  await moveTo(first);
+  await expect(text(page, 'Only you can read this chat now.')).toBeHidden();
+});

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
+import { useMe } from '@/context/account';
 import type { Thread } from '@/domain/chat/message';
 import { useThreads } from '@/hooks/use-threads';
 import { Conversation } from '../../shared/chat/conversation';
@@ -34,11 +35,13 @@ export function EarlierChatScreen({ route }: ScreenProps<'EarlierChat'>): ReactN
   const { t } = useTranslation();
   const { threadId } = route.params;
   const thread = useThreads().data?.find(({ id }) => id === threadId);
+  // She may have been moved back to that coach since.
+  const isCurrent = useMe().threadId === threadId;
   const name = thread?.name ?? t('chat.formerCoach');
   return (
     <Screen
       title={name}
-      subtitle={t('chat.onlyYou')}
+      subtitle={isCurrent ? undefined : t('chat.onlyYou')}
       scrolls={false}
       pinned={thread?.coachId === null && <Notice text={t('chat.onlyYours')} />}
     >

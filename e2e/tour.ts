@@ -49,6 +49,8 @@ export async function demoPerson(server, name) {
 export async function demoIds(server) {
   const [margaret, coach] = [await demoPerson(server, 'margaret'), await demoPerson(server, 'coach')];
   const list = async (path) => (await margaret.get(path)).items;
+  // A job awards them, just after the demo starts.
+  await expect.poll(() => margaret.list('badges')).not.toEqual([]);
   const rows = (await margaret.sync()).changes.filter(({ value }) => value);
   const last = (type) => rows.findLast((row) => row.type === type);
   const communityId = (await list('/communities')).find(({ joined }) => joined).id;
@@ -59,7 +61,7 @@ export async function demoIds(server) {
     planId: last('plan').id,
     workoutId: last('planWorkout').id,
     logId: last('workoutComment').value.workoutLogId,
-    exerciseId: last('planWorkout').value.items[1].exerciseId,
+    exerciseId: last('planWorkout').value.items.find(({ section }) => section === 'main').exerciseId,
     badgeId: (await margaret.list('badges'))[0].badgeId,
     templateId: (await list('/plan-templates'))[0].id,
     threadId: (await list('/threads'))[0].id,

@@ -212,6 +212,17 @@ test('a damaged or newer archive is refused, and a good one then restores to the
   expect(existsSync(join(target.DATA_DIR, 'media', storageKey))).toBe(true);
 });
 
+test('a restore that cannot remove its files says to empty the store', async () => {
+  const server = await startServer({ onDisk: true });
+  await addPhoto(server, await server.member());
+  const { path } = await backupOf(server);
+  const target = readSettings(await emptyStorage());
+  const outage = () => Promise.reject(new Error('The store is down.'));
+  const failing = { ...(await stores.openMediaStore(target)), keep: outage, remove: outage };
+  vi.spyOn(stores, 'openMediaStore').mockResolvedValueOnce(failing);
+  await expect(restore(target, path)).rejects.toThrow(/Empty the new bucket or DATA_DIR\/media/);
+});
+
 test('an older version’s backup restores, and the next start upgrades it', async () => {
   const environment = await emptyStorage();
   const old = await openDatabase(readSettings(environment), console.error, (db) =>

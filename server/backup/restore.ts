@@ -77,8 +77,14 @@ async function load(
   }
 }
 
-async function removeFiles(media: MediaStore, keys: Iterable<string>): Promise<void> {
-  for (const key of keys) await media.remove(key);
+/** Leaves the store empty for the next try, and gives what the operator should do. */
+async function cleanUp(media: MediaStore, keys: Iterable<string>): Promise<string> {
+  try {
+    for (const key of keys) await media.remove(key);
+    return 'The database is still empty, so it can be run again.';
+  } catch {
+    return 'The database is still empty. Empty the new bucket or DATA_DIR/media, and run it again.';
+  }
 }
 
 /**
@@ -109,11 +115,11 @@ export async function restore(
     });
     return { rows: contents.rows, files: copied.size, takenAt: contents.takenAt };
   } catch (error) {
-    // So that the next try finds the store empty. A commit whose reply was lost may yet need its files.
-    if (!isCommitting) await removeFiles(media, copied).catch(() => undefined);
-    throw new OperatorError(
-      `The restore failed. The database is still empty, so it can be run again. (${String(error)})`,
-    );
+    // A commit whose reply was lost may yet need its files.
+    const advice = isCommitting
+      ? 'Its last step was not confirmed. Run it again on a new database and media store.'
+      : await cleanUp(media, copied);
+    throw new OperatorError(`The restore failed. ${advice} (${String(error)})`);
   } finally {
     await db.destroy();
   }

@@ -8,9 +8,12 @@ import { builtInExercises } from './exercises';
 import { badgeCodec, exerciseCodec, templateCodec } from './queries';
 import { starterTemplates } from './templates';
 
+// Raise it when a measure's code gives a new answer, so that everyone's badges are worked out again.
+const MEASURES_VERSION = 1;
+
 /** Brings built-in content up to this version's, keeping what staff set on it: videos, retirements and badge titles. */
 export async function seedCatalogues(db: Db, storedHash: string, now: number): Promise<void> {
-  const content = JSON.stringify([builtInExercises, starterTemplates, builtInBadges]);
+  const content = JSON.stringify([builtInExercises, starterTemplates, builtInBadges, MEASURES_VERSION]);
   const catalogueHash = createHash('sha256').update(content).digest('hex');
   if (catalogueHash === storedHash) return;
 

@@ -13,6 +13,7 @@ import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
 import type { Badge } from '@/domain/badges/badge';
 import { compareRules } from '@/domain/badges/rule';
+import { plain } from '@/domain/plain-text';
 import { useUnits } from '@/hooks/use-history';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { describeRule } from '@/locales/badges';
@@ -35,7 +36,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
   const query = useManagedBadges();
   const [shelf, setShelf] = useState<Shelf>('all');
   const [search, setSearch] = useState('');
-  const wanted = useDeferredValue(search).trim().toLowerCase();
+  const wanted = plain(useDeferredValue(search).trim());
   const selected = route.params?.selected;
 
   const open = (badgeId: string): void =>
@@ -44,7 +45,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
       : navigation.navigate('EditBadge', { badgeId });
   const matches = (badge: Badge): boolean =>
     SHELVES[shelf](badge) &&
-    (!wanted || `${badge.title} ${describeRule(badge.rule, units)}`.toLowerCase().includes(wanted));
+    (!wanted || plain(`${badge.title} ${describeRule(badge.rule, units)}`).includes(wanted));
 
   const list = (
     <Screen

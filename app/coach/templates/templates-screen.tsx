@@ -11,6 +11,7 @@ import { EmptyState, QueryState } from '@/components/ui/states';
 import { Hint } from '@/components/ui/text';
 import { Input } from '@/components/ui/text-field';
 import type { ScreenProps } from '@/constants/routes';
+import { plain } from '@/domain/plain-text';
 import type { Template } from '@/domain/training/template';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTemplates } from '@/hooks/use-server-data';
@@ -32,7 +33,7 @@ function TemplateList({
   const { t } = useTranslation();
   const open = useOpenTemplate();
   const found = templates
-    .filter(({ title }) => title.toLowerCase().includes(wanted))
+    .filter(({ title }) => plain(title).includes(wanted))
     .sort((a, b) => a.title.localeCompare(b.title));
   if (found.length === 0) return <EmptyState icon="search" title={t('builder.noMatch')} />;
 
@@ -67,7 +68,7 @@ export function TemplatesScreen({ route }: ScreenProps<'Templates'>): ReactNode 
   const query = useTemplates();
   const selected = useIsWide() ? route.params?.selected : undefined;
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
+  const wanted = plain(search.trim());
 
   const list = (
     <Screen

@@ -1,4 +1,4 @@
-import { localDate } from '@/domain/calendar';
+import { todayFor } from '@/domain/people/profile';
 import { refuse } from '@/domain/problem';
 import { commentInputSchema } from '@/domain/training/workout-comment';
 import { route } from '../http/route';
@@ -15,7 +15,7 @@ export const commentRoutes = [
         withRecords(tx, memberId, async (records) => {
           if (!(await readRow(tx.db, memberId, 'workoutLog', workoutLogId))?.value) refuse('notFound');
           const authorName = (await readProfile(tx.db, caller.id))?.name ?? refuse('required', 'name');
-          const date = localDate(tx.now, (await readProfile(tx.db, memberId))?.timeZone ?? 'UTC');
+          const date = todayFor(await readProfile(tx.db, memberId), tx.now);
           const value = body ? { workoutLogId, body, authorName, date } : null;
           await records.put([{ type: 'workoutComment', id: `${workoutLogId}:comment`, value }]);
         }),

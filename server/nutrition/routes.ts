@@ -1,4 +1,5 @@
-import { localDate, type IsoDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/calendar';
+import { todayFor } from '@/domain/people/profile';
 import { coachTargetInputSchema, mealTipInputSchema } from '@/domain/nutrition/target-records';
 import { refuse } from '@/domain/problem';
 import { keyedId } from '@/domain/records/admit';
@@ -18,7 +19,7 @@ function writeAsCoach(
   return transact((tx) =>
     withRecords(tx, memberId, async (records) => {
       const authorName = (await readProfile(tx.db, coachId))?.name ?? refuse('required', 'name');
-      const today = localDate(tx.now, (await readProfile(tx.db, memberId))?.timeZone ?? 'UTC');
+      const today = todayFor(await readProfile(tx.db, memberId), tx.now);
       await records.put([build(authorName, today)]);
     }),
   );

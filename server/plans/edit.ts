@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { localDate } from '@/domain/calendar';
+import { todayFor } from '@/domain/people/profile';
 import { byId } from '@/domain/collections';
 import { refuse } from '@/domain/problem';
 import type { Stored } from '@/domain/records/history';
@@ -61,7 +61,7 @@ function earlierDaysOf(
 
 /** Writes only what differs, so her devices fetch only that. */
 export async function editPlan(tx: Tx, records: RecordWriter, planId: string, edit: PlanEdit): Promise<void> {
-  const today = localDate(tx.now, (await readProfile(tx.db, records.userId))?.timeZone ?? 'UTC');
+  const today = todayFor(await readProfile(tx.db, records.userId), tx.now);
   const evidence = await readHistory(tx.db, records.userId, SCHEDULE_EVIDENCE);
   const scheduled =
     schedulePlans(evidence, today).find(({ plan }) => plan.id === planId) ?? refuse('notFound');

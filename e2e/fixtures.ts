@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
+import { DateTime } from 'luxon';
 import { launchServer } from './server';
 
 export { expect };
@@ -31,6 +33,14 @@ function allowNotifications(context) {
   });
 }
 
+/** Tests read the real clock, and expect the date to hold while they run. */
+async function waitOutMidnight(testInfo) {
+  const left = DateTime.now().setZone('Europe/London').endOf('day').diffNow();
+  if (left.as('minutes') > 3) return;
+  testInfo.setTimeout(testInfo.timeout + left.toMillis());
+  await setTimeout(left.toMillis() + 1000);
+}
+
 export const test = base.extend({
   /** `test.use({ celebrations: 'stay' })` leaves badge celebrations open. */
   celebrations: ['close', { option: true }],
@@ -41,7 +51,8 @@ export const test = base.extend({
   /** `test.use({ serverCommand: 'demo' })` runs the demo instead. */
   serverCommand: ['start', { option: true }],
 
-  async server({ serverCommand }, use) {
+  async server({ serverCommand }, use, testInfo) {
+    await waitOutMidnight(testInfo);
     const server = await launchServer(serverCommand);
     await use(server);
     await server.stop();

@@ -112,7 +112,9 @@ test('a habit is swiped away and brought back with its streak, and the weekly re
   }).toPass();
   await button(page, 'Undo').click();
   await expect(button(page, /^Stretch/)).toContainText('1-day streak');
+  const resting = await button(page, /^Stretch/).boundingBox();
   await dragLeft(50);
+  await expect.poll(async () => (await button(page, /^Stretch/).boundingBox()).x).toBe(resting.x);
   await expect(page.getByRole('dialog').or(text(page, 'Stretch deleted.'))).toBeHidden();
 
   await page.goto('/app/review');

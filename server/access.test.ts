@@ -259,14 +259,15 @@ async function checkAccess(world, signature) {
   expect.soft(got, signature).toEqual(wanted);
 }
 
-const changesNothing = (signature) => signature.startsWith('GET ') && !ROUTE_ACCESS[signature]?.prepare;
+const SIGNS_OUT = ['POST /auth/logout', 'DELETE /me'];
+const canShareWorld = (signature) => !SIGNS_OUT.includes(signature) && !ROUTE_ACCESS[signature]?.prepare;
 
-test('each route that only reads lets in only those whom it should', async () => {
+test('each route that needs no preparation lets in only those whom it should', async () => {
   const world = await makeWorld();
-  for (const signature of SIGNATURES.filter(changesNothing)) await checkAccess(world, signature);
+  for (const signature of SIGNATURES.filter(canShareWorld)) await checkAccess(world, signature);
 });
 
-test.each(SIGNATURES.filter((signature) => !changesNothing(signature)))(
+test.each(SIGNATURES.filter((signature) => !canShareWorld(signature)))(
   '%s lets in only those whom it should',
   async (signature) => checkAccess(await makeWorld(), signature),
 );

@@ -171,3 +171,16 @@ test('yesterday’s missed workout is offered today, and finishing the plan give
     .poll(async () => (await coach.get('/members')).items[0].plan)
     .toMatchObject({ state: 'finished', adherence: 100 });
 });
+
+test('earlier plans show five at a time', async ({ server, open }) => {
+  const coach = await server.coach();
+  const member = await server.member();
+  for (let plan = 0; plan < 7; plan++) await assignSquats(coach, member, { whenRunning: 'replace' });
+  const page = await open(coach, WIDE);
+  await button(page, /Ann Archer/).click();
+  const cards = page.getByRole('button', { name: /^Squat starter/ });
+  await expect(cards).toHaveCount(6);
+  await button(page, 'Show more').click();
+  await expect(cards).toHaveCount(7);
+  await expect(button(page, 'Show more')).toBeHidden();
+});

@@ -30,7 +30,12 @@ export async function templateId(person, title) {
 }
 
 /** Assigns a plan of the same `items`, named by slug, on each of `days` counted from its start. */
-export async function assignItems(coach, member, items, { days = [0], startDate = londonDate() } = {}) {
+export async function assignItems(
+  coach,
+  member,
+  items,
+  { days = [0], startDate = londonDate(), whenRunning } = {},
+) {
   const library = (await coach.get('/exercises')).items;
   const prescribed = items.map(({ slug, ...item }) => ({
     ...item,
@@ -48,6 +53,7 @@ export async function assignItems(coach, member, items, { days = [0], startDate 
     templateId: id,
     memberIds: [member.id],
     startDate,
+    whenRunning,
   });
   return prescribed.map(({ exerciseId }) => exerciseId);
 }

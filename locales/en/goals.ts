@@ -140,7 +140,6 @@ export const goals = {
   addEntry: 'Add an entry',
   replaces: '{{date}} already has {{amount}}. Replace it with this entry?',
   replace: 'Replace',
-  showMore: 'Show more',
   steady: 'Steady',
   noPaceYet: 'Too early',
   lastFourWeeks: 'last four weeks',

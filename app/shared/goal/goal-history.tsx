@@ -143,7 +143,7 @@ export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
         <Button
           compact
           variant="quiet"
-          title={t('goals.showMore')}
+          title={t('common.showMore')}
           onPress={() => setShown(shown + MOST_ROWS)}
         />
       )}

@@ -72,7 +72,7 @@ async function main(names: string[]): Promise<void> {
     const wanted = fingerprint(sources);
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) continue;
     console.error(
-      name === 'web' ? 'Building the web app. The first time takes about a minute…' : 'Building the server…',
+      name === 'web' ? 'Building the web app. The first time takes a minute or two…' : 'Building the server…',
     );
     rmSync(folder, { recursive: true, force: true });
     await build(folder);

@@ -65,6 +65,19 @@ test('a demonstration moves until it is paused', async ({ server, open }) => {
   await expect.poll(isMoving).toBe(false);
 });
 
+test('a search shows its best match, however far the list was scrolled', async ({ server, open }) => {
+  const page = await open(await server.member());
+  await page.goto('/app/exercises');
+  const list = page.getByTestId('long-list');
+  await list.getByRole('button').nth(20).scrollIntoViewIfNeeded();
+  await expect(list.getByRole('button').first()).not.toBeInViewport();
+  const count = list.getByText(/^\d+\sexercises$/);
+  const before = await count.innerText();
+  await page.getByLabel('Search exercises').fill('a');
+  await expect(count).not.toHaveText(before);
+  await expect(list.getByRole('button').first()).toBeInViewport();
+});
+
 test('a coach adds an exercise and gives it a video, which plays and seeks', async ({ server, open }) => {
   const page = await open(await server.coach(), WIDE);
   await page.goto('/app/exercises');

@@ -32,6 +32,7 @@ export function ExerciseList({ search, intake, selectedId, empty, onPress }: Pro
   return (
     <LongList
       items={found}
+      scrollKey={search.foundKey}
       header={
         found.length > 0 && <Hint aria-live="polite">{t('training.exercises', { count: found.length })}</Hint>
       }

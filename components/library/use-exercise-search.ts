@@ -10,6 +10,8 @@ export interface LibrarySearch {
   setFilter(filter: ExerciseFilter): void;
   /** May lag a keystroke behind, so that drawing the list never holds up typing. */
   found: Exercise[];
+  /** Changes with the words and filters that `found` answers. */
+  foundKey: string;
   topHit(): Exercise | undefined;
   clear(): void;
 }
@@ -35,6 +37,7 @@ export function useExerciseSearch(shelf?: (exercise: Exercise) => boolean): Libr
     filter,
     setFilter,
     found,
+    foundKey: JSON.stringify([settledQuery, filter]),
     topHit: () => (query.trim() ? search(query, filter)[0] : undefined),
     clear() {
       setQuery('');

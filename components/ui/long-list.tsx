@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/context/theme';
@@ -8,6 +8,8 @@ interface Props<Item> {
   renderItem(item: Item): ReactNode;
   header?: ReactNode;
   empty?: ReactElement;
+  /** What is being searched for. A change goes back to the top, where the best matches are. */
+  scrollKey?: string;
 }
 
 /** Looks like a ListCard, but draws only the rows near the screen. Put it in a Screen with `scrolls={false}`. */
@@ -16,16 +18,24 @@ export function LongList<Item extends { id: string }>({
   renderItem,
   header,
   empty,
+  scrollKey,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
+  const list = useRef<FlatList<Item>>(null);
+  const scrolledFor = useRef(scrollKey);
+  useEffect(() => {
+    if (scrolledFor.current !== scrollKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrolledFor.current = scrollKey;
+  }, [scrollKey]);
   return (
     <FlatList
+      ref={list}
       testID="long-list"
       data={items}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={empty}

@@ -85,6 +85,7 @@ export function BadgesScreen({ route }: ScreenProps<'Badges'>): ReactNode {
         {(badges) => (
           <LongList
             items={badges.filter(matches).sort((a, b) => compareRules(a.rule, b.rule))}
+            scrollKey={`${shelf} ${wanted}`}
             empty={
               <EmptyState
                 icon="ribbon-outline"

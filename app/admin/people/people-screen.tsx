@@ -36,10 +36,11 @@ interface ListProps {
   people: Person[];
   shown: Person[];
   isSearch: boolean;
+  scrollKey: string;
   selected: string | undefined;
 }
 
-function PeopleList({ people, shown, isSearch, selected }: ListProps): ReactNode {
+function PeopleList({ people, shown, isSearch, scrollKey, selected }: ListProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const open = useOpenPerson();
@@ -58,6 +59,7 @@ function PeopleList({ people, shown, isSearch, selected }: ListProps): ReactNode
   return (
     <LongList
       items={shown}
+      scrollKey={scrollKey}
       header={lack && <Notice tone="accent" text={t(`admin.${lack}`)} />}
       empty={
         <EmptyState
@@ -134,6 +136,7 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactNode {
             people={people}
             shown={groups.get(group) ?? []}
             isSearch={wanted !== ''}
+            scrollKey={`${group} ${wanted}`}
             selected={selected}
           />
         )}

@@ -98,6 +98,7 @@ function MemberList({ roster, search, selected, onClearSearch }: ListProps): Rea
   return (
     <LongList
       items={matching(members.filter(FILTERS[filter]), search).sort(mostPressingFirst)}
+      scrollKey={search}
       header={header}
       empty={
         <EmptyState

@@ -73,6 +73,7 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
         {(threads) => (
           <LongList
             items={matching(threads, wanted).sort(latestFirst)}
+            scrollKey={wanted}
             empty={
               threads.length > 0 ? (
                 <EmptyState icon="search" title={t('admin.noMatch')} />

@@ -72,6 +72,7 @@ export function ExercisesScreen({ route }: ScreenProps<'Exercises'>): ReactNode 
     >
       <AfterPaint>
         <ExerciseList
+          key={shelf}
           search={search}
           selectedId={selected}
           onPress={open}

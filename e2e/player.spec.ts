@@ -212,19 +212,33 @@ test('she adds, swaps, reorders and removes exercises mid-workout, can undo, and
   expect(await member.list('workouts')).toEqual([]);
 });
 
-test('a full disk says so, and the workout is still there to finish', async ({ server, open }) => {
+test('a full disk says so and takes a tick back, and the workout is still there to finish', async ({
+  server,
+  open,
+}) => {
   const { coach, member } = await pair(server);
   await assignSquats(coach, member);
   const page = await open(member);
   await button(page, 'Start').click();
-  await logSets(page, 1, 2, 3);
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-  });
+  await logSets(page, 1, 2);
+  const fillDisk = () =>
+    page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      window.freeSpace = () => (IDBObjectStore.prototype.put = put);
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+
+  await fillDisk();
+  const tick = page.getByRole('checkbox', { name: 'Log set 3' });
+  await tick.click();
+  await expect(text(page, /Free some space/).first()).toBeVisible();
+  await expect(tick).not.toBeChecked();
+  await page.reload();
+  await logSets(page, 3);
+
+  await fillDisk();
   await button(page, 'Finish workout').click();
   await expect(text(page, /Free some space/).first()).toBeVisible();
   await expect(text(page, '3 of 3 sets')).toBeVisible();

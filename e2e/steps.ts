@@ -70,6 +70,6 @@ export async function logSets(page, ...numbers) {
   for (const number of numbers) {
     const tick = page.getByRole('checkbox', { name: `Log set ${number}` });
     await tick.click();
-    await expect(tick).toBeChecked();
+    await expect(tick.and(page.getByTestId('saved-set'))).toBeChecked();
   }
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useToast, type Toast } from '@/context/toast';
 import { isPassing, problemIn } from '@/domain/problem';
 import { describeProblem } from '@/locales/describe-problem';
@@ -18,6 +18,14 @@ function runShowingFailure(task: Task, toast: (toast: Toast) => void): void {
 export function useRun(): (task: Task) => void {
   const toast = useToast();
   return (task) => runShowingFailure(task, toast);
+}
+
+/** Holds a `useOptimistic` value until `saving` ends. The saved value then takes over, so a failure undoes it. */
+export function showWhile(saving: Promise<unknown>, show: () => void): void {
+  startTransition(async () => {
+    show();
+    await Promise.allSettled([saving]);
+  });
 }
 
 export interface Action {

@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, type ReactNode } from 'react';
+import { useOptimistic, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/context/account';
@@ -8,7 +8,7 @@ import { MAX_DAILY_COUNT } from '@/domain/habits/habit';
 import { bestStreak, currentStreak } from '@/domain/habits/streak';
 import type { Stored } from '@/domain/records/history';
 import { clamp } from '@/domain/training/prescription';
-import { useRun } from '@/hooks/use-action';
+import { showWhile, useRun } from '@/hooks/use-action';
 import { useRecords } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
 import { facts } from '@/locales/prescription';
@@ -60,11 +60,8 @@ export function HabitRow({ habit, date, showsBest, onPress }: Props): ReactNode 
         );
         return [{ type: 'habitLog', value: { habitId, date, count: after(latest?.count ?? 0) } }];
       });
-      // The count moves at once, and goes back if the save fails. Streaks and goals follow the save.
-      startTransition(async () => {
-        showCount(after(count));
-        await Promise.allSettled([saving]);
-      });
+      // Streaks and goals follow the save.
+      showWhile(saving, () => showCount(after(count)));
       return saving;
     });
   }

@@ -91,7 +91,10 @@ export function ExercisePanel({ entry: given, index, logging }: Props): ReactNod
       ),
     [change, key],
   );
-  const toggle = useCallback((set: number) => logging.toggle({ exercise: index, set }), [logging, index]);
+  const toggle = useCallback(
+    (set: number, showAtOnce: () => void) => logging.toggle({ exercise: index, set }, showAtOnce),
+    [logging, index],
+  );
   const settle = useCallback((set: number) => logging.settle({ exercise: index, set }), [logging, index]);
 
   function swap(to?: Exercise): void {

@@ -143,7 +143,7 @@ function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
 export function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
   const workout = useAccountState(({ drafts }) => drafts.workout);
-  // The panel follows its own sets, so a tick is painted first, and the totals and the rest timer follow it.
+  // The panel follows its own sets, so they are painted first, and the totals and the rest timer follow.
   const lagging = useDeferredValue(workout);
   if (workout) return <Player workout={lagging?.focus === workout.focus ? lagging : workout} />;
   return (

@@ -10,7 +10,7 @@ import { useChangeWorkout } from './use-change-workout';
 
 export interface SetLogging {
   /** Ticks an open set, or un-ticks a logged one. */
-  toggle(place: SetPlace): void;
+  toggle(place: SetPlace, showAtOnce: () => void): void;
   /** Only ticks, so that a double tap cannot undo itself. */
   log(place: SetPlace): void;
   /** Checks a logged set that she has just edited. */
@@ -36,7 +36,7 @@ export function useSetLogging(): { logging: SetLogging; question: ReactNode } {
     return Boolean(weightKg);
   }
 
-  function press(place: SetPlace, whenLogged: typeof reopen): void {
+  function press(place: SetPlace, whenLogged: typeof reopen, showAtOnce?: () => void): void {
     Keyboard.dismiss();
     change((workout, now) => {
       const set = workout.exercises[place.exercise]?.sets[place.set];
@@ -44,11 +44,11 @@ export function useSetLogging(): { logging: SetLogging; question: ReactNode } {
       if (!set || isMistyped(set) || isDoubted(workout, place)) return workout;
       haptics.tick();
       return tickSet(workout, place, now);
-    });
+    }, showAtOnce);
   }
 
   const logging: SetLogging = {
-    toggle: (place) => press(place, reopen),
+    toggle: (place, showAtOnce) => press(place, reopen, showAtOnce),
     log: (place) => press(place, (workout) => workout),
     settle: (place) =>
       change((workout) => {

@@ -17,6 +17,7 @@ import type { Units } from '@/domain/units/convert';
 import { describeProblem } from '@/locales/describe-problem';
 import { formatSet } from '@/locales/prescription';
 import { problemOf, typedInto, type SetField } from './set-fields';
+import { SetTick, TICK } from './set-tick';
 
 export interface SetActions {
   change(index: number, change: (set: ActiveSet) => Partial<ActiveSet>): void;
@@ -24,7 +25,7 @@ export interface SetActions {
   /** Called when she leaves a box. */
   settle?(index: number): void;
   /** Without it, as when correcting a past workout, rows have no tick and no "last time". */
-  toggle?(index: number): void;
+  toggle?(index: number, showAtOnce: () => void): void;
 }
 
 interface Props {
@@ -146,19 +147,11 @@ export const SetRow = memo(function SetRow({
           />
         ))}
         {actions.toggle && (
-          <Touchable
-            role="checkbox"
-            aria-checked={done}
-            label={t('player.logSet', { number })}
-            onPress={() => actions.toggle?.(index)}
-            style={[styles.tick, styles.centred, isNext && styles.nextTick, done && styles.doneTick]}
-          >
-            <Icon
-              name="checkmark-sharp"
-              size={26}
-              color={done ? 'page' : isNext ? 'onAccent' : 'secondary'}
-            />
-          </Touchable>
+          <SetTick
+            {...{ number, done, isNext }}
+            isMistyped={Boolean(problem)}
+            onPress={(showAtOnce) => actions.toggle?.(index, showAtOnce)}
+          />
         )}
       </Row>
       {problem && <FieldError text={describeProblem(problem, units)} />}
@@ -170,8 +163,6 @@ export const SetRow = memo(function SetRow({
     </Column>
   );
 });
-
-const TICK = 48;
 
 const useStyles = themedStyles((colors) => ({
   headings: { paddingHorizontal: space.sm - 1 },
@@ -190,13 +181,4 @@ const useStyles = themedStyles((colors) => ({
   box: { minHeight: TICK, paddingHorizontal: space.xs, backgroundColor: colors.page },
   input: { ...fonts.bold, textAlign: 'center' },
   tickSpace: { width: TICK + space.xs },
-  tick: {
-    width: TICK,
-    height: TICK,
-    marginLeft: space.xs,
-    borderRadius: radius.card,
-    backgroundColor: colors.raised,
-  },
-  nextTick: { backgroundColor: colors.accent },
-  doneTick: { backgroundColor: colors.success },
 }));

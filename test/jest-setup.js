@@ -1,3 +1,8 @@
+// The clock runs on from midday, so that the date holds while a test runs.
+const realNow = Date.now;
+const shift = new Date().setUTCHours(12, 0, 0, 0) - realNow();
+Date.now = () => realNow() + shift;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

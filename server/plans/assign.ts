@@ -11,6 +11,9 @@ import { withRecords, type Change } from '../records/write';
 import type { Tx } from '../services';
 import { readSchedule } from './schedule';
 
+// Ids that begin alike share pages of an index. Scattered ones would each have a page written.
+const newIdNear = (planId: string): string => planId.slice(0, 8) + randomUUID().slice(8);
+
 /** Nothing is due from `date` on. A plan that has begun is archived; one that has not is removed. */
 export function endPlan(
   { plan: { id, ...plan }, workouts, pauses }: ScheduledPlan,
@@ -77,7 +80,7 @@ export async function assignPlan(
         { type: 'plan', id: planId, value: plan },
         ...workouts.map((workout): Change => ({
           type: 'planWorkout',
-          id: randomUUID(),
+          id: newIdNear(planId),
           value: { ...workout, planId },
         })),
       ]);

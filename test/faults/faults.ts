@@ -159,9 +159,11 @@ test.runIf(canMount)('the disk that holds the database, the media and the log fi
   // Deleted photos keep making a little room.
   const fill = () =>
     expect(() => writeFileSync(ballast, Buffer.alloc(DISK_MB << 20), { flag: 'a' })).toThrow(/ENOSPC/);
-  await retry(() => {
+  await retry(async () => {
     fill();
-    for (const what of ['/sync', '/media', 'message.send'])
+    // The load may be stuck saving its photos' records, and upload no more.
+    await expect(load.sendPicture(load.members[0])).rejects.toThrow(/^POST \/media: 5\d\d/);
+    for (const what of ['/sync', 'message.send'])
       expect(load.failures.filter(isServerFault).join()).toContain(what);
   });
   await sleep(OUTAGE_MS);

@@ -80,12 +80,14 @@ export async function startLoad(service, invite) {
     return { write, seq: verdict.row.seq };
   }
 
+  async function sendPicture(member) {
+    const { status, body } = await upload(service, member, picture);
+    if (status !== 200) throw new Error(`POST /media: ${status} ${body.error.code}`);
+    return body;
+  }
+
   async function addPhoto(member) {
-    const { key, bytes } = await insist(async () => {
-      const { status, body } = await upload(service, member, picture);
-      if (status !== 200) throw new Error(`POST /media: ${status} ${body.error.code}`);
-      return body;
-    });
+    const { key, bytes } = await insist(() => sendPicture(member));
     const value = { date: today(), pose: 'front', storageKey: key };
     return { ...(await save(member, newWrite('progressPhoto', value))), bytes };
   }
@@ -118,6 +120,7 @@ export async function startLoad(service, invite) {
     members,
     failures,
     count,
+    sendPicture,
     /** Waits until more of each kind has been acknowledged than can already be on its way. Gives the seconds taken. */
     async flows(kinds = KINDS) {
       const [started, before] = [Date.now(), kinds.map(count)];

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCurrent, type ScheduledPlan } from '@/domain/training/schedule';
 import { useSchedule } from '@/hooks/use-schedule';
-import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 import { Column } from '../ui/stack';
+import { useShowMore } from '../ui/use-show-more';
 import { PlanCard } from './plan-card';
 
 // Years of coaching leave dozens.
@@ -18,22 +18,15 @@ const card = (scheduled: ScheduledPlan): ReactNode => (
 export function PlanList({ whenNone }: { whenNone: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const plans = useSchedule();
-  const [shown, setShown] = useState(EARLIER_AT_A_TIME);
   const earlier = plans.filter((plan) => !isCurrent(plan));
+  const { shown, moreButton } = useShowMore(earlier.length, EARLIER_AT_A_TIME);
   return (
     <>
       <Column>{plans.some(isCurrent) ? plans.filter(isCurrent).map(card) : whenNone}</Column>
       {earlier.length > 0 && (
         <Section title={t('plans.earlier')}>
           {earlier.slice(0, shown).map(card)}
-          {earlier.length > shown && (
-            <Button
-              compact
-              variant="quiet"
-              title={t('common.showMore')}
-              onPress={() => setShown(shown + EARLIER_AT_A_TIME)}
-            />
-          )}
+          {moreButton}
         </Section>
       )}
     </>

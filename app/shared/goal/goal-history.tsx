@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { EntryRow } from '@/components/body/entry-row';
 import { MeasurementDialog } from '@/components/body/measurement-dialog';
 import { Chart } from '@/components/charts/chart';
-import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Hint } from '@/components/ui/text';
+import { useShowMore } from '@/components/ui/use-show-more';
 import { compareText } from '@/domain/calendar';
 import { isDaily, periodsOf } from '@/domain/goals/progress';
 import { GOAL_EVIDENCE, readingsFor } from '@/domain/goals/readings';
@@ -116,7 +116,7 @@ export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
   const units = useUnits();
   const all = useEntries(goal);
   const [editing, setEditing] = useState<Entry>();
-  const [shown, setShown] = useState(MOST_ROWS);
+  const { shown, moreButton } = useShowMore(all.length, MOST_ROWS);
   const kind = goal.type === 'weight' ? 'weight' : goal.girth;
   const type = kind ? 'measurement' : goal.type === 'steps' ? 'stepCount' : 'goalEntry';
   const entries = [...all]
@@ -139,14 +139,7 @@ export function EntryList({ goal }: { goal: TrackedGoal }): ReactNode {
           />
         ))}
       </ListCard>
-      {all.length > shown && (
-        <Button
-          compact
-          variant="quiet"
-          title={t('common.showMore')}
-          onPress={() => setShown(shown + MOST_ROWS)}
-        />
-      )}
+      {moreButton}
       {editing &&
         ('valueMetric' in editing ? (
           <MeasurementDialog kind={editing.kind} entry={editing} onClose={close} />

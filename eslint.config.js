@@ -86,10 +86,6 @@ module.exports = defineConfig(
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      // These are slow, and about class components.
-      'react/no-direct-mutation-state': 'off',
-      'react/no-this-in-sfc': 'off',
-      'react/require-render-return': 'off',
     },
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },

@@ -99,9 +99,12 @@ test('ticking a set draws only that row and the next one again', async () => {
   await act(async () => void (mockRenders.length = 0));
   await tick(2);
   expect(mockRenders.filter((label) => /set \d/i.test(label) && !/set [23]/i.test(label))).toEqual([]);
-  expect(new Set(mockRenders.filter((label) => /^Log set/.test(label)))).toEqual(
-    new Set(['Log set 2', 'Log set 3']),
-  );
+  // Its own tick is drawn at once, and again when it is saved.
+  expect(mockRenders.filter((label) => /^Log set/.test(label))).toEqual([
+    'Log set 2',
+    'Log set 2',
+    'Log set 3',
+  ]);
 });
 
 test('with no signal and no coach, a message waits on the phone', async () => {

@@ -4,7 +4,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientOf, PASSWORD } from '@/test/client';
-import { emptyStorage, onPostgres } from '@/test/database';
+import { emptyStorage } from '@/test/database';
 import { linkIn } from '@/test/mail';
 import { eventually, startServer } from '@/test/server';
 
@@ -49,21 +49,17 @@ test('invite works beside a running server, but not for a member’s address', a
   expect(refused).toEqual({ code: 1, stdout: '', stderr: 'There is already an account with that e-mail.\n' });
 });
 
-// None of it depends on the kind of database.
-test.skipIf(onPostgres)(
-  'a bad setting, folder, port or command stops the start with a message and no stack',
-  async () => {
-    const { url, environment } = await startServer();
-    for (const [env, command, message] of [
-      [{ PORT: 'eighty' }, 'start', /^PORT must be/],
-      [{ DATA_DIR: 'package.json' }, 'start', /^Cannot open the database. Check DATA_DIR/],
-      [{ ...environment, PORT: new URL(url).port }, 'start', /^Cannot listen on/],
-      [{}, 'stat', /^Usage/],
-      [{}, 'backup', /^Usage/],
-    ]) {
-      const { code, stderr } = await cli(env, command);
-      expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);
-      expect(stderr).not.toMatch(/^\s+at /m);
-    }
-  },
-);
+test('a bad setting, folder, port or command stops the start with a message and no stack', async () => {
+  const { url, environment } = await startServer();
+  for (const [env, command, message] of [
+    [{ PORT: 'eighty' }, 'start', /^PORT must be/],
+    [{ DATA_DIR: 'package.json' }, 'start', /^Cannot open the database. Check DATA_DIR/],
+    [{ ...environment, PORT: new URL(url).port }, 'start', /^Cannot listen on/],
+    [{}, 'stat', /^Usage/],
+    [{}, 'backup', /^Usage/],
+  ]) {
+    const { code, stderr } = await cli(env, command);
+    expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);
+    expect(stderr).not.toMatch(/^\s+at /m);
+  }
+});
